@@ -1,0 +1,72 @@
+import type { OfficialEntry } from '../content/officialCalendar';
+import { countFrom, distinct } from '../lists';
+import { mondayOf, shiftDay, spanHolds, type Day, type DaySpan } from './days';
+import { firstYearOf, schoolYearOf, schoolYearSpan, type SchoolYear } from './schoolYear';
+
+const FULL_DAYS_OF_A_TEACHING_WEEK = 2;
+
+export type SchoolWeek = DaySpan & {
+  /** The teaching week's number, or null for a holiday week. */
+  number: number | null;
+  holidays: OfficialEntry[];
+};
+
+export function spanOfEntry(entry: { date: Day; endDate: Day | null }): DaySpan {
+  return { from: entry.date, to: entry.endDate ?? entry.date };
+}
+
+/** The year's terms in order; none when the calendar does not have the year. */
+export function officialTerms(calendar: readonly OfficialEntry[], year: SchoolYear): DaySpan[] {
+  return calendar
+    .filter((entry) => entry.kind === 'term')
+    .map(spanOfEntry)
+    .filter((term) => schoolYearOf(term.to) === year)
+    .sort((a, b) => (a.from < b.from ? -1 : 1));
+}
+
+/** The year cut in two where the second term starts, so that every day falls in one half. */
+export function termHalves(calendar: readonly OfficialEntry[], year: SchoolYear) {
+  const { from, to } = schoolYearSpan(year);
+  const turn = officialTerms(calendar, year)[1]?.from ?? `${firstYearOf(year) + 1}-02-01`;
+  return { 1: { from, to: shiftDay(turn, -1) }, 2: { from: turn, to } };
+}
+
+export function termNumberOf(calendar: readonly OfficialEntry[], day: Day): 1 | 2 {
+  return spanHolds(termHalves(calendar, schoolYearOf(day))[1], day) ? 1 : 2;
+}
+
+/** The holidays that cover a day, half days included. */
+export function holidaysOn(calendar: readonly OfficialEntry[], day: Day): OfficialEntry[] {
+  return calendar.filter((entry) => entry.kind === 'holiday' && spanHolds(spanOfEntry(entry), day));
+}
+
+/** Monday to Friday of each week from the first term's start to the last term's end. */
+export function schoolWeeks(calendar: readonly OfficialEntry[], year: SchoolYear): SchoolWeek[] {
+  const terms = officialTerms(calendar, year);
+  const [first, last] = [terms[0], terms.at(-1)];
+  if (!first || !last) return [];
+
+  const weeks: SchoolWeek[] = [];
+  let taught = 0;
+  for (let from = mondayOf(first.from); from <= last.to; from = shiftDay(from, 7)) {
+    const days = countFrom(0, 4).map((offset) => {
+      const day = shiftDay(from, offset);
+      const inTerm = terms.some((term) => spanHolds(term, day));
+      return { inTerm, holidays: holidaysOn(calendar, day) };
+    });
+    const fullDays = days.filter((day) => day.inTerm && day.holidays.length === 0).length;
+    weeks.push({
+      from,
+      to: shiftDay(from, 4),
+      number: fullDays >= FULL_DAYS_OF_A_TEACHING_WEEK ? ++taught : null,
+      holidays: distinct(days.flatMap((day) => day.holidays)),
+    });
+  }
+  return weeks;
+}
+
+export function teachingWeekOf(calendar: readonly OfficialEntry[], day: Day): number | null {
+  const monday = mondayOf(day);
+  const weeks = schoolWeeks(calendar, schoolYearOf(day));
+  return weeks.find((week) => week.from === monday)?.number ?? null;
+}

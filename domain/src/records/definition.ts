@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import type { SharedContent } from '../content/sharedContent';
+import type { Day } from '../dates/days';
+import type { RecordKind } from './catalogue';
+import type { RecordReader } from './recordSet';
+
+export type AnyRow = Readonly<Record<string, unknown>>;
+
+/** A record with an id also knows when it first reached the server. */
+export type Stamped<Fields> = Fields & { createdAt: string };
+
+/** What rules may know besides the records. The caller owns the clock and randomness. */
+export type RuleContext = { today: Day; now: Date; content: SharedContent; newId: () => string };
+
+export type Reference = {
+  field: string;
+  kind: RecordKind;
+  /** Set when the row only uses its target: it may do without, and it blocks the target's deletion. */
+  borrowed?: true;
+};
+
+export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRow> = {
+  /** What a client may send. */
+  fields: Schema;
+  /** Set for a cell: these fields name it instead of an id, and it is written with `put`. */
+  cellKey?: readonly (keyof Row & string)[];
+  /** What the row hangs under. The first is its parent, by which rows are listed. */
+  references?: readonly Reference[];
+  /** Fields that never change once stored. An id record's references never do. */
+  fixed?: readonly (keyof Row & string)[];
+  /** How many one account may hold. Marks and scores are bounded by their parents instead. */
+  limit?: number;
+  /** Splits the rows of one class, or of the account, into buckets that sync on their own. */
+  shelf?: (row: Row, records: RecordReader) => string;
+  /**
+   * Checks what the schema cannot and derives the rest of the row; null leaves a cell empty.
+   * On the server, `records` holds only the row and what it refers to, directly or not.
+   */
+  settle?: (
+    draft: z.output<Schema>,
+    context: RuleContext & { records: RecordReader; previous: Row | undefined },
+  ) => Omit<Row, 'createdAt'> | null;
+};

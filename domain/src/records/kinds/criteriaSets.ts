@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { defineStrings } from '../../i18n/strings';
+import { distinct, sumOf } from '../../lists';
+import { because, idField, nameField, wholeField } from '../../validation/fields';
+import type { KindDefinition, Stamped } from '../definition';
+
+export const FULL_SCORE = 100;
+export const CRITERIA_KINDS = ['performance', 'project'] as const;
+
+const strings = defineStrings('criteriaRules', {
+  en: {
+    sum: 'The maximum scores must add up to 100.',
+    repeatedId: 'Each criterion needs an id of its own.',
+  },
+  tr: {
+    sum: 'Ölçütlerin puan değerleri toplamı 100 olmalı.',
+    repeatedId: 'Her ölçütün kimliği farklı olmalı.',
+  },
+});
+
+/** Criterion ids key a score's values, so none may name what every object has. */
+export const criterionIdField = z
+  .string()
+  .regex(/^[\w-]{1,40}$/)
+  .refine((id) => !(id in Object.prototype));
+
+export const criterionSchema = z.object({
+  id: criterionIdField,
+  label: nameField(200),
+  maxScore: wholeField(1, FULL_SCORE),
+});
+export type Criterion = z.output<typeof criterionSchema>;
+
+export const newCriterionSchema = criterionSchema.partial({ id: true });
+
+export function criteriaField<Item extends z.ZodType<{ id?: string; maxScore: number }>>(
+  item: Item,
+) {
+  return z
+    .array(item)
+    .min(1)
+    .max(FULL_SCORE)
+    .refine(
+      (criteria) => sumOf(criteria.map(({ maxScore }) => maxScore)) === FULL_SCORE,
+      because(strings.phrase('sum')),
+    )
+    .refine(
+      (criteria) => distinct(criteria.map(({ id }, at) => id ?? at)).length === criteria.length,
+      because(strings.phrase('repeatedId')),
+    );
+}
+
+export function withCriterionIds<Item extends { id?: string }>(items: Item[], newId: () => string) {
+  return items.map((item) => ({ ...item, id: item.id ?? newId() }));
+}
+
+export const criteriaSetFields = z.object({
+  id: idField,
+  kind: z.enum(CRITERIA_KINDS),
+  name: nameField(120),
+  criteria: criteriaField(newCriterionSchema),
+});
+export type CriteriaSet = Stamped<
+  Omit<z.output<typeof criteriaSetFields>, 'criteria'> & { criteria: Criterion[] }
+>;
+
+export const criteriaSetKind: KindDefinition<typeof criteriaSetFields, CriteriaSet> = {
+  fields: criteriaSetFields,
+  limit: 500,
+  settle: (draft, { newId }) => ({ ...draft, criteria: withCriterionIds(draft.criteria, newId) }),
+};

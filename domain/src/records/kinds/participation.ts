@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { dayField, idField, wholeField } from '../../validation/fields';
+import type { KindDefinition } from '../definition';
+
+/** One student's pluses and minuses on one day. */
+export const participationFields = z.object({
+  studentId: idField,
+  date: dayField,
+  plus: wholeField(0, 99).default(0),
+  minus: wholeField(0, 99).default(0),
+});
+export type Participation = z.output<typeof participationFields>;
+
+export const participationKind: KindDefinition<typeof participationFields, Participation> = {
+  fields: participationFields,
+  cellKey: ['studentId', 'date'],
+  references: [{ field: 'studentId', kind: 'students' }],
+  limit: 500_000,
+  shelf: () => 'scores',
+  settle: (draft) => (draft.plus + draft.minus > 0 ? draft : null),
+};

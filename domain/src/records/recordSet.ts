@@ -1,0 +1,96 @@
+import { missingRecord } from '../validation/refusal';
+import { keyOf, parentOf, type RecordKind, type RowOf } from './catalogue';
+import type { AnyRow } from './definition';
+
+/** Lists come in no set order, and stay the same array until one of their rows changes. */
+export type RecordReader = {
+  /** By id, or by `cellKey(…)` for a cell. */
+  get<Kind extends RecordKind>(kind: Kind, key: string): RowOf<Kind> | undefined;
+  /** As `get`, but refuses when the record is not there. */
+  need<Kind extends RecordKind>(kind: Kind, key: string): RowOf<Kind>;
+  all<Kind extends RecordKind>(kind: Kind): readonly RowOf<Kind>[];
+  /** The rows under one parent: a class's students, an assignment's marks. */
+  under<Kind extends RecordKind>(kind: Kind, parentId: string): readonly RowOf<Kind>[];
+};
+
+/** One row's change, with enough to undo it. */
+export type RowWrite = { kind: RecordKind; key: string; before?: AnyRow; after?: AnyRow };
+
+class Rows {
+  readonly byKey = new Map<string, AnyRow>();
+  private listed: AnyRow[] | undefined;
+
+  list(): readonly AnyRow[] {
+    return (this.listed ??= [...this.byKey.values()]);
+  }
+
+  write(key: string, row: AnyRow | undefined): void {
+    if (row) this.byKey.set(key, row);
+    else this.byKey.delete(key);
+    this.listed = undefined;
+  }
+}
+
+class KindRows extends Rows {
+  readonly byParent = new Map<unknown, Rows>();
+
+  under(parentId: unknown): Rows {
+    let rows = this.byParent.get(parentId);
+    if (!rows) this.byParent.set(parentId, (rows = new Rows()));
+    return rows;
+  }
+}
+
+/** One teacher's records in memory: all of them on a phone, those a job needs on the server. */
+export class RecordSet implements RecordReader {
+  private readonly kinds: Partial<Record<RecordKind, KindRows>> = {};
+
+  private rowsOf(kind: RecordKind): KindRows {
+    return (this.kinds[kind] ??= new KindRows());
+  }
+
+  get<Kind extends RecordKind>(kind: Kind, key: string) {
+    return this.rowsOf(kind).byKey.get(key) as RowOf<Kind> | undefined;
+  }
+
+  need<Kind extends RecordKind>(kind: Kind, key: string): RowOf<Kind> {
+    const row = this.get(kind, key);
+    if (!row) throw missingRecord();
+    return row;
+  }
+
+  all<Kind extends RecordKind>(kind: Kind) {
+    return this.rowsOf(kind).list() as readonly RowOf<Kind>[];
+  }
+
+  under<Kind extends RecordKind>(kind: Kind, parentId: string) {
+    return this.rowsOf(kind).under(parentId).list() as readonly RowOf<Kind>[];
+  }
+
+  count(kind: RecordKind): number {
+    return this.rowsOf(kind).byKey.size;
+  }
+
+  /** Stores or removes one row and checks no rule. */
+  write(kind: RecordKind, key: string, after: AnyRow | undefined): RowWrite {
+    const rows = this.rowsOf(kind);
+    const before = rows.byKey.get(key);
+    rows.write(key, after);
+
+    const parent = parentOf(kind)?.field;
+    if (parent) {
+      if (before && before[parent] !== after?.[parent])
+        rows.under(before[parent]).write(key, undefined);
+      if (after) rows.under(after[parent]).write(key, after);
+    }
+    return { kind, key, before, after };
+  }
+
+  load(kind: RecordKind, rows: readonly AnyRow[]): void {
+    for (const row of rows) this.write(kind, keyOf(kind, row), row);
+  }
+
+  undo(writes: readonly RowWrite[]): void {
+    for (const { kind, key, before } of [...writes].reverse()) this.write(kind, key, before);
+  }
+}
