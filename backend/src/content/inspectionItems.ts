@@ -1,0 +1,3 @@
+import type { Starters } from './starters';
+
+export const starterInspectionItems: Starters<'inspection-items'> = {};

@@ -1,0 +1,3 @@
+import type { Starters } from '../starters';
+
+export const starterTemplates: Starters<'templates'> = {};

@@ -1,0 +1,22 @@
+import { addressSchema, challengeSchema, signInSchema } from '@divit/domain/account/signIn';
+import { z } from 'zod';
+import { issueCode } from '../services/codes.service';
+import { endSessions, signInByCode } from '../services/sessions.service';
+import { controller } from './controller';
+
+export const sendSignInCode = controller(
+  { body: addressSchema, answer: challengeSchema },
+  async ({ backend, body, language, ip }) => ({
+    challengeId: await issueCode(backend, { purpose: 'signIn', email: body.email, language, ip }),
+  }),
+);
+
+export const signIn = controller(
+  { body: signInSchema, answer: z.object({ token: z.string() }) },
+  async ({ backend, body, language }) => ({ token: await signInByCode(backend, body, language) }),
+);
+
+export const signOut = controller({ answer: z.null() }, async ({ backend, caller }) => {
+  await endSessions(backend, [caller.sessionId]);
+  return null;
+});

@@ -1,0 +1,122 @@
+import { keyFieldsOf, RECORD_KINDS, type RecordKind } from '@divit/domain/records/catalogue';
+import type { AnyRow } from '@divit/domain/records/definition';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Database } from './database';
+import { recordTables } from './recordTables';
+
+// Statements for whole sets of own records, derived from the tables. Rows travel as one JSON
+// parameter, so a statement costs the same number of round trips for one row or ten thousand.
+
+export type StoredRow = AnyRow & { bucket: string };
+
+const column = (field: string) => `"${toSnakeCase(field)}"`;
+const each = (fields: readonly string[], write: (field: string) => string) =>
+  fields.map(write).join(', ');
+
+function describe(kind: RecordKind) {
+  const { ownerId, ...columns } = getTableColumns(recordTables[kind]);
+  const fields = Object.keys(columns);
+  // As text, since the driver would turn a calendar date into an instant in the server's own zone.
+  function read(field: string): string {
+    if (field === 'createdAt')
+      return `to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return columns[field]?.getSQLType() === 'date'
+      ? `to_char(${column(field)}, 'YYYY-MM-DD')`
+      : column(field);
+  }
+  const table = `"${getTableName(recordTables[kind])}"`;
+  return {
+    table,
+    fields,
+    selectOwn: `select ${each(fields, (field) => `${read(field)} as "${field}"`)} from ${table} where owner_id = $1`,
+    given: (some: readonly string[]) =>
+      `json_to_recordset($2) as given(${each(some, (field) => `"${field}" ${columns[field]?.getSQLType()}`)})`,
+  };
+}
+
+const sqlOf = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, describe(kind)])) as Record<
+  RecordKind,
+  ReturnType<typeof describe>
+>;
+
+const SELECT_BUCKETS = `select ${RECORD_KINDS.map(
+  (kind) =>
+    `(select coalesce(json_agg(found), '[]') from (${sqlOf[kind].selectOwn} and bucket = any($2)) found) as "${kind}"`,
+).join(', ')}`;
+
+export async function selectBuckets(db: Database, ownerId: string, names: readonly string[]) {
+  if (names.length === 0) return {};
+  const { rows } = await db.$client.query<Partial<Record<RecordKind, StoredRow[]>>>({
+    name: 'select buckets',
+    text: SELECT_BUCKETS,
+    values: [ownerId, names],
+  });
+  return rows[0] ?? {};
+}
+
+export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind) {
+  return (await db.$client.query<StoredRow>(sqlOf[kind].selectOwn, [ownerId])).rows;
+}
+
+/** The rows that agree with one of the distinct `samples` in all of `fields`. */
+export async function selectRowsLike(
+  db: Database,
+  ownerId: string,
+  kind: RecordKind,
+  fields: readonly string[],
+  samples: readonly AnyRow[],
+): Promise<StoredRow[]> {
+  if (samples.length === 0) return [];
+  const { selectOwn, given } = sqlOf[kind];
+  const agrees = fields.map((field) => ` and ${column(field)} = given."${field}"`).join('');
+  // `offset 0` keeps this one index probe per sample, whatever the planner guesses of the sizes.
+  const { rows } = await db.$client.query<StoredRow>({
+    name: `select ${kind} by ${fields.join()}`,
+    text: `select found.* from ${given(fields)}, lateral (${selectOwn}${agrees} offset 0) found`,
+    values: [ownerId, JSON.stringify(samples, [...fields])],
+  });
+  return rows;
+}
+
+export async function countRows(db: Database, ownerId: string, kind: RecordKind): Promise<number> {
+  const { rows } = await db.$client.query<{ count: number }>(
+    `select count(*)::int from ${sqlOf[kind].table} where owner_id = $1`,
+    [ownerId],
+  );
+  return rows[0]?.count ?? 0;
+}
+
+export async function upsertRows(
+  db: Database,
+  ownerId: string,
+  kind: RecordKind,
+  rows: readonly StoredRow[],
+) {
+  if (rows.length === 0) return;
+  const { table, fields, given } = sqlOf[kind];
+  const key = keyFieldsOf(kind);
+  const changing = fields.filter((field) => !key.includes(field));
+  await db.$client.query({
+    name: `upsert ${kind}`,
+    text: `insert into ${table} (owner_id, ${each(fields, column)}) select $1, * from ${given(fields)}
+      on conflict (owner_id, ${each(key, column)})
+      do update set ${each(changing, (field) => `${column(field)} = excluded.${column(field)}`)}`,
+    values: [ownerId, JSON.stringify(rows)],
+  });
+}
+
+export async function deleteRows(
+  db: Database,
+  ownerId: string,
+  kind: RecordKind,
+  rows: readonly AnyRow[],
+) {
+  if (rows.length === 0) return;
+  const { table, given } = sqlOf[kind];
+  const key = keyFieldsOf(kind);
+  await db.$client.query(
+    `delete from ${table} where owner_id = $1 and (${each(key, column)}) in (select * from ${given(key)})`,
+    [ownerId, JSON.stringify(rows, [...key])],
+  );
+}

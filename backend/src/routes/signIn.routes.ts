@@ -1,0 +1,8 @@
+import { sendSignInCode, signIn, signOut } from '../controllers/signIn.controller';
+import { openRoute, teacherRoute } from './route';
+
+export const signInRoutes = [
+  openRoute('post', '/auth/code', 'Mail a sign-in code', sendSignInCode),
+  openRoute('post', '/auth/signin', 'Trade a code for a token', signIn),
+  teacherRoute('post', '/auth/signout', 'End this session and close its sockets', signOut),
+];

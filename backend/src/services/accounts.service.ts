@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { blankProfile, type Profile, type ProfilePatch } from '@divit/domain/account/profile';
+import { accessRefusals } from '@divit/domain/account/signIn';
+import type { Language } from '@divit/domain/i18n/language';
+import { eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../db/database';
+import { users } from '../db/schema/accounts';
+
+export type Account = typeof users.$inferSelect;
+
+export function profileOf({ checkpoint, createdAt, ...account }: Account): Profile {
+  return { ...account, createdAt: createdAt.toISOString() };
+}
+
+function stillThere([account]: Account[]): Account {
+  if (!account) throw accessRefusals.accountDeleted();
+  return account;
+}
+
+export async function readAccount(db: Database, id: string): Promise<Account> {
+  return stillThere(await db.select().from(users).where(eq(users.id, id)));
+}
+
+/** Makes one teacher's writes take turns. Count against a limit only after this, in a new statement. */
+export async function lockAccount(tx: Transaction, id: string): Promise<Account> {
+  return stillThere(await tx.select().from(users).where(eq(users.id, id)).for('no key update'));
+}
+
+export async function accountByEmail(db: Database, email: string): Promise<Account | undefined> {
+  const [account] = await db.select().from(users).where(eq(users.email, email));
+  return account;
+}
+
+/** Gives the account that the address already has, if another sign-in made it first. */
+export async function openAccount(db: Database, email: string, language: Language, now: Date) {
+  const profile = blankProfile({ id: randomUUID(), email, language, createdAt: now.toISOString() });
+  return stillThere(
+    await db
+      .insert(users)
+      .values({ ...profile, createdAt: now })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning(),
+  );
+}
+
+type AccountPatch = ProfilePatch & Partial<Pick<Account, 'docEmail' | 'isAdmin' | 'suspended'>>;
+
+export async function amendAccount(
+  db: Database,
+  id: string,
+  patch: AccountPatch,
+): Promise<Account> {
+  if (Object.keys(patch).length === 0) return readAccount(db, id);
+  return stillThere(await db.update(users).set(patch).where(eq(users.id, id)).returning());
+}

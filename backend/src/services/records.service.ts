@@ -1,0 +1,120 @@
+import { targetKey, type RecordEdit } from '@divit/domain/records/applyEdit';
+import {
+  definitionOf,
+  parentOf,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@divit/domain/records/catalogue';
+import type { AnyRow } from '@divit/domain/records/definition';
+import { RecordSet } from '@divit/domain/records/recordSet';
+import { ACCOUNT_BUCKET, classBucket, rootOfBucket } from '@divit/domain/sync/buckets';
+import { missingRecord, Refusal } from '@divit/domain/validation/refusal';
+import type { Backend } from '../backend';
+import { inTransaction, type Database } from '../db/database';
+import { selectAllRows, selectBuckets, selectRowsLike } from '../db/recordRows';
+import { announceChange } from '../realtime/rooms';
+import { lockAccount, type Account } from './accounts.service';
+import { readContent } from './content.service';
+import { logBatch } from './sync/batchLog';
+import { runEdits } from './sync/editRun';
+import { readBucketTags } from './sync/manifest';
+
+export type RecordFilter = Partial<Record<string, string>>;
+
+const ORDER_FIELDS = ['number', 'weekStart', 'position', 'date', 'createdAt'];
+
+const published = (ownerId: string, { bucket, ...row }: AnyRow): AnyRow => ({ ...row, ownerId });
+
+/** By whichever of the usual fields the kind has. */
+function inUsualOrder(a: AnyRow, b: AnyRow): number {
+  const field = ORDER_FIELDS.find((name) => a[name] !== b[name]);
+  if (!field) return 0;
+  return (a[field] as string | number) < (b[field] as string | number) ? -1 : 1;
+}
+
+/** Default criteria sets are listed with a teacher's own, and have no owner. */
+async function sharedRows(db: Database, account: Account, kind: RecordKind): Promise<AnyRow[]> {
+  if (kind !== 'criteria-sets') return [];
+  return (await readContent(db))[account.language][kind].map((set) => ({ ...set, ownerId: null }));
+}
+
+export async function readRecord(db: Database, account: Account, kind: RecordKind, id: string) {
+  const [own] = await selectRowsLike(db, account.id, kind, ['id'], [{ id }]);
+  if (own) return published(account.id, own);
+  const shared = (await sharedRows(db, account, kind)).find((row) => row.id === id);
+  if (!shared) throw missingRecord();
+  return shared;
+}
+
+/** Walks down from the nearest ancestor that the filter names, so that no other class is read. */
+async function rowsUnder(
+  db: Database,
+  account: Account,
+  kind: RecordKind,
+  filter: RecordFilter,
+): Promise<AnyRow[]> {
+  const parent = parentOf(kind);
+  const parentId = parent && filter[parent.field];
+  if (!parent || !(parentId ?? filter.classId)) return selectAllRows(db, account.id, kind);
+  const parents = parentId
+    ? [await readRecord(db, account, parent.kind, parentId)]
+    : await rowsUnder(db, account, parent.kind, filter);
+  const samples = parents.map(({ id }) => ({ [parent.field]: id }));
+  return selectRowsLike(db, account.id, kind, [parent.field], samples);
+}
+
+export async function listRecords(
+  db: Database,
+  account: Account,
+  kind: RecordKind,
+  filter: RecordFilter,
+) {
+  const narrowing = (definitionOf(kind).references ?? []).filter(({ field }) => filter[field]);
+  const own = (await rowsUnder(db, account, kind, filter))
+    .filter((row) => narrowing.every(({ field }) => row[field] === filter[field]))
+    .sort(inUsualOrder)
+    .map((row) => published(account.id, row));
+  return [...(await sharedRows(db, account, kind)), ...own];
+}
+
+/** A REST write is a batch of one change. It answers with the record, a deleted one too. */
+export async function writeRecord(
+  backend: Backend,
+  ownerId: string,
+  edit: RecordEdit,
+): Promise<AnyRow> {
+  const row = await inTransaction(backend.db, async (tx) => {
+    const { records, results } = await runEdits(backend, tx, await lockAccount(tx, ownerId), [
+      edit,
+    ]);
+    const [writes = []] = results;
+    if (writes instanceof Refusal) throw writes;
+    if (writes.length > 0) await logBatch(backend, tx, { ownerId });
+    if (edit.op === 'delete') return writes[0]?.before;
+    return records.get(edit.kind, targetKey(edit)) ?? { ...writes[0]?.before, ...edit.data };
+  });
+  if (!row) throw missingRecord();
+  announceChange(backend, ownerId);
+  return published(ownerId, row);
+}
+
+/** The account's own records, with the contents of the given classes. */
+export async function loadRecords(
+  db: Database,
+  ownerId: string,
+  classIds: readonly string[] | 'all',
+) {
+  const roots = classIds === 'all' ? null : new Set([ACCOUNT_BUCKET, ...classIds.map(classBucket)]);
+  const names = Object.keys(await readBucketTags(db, ownerId));
+  const wanted = names.filter((name) => roots?.has(rootOfBucket(name)) ?? true);
+  const stored = await selectBuckets(db, ownerId, wanted);
+
+  const records = new RecordSet();
+  for (const kind of RECORD_KINDS) {
+    records.load(
+      kind,
+      (stored[kind] ?? []).map(({ bucket, ...row }) => row),
+    );
+  }
+  return records;
+}

@@ -1,0 +1,59 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+import { Refusal } from '@divit/domain/validation/refusal';
+import { Piscina } from 'piscina';
+import type { TaskCall, TaskResult, Tasks } from './serveTasks';
+
+const strings = defineStrings('tasks', {
+  en: { tooHeavy: 'This is too large to process. Split it into smaller parts and try again.' },
+  tr: { tooHeavy: 'Bu içerik işlenemeyecek kadar büyük. Parçalara bölüp yeniden deneyin.' },
+});
+
+export type WorkerName = 'paper' | 'file';
+
+/** How a worker thread is started. It depends on the entry point, so that hands it in. */
+export type WorkerLaunch = (name: WorkerName) => { filename: string; execArgv?: string[] };
+
+export type PoolLimits = { threads: number; memoryMb: number; timeoutMs: number };
+
+export type TaskPool<Offered extends Tasks> = {
+  run<Task extends keyof Offered & string>(
+    task: Task,
+    input: Parameters<Offered[Task]>[0],
+  ): Promise<Awaited<ReturnType<Offered[Task]>>>;
+  close(): Promise<void>;
+};
+
+function isOverLimit(error: unknown): boolean {
+  const { name, code } = error as NodeJS.ErrnoException;
+  return name === 'AbortError' || code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
+
+/** Runs heavy work off the API's event loop, with caps on its time and memory. */
+export function openTaskPool<Offered extends Tasks>(
+  launch: ReturnType<WorkerLaunch>,
+  { threads, memoryMb, timeoutMs }: PoolLimits,
+): TaskPool<Offered> {
+  const pool = new Piscina<TaskCall, TaskResult>({
+    ...launch,
+    minThreads: 0,
+    maxThreads: threads,
+    idleTimeout: Infinity,
+    resourceLimits: { maxOldGenerationSizeMb: memoryMb },
+  });
+
+  return {
+    async run(task, input) {
+      const result = await pool
+        .run({ task, input }, { signal: AbortSignal.timeout(timeoutMs) })
+        .catch((error: unknown) => {
+          throw isOverLimit(error)
+            ? new Refusal(413, 'too_heavy', strings.phrase('tooHeavy'))
+            : error;
+        });
+      if ('output' in result) return result.output as never;
+      const { status, problem } = result;
+      throw new Refusal(status, problem.tr.code, (language) => problem[language].message);
+    },
+    close: () => pool.destroy(),
+  };
+}
