@@ -1,0 +1,1 @@
+export { DeskFrame as default } from '../../src/features/shell/DeskFrame';

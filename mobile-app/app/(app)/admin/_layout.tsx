@@ -1,0 +1,1 @@
+export { AdminFrame as default } from '../../../src/features/admin/AdminFrame';

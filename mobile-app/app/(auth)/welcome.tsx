@@ -1,0 +1,1 @@
+export { GreetingScreen as default } from '../../src/features/signIn/GreetingScreen';

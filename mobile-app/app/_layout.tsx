@@ -1,0 +1,1 @@
+export { RootFrame as default } from '../src/features/shell/RootFrame';

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BRAND } from '../theme/palette';
+import { RADIUS, themedStyles } from '../theme/theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Column, Row } from './Layout';
+import { Words } from './Words';
+
+export type Figure = { label: string; value: string | number; icon?: GlyphName };
+
+function Tiles({ figures, onNavy }: { figures: readonly Figure[]; onNavy?: boolean }) {
+  const styles = useStyles();
+  return (
+    <Row gap={6} wrap style={styles.tiles}>
+      {figures.map(({ label, value, icon }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, onNavy ? styles.navyTile : styles.insetTile]}
+        >
+          <Row gap={4}>
+            {icon && <Glyph name={icon} ink={onNavy ? 'gold' : 'action'} size={15} />}
+            <Words type="cardTitle" ink={onNavy ? 'onNavy' : 'text'}>
+              {value}
+            </Words>
+          </Row>
+          <Words type="caption" ink={onNavy ? 'onNavyMuted' : 'muted'} center>
+            {label}
+          </Words>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** Figures set into a card. */
+export function InsetFigures({ figures }: { figures: readonly Figure[] }) {
+  return <Tiles figures={figures} />;
+}
+
+/** The navy band of totals. Its children come above the figures. */
+export function SummaryBand({
+  figures = [],
+  children,
+}: {
+  figures?: readonly Figure[];
+  children?: ReactNode;
+}) {
+  return (
+    <Column gap={8} style={[useStyles().band, { padding: children ? 12 : 6 }]}>
+      {children}
+      {figures.length > 0 && <Tiles figures={figures} onNavy />}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  band: { borderRadius: RADIUS.card, backgroundColor: BRAND.band },
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: 52,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    paddingVertical: 6,
+    borderRadius: 8,
+  },
+  navyTile: { backgroundColor: BRAND.tile },
+  insetTile: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.inset },
+}));

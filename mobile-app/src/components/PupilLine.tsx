@@ -1,0 +1,59 @@
+import type { Pupil } from '@divit/domain/records/kinds/students';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, themedStyles } from '../theme/theme';
+import { Column, Row } from './Layout';
+import { Words } from './Words';
+
+type Named = Pick<Pupil, 'number' | 'fullName'>;
+
+/** Two students can share a name, so pickers and labels give the number too. */
+export const pupilLabel = ({ number, fullName }: Named): string => `${number} ${fullName}`;
+
+export function NumberDisc({ number }: { number: number }) {
+  return (
+    <View style={useStyles().disc}>
+      <Words type="label" ink="onActionTint" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {number}
+      </Words>
+    </View>
+  );
+}
+
+/** The number in a disc, the name over an optional hint, then whatever is given as children. */
+export function PupilLine({
+  pupil,
+  hint,
+  children,
+}: {
+  pupil: Named;
+  hint?: string;
+  children?: ReactNode;
+}) {
+  return (
+    <Row gap={10}>
+      <NumberDisc number={pupil.number} />
+      <Column gap={0} grow>
+        <Words type="strong">{pupil.fullName}</Words>
+        {!!hint && (
+          <Words type="small" ink="muted">
+            {hint}
+          </Words>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  disc: {
+    minWidth: 40,
+    height: 40,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.actionTint,
+  },
+}));

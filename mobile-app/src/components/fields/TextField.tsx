@@ -1,0 +1,58 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '../../theme/theme';
+import { TYPE_SCALE } from '../../theme/typeScale';
+import { LARGEST_TEXT_SCALE, Words } from '../Words';
+import { Field, useInputStyles, type FieldProps } from './Field';
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'onChange' | 'value'> & {
+    value: string;
+    onChange: (text: string) => void;
+    /** Makes it a box of at least this many lines. */
+    lines?: number;
+    /** Shows a counter. Longer text is never cut: the form's rule refuses it. */
+    limit?: number;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  hint,
+  error,
+  bare,
+  grow,
+  value,
+  onChange,
+  lines,
+  limit,
+  style,
+  ...input
+}: TextFieldProps) {
+  const styles = useInputStyles();
+  const tall = lines !== undefined && { minHeight: (lines + 1) * TYPE_SCALE.input.lineHeight };
+  return (
+    <Field label={label} hint={hint} error={error} bare={bare} grow={grow}>
+      <TextInput
+        aria-label={label}
+        multiline={!!tall}
+        textAlignVertical={tall ? 'top' : 'center'}
+        placeholderTextColor={usePalette().muted}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        {...input}
+        value={value}
+        onChangeText={onChange}
+        style={[styles.box, styles.text, tall, !!error && styles.atFault, style]}
+      />
+      {limit !== undefined && (
+        <Words
+          type="caption"
+          ink={value.length > limit ? 'danger' : 'muted'}
+          style={{ alignSelf: 'flex-end' }}
+        >
+          {`${value.length}/${limit}`}
+        </Words>
+      )}
+    </Field>
+  );
+}

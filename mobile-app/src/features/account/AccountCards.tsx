@@ -1,0 +1,3 @@
+export function AccountCards() {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const documentStrings = defineStrings('documents', {
+  en: {
+    title: 'Documents',
+    subtitle: 'Papers for {{year}}, filled in with your details.',
+    annualPlan: 'Annual plan',
+    annualPlanHint: 'Browse the outcomes and get the year’s plan.',
+    lessonPlan: 'Weekly lesson plan',
+    lessonPlanHint: 'One week or a whole term, from the same outcomes.',
+    groupReport: 'Group report',
+    groupReportHint: 'Sample minutes for each meeting and term.',
+    library: 'File library',
+    libraryHint: 'Ready-made forms, up to ten in one e-mail.',
+    additionalPlans: 'Additional plans',
+    additionalPlansHint: 'Guidance, club, course and individual plans.',
+    requests: 'Requests',
+    requestsHint: 'What you asked for, and whether it was sent.',
+  },
+  tr: {
+    title: 'Belgeler',
+    subtitle: 'Bilgilerinizle doldurulmuş {{year}} belgeleri.',
+    annualPlan: 'Yıllık plan',
+    annualPlanHint: 'Kazanımlara göz atın, yıllık planı alın.',
+    lessonPlan: 'Haftalık ders planı',
+    lessonPlanHint: 'Aynı kazanımlardan bir hafta ya da bütün dönem.',
+    groupReport: 'Zümre ve toplantı tutanağı',
+    groupReportHint: 'Her toplantı ve dönem için örnek tutanak.',
+    library: 'Dosya kütüphanesi',
+    libraryHint: 'Hazır formlar; bir e-postada en çok on dosya.',
+    additionalPlans: 'Ek planlar',
+    additionalPlansHint: 'Rehberlik, kulüp, kurs planları ve BEP.',
+    requests: 'İstekler',
+    requestsHint: 'İstediğiniz belgeler ve gönderim durumları.',
+  },
+});

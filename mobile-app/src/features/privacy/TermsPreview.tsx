@@ -1,0 +1,3 @@
+export function TermsPreview() {
+  return null;
+}

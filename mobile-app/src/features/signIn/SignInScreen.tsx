@@ -1,0 +1,51 @@
+import type { CodeProof } from '@divit/domain/account/signIn';
+import { Refusal } from '@divit/domain/validation/refusal';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useAction } from '../../hooks/useAction';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { useSession } from '../../providers/session';
+import { TermsPreview } from '../privacy/TermsPreview';
+import { AddressStep } from './AddressStep';
+import { CodeStep } from './CodeStep';
+import { SignInSheet } from './SignInSheet';
+import { signInStrings } from './strings';
+import { useCodeFlow } from './useCodeFlow';
+
+function Steps() {
+  const t = useStrings(signInStrings);
+  const session = useSession();
+  const flow = useCodeFlow(session.server, '/auth/code');
+  /** A right code for an address that has no account. */
+  const [newcomer, setNewcomer] = useState<CodeProof | null>(null);
+  const create = useAction((proof: CodeProof) => session.signIn({ ...proof, createAccount: true }));
+
+  async function signIn(proof: CodeProof) {
+    try {
+      await session.signIn(proof);
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === 'account_missing')) throw error;
+      setNewcomer(proof);
+    }
+  }
+
+  if (!flow.challengeId) return <AddressStep flow={flow} />;
+  if (newcomer?.challengeId !== flow.challengeId) return <CodeStep flow={flow} onCode={signIn} />;
+  return (
+    <>
+      <Notice text={t('accountMissing', { email: flow.email })} />
+      <TermsPreview />
+      <Button label={t('createAccount')} busy={create.busy} onPress={() => create.run(newcomer)} />
+      <Button look="quiet" label={t('otherAddress')} onPress={flow.startOver} />
+    </>
+  );
+}
+
+export function SignInScreen() {
+  return (
+    <SignInSheet>
+      <Steps />
+    </SignInSheet>
+  );
+}

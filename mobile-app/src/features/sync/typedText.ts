@@ -1,0 +1,31 @@
+import { showDay } from '@divit/domain/dates/dayNames';
+import type { Language } from '@divit/domain/i18n/language';
+import type { StringKey } from '@divit/domain/i18n/strings';
+import { dayField, idField } from '@divit/domain/validation/fields';
+import { changeStrings } from './strings';
+
+const CODED_FIELDS = ['status', 'mark'];
+const BOOKKEEPING = [
+  'id',
+  'kind',
+  'type',
+  'form',
+  'mode',
+  'term',
+  'meetingType',
+  'position',
+  'createdAt',
+];
+
+/** All that a teacher entered in a change, so that a refusal loses none of it. */
+export function typedText(value: unknown, language: Language, field = ''): string[] {
+  if (value === null || value === '' || BOOKKEEPING.includes(field)) return [];
+  if (typeof value === 'number') return [String(value)];
+  if (typeof value === 'object') {
+    return Object.entries(value).flatMap(([name, inner]) => typedText(inner, language, name));
+  }
+  if (typeof value !== 'string' || idField.safeParse(value).success) return [];
+  if (CODED_FIELDS.includes(field))
+    return [changeStrings.in(language)(value as StringKey<typeof changeStrings>)];
+  return [dayField.safeParse(value).success ? showDay(value) : value];
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { uuid } from 'expo-modules-core';
+import { httpTransport } from './api/httpTransport';
+import { pickDocument } from './files/pickDocument';
+import type { Services } from './services';
+import { socketIoOpener } from './socket/socketIo';
+
+/** The real services that need no phone. */
+export function portableServices(serverUrl: string) {
+  const { locale } = Intl.DateTimeFormat().resolvedOptions();
+  return {
+    serverUrl,
+    transport: httpTransport(serverUrl),
+    openSocket: socketIoOpener(serverUrl),
+    storage: AsyncStorage,
+    pickFile: pickDocument,
+    clock: () => new Date(),
+    newId: uuid.v4,
+    deviceLanguage: locale.startsWith('tr') ? 'tr' : 'en',
+  } satisfies Partial<Services>;
+}

@@ -1,0 +1,38 @@
+import { io } from 'socket.io-client';
+import type { OpenSocket } from './liveSocket';
+
+const ACKNOWLEDGEMENT_MS = 10_000;
+const LONGEST_RECONNECT_MS = 5000;
+
+export function socketIoOpener(serverUrl: string): OpenSocket {
+  return ({ handshake, onUp, onDown }) => {
+    const socket = io(serverUrl, {
+      // With no polling, any of the server's processes can take the connection.
+      transports: ['websocket'],
+      forceNew: true,
+      reconnectionDelayMax: LONGEST_RECONNECT_MS,
+      extraHeaders: { authorization: `Bearer ${handshake().token}` },
+      auth: (give) => give(handshake()),
+    });
+    let retry: ReturnType<typeof setTimeout> | undefined;
+
+    function noteDown() {
+      onDown(!socket.active);
+      // Socket.IO gives up when it is turned away, though the server may only have lost its database.
+      if (!socket.active) retry = setTimeout(() => socket.connect(), LONGEST_RECONNECT_MS);
+    }
+    socket.on('connect', onUp).on('disconnect', noteDown).on('connect_error', noteDown);
+
+    return {
+      on(event, listener) {
+        socket.on(event, listener);
+        return () => void socket.off(event, listener);
+      },
+      ask: (event, payload) => socket.timeout(ACKNOWLEDGEMENT_MS).emitWithAck(event, payload),
+      close() {
+        socket.off().disconnect();
+        clearTimeout(retry);
+      },
+    };
+  };
+}

@@ -1,0 +1,14 @@
+/** The part of AsyncStorage that the app uses. */
+export type KeyValueStore = {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+};
+
+/** Holds the token. */
+export type Vault = {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+};
