@@ -1,0 +1,3 @@
+import type { MemoryRoutes } from './state';
+
+export const rosterRoutes: MemoryRoutes = {};

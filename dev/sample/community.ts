@@ -1,0 +1,3 @@
+import type { SharedSampler } from './sampler';
+
+export const addSampleCommunity: SharedSampler = async () => undefined;

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { starterContent } from '@divit/backend/content/starterContent';
+import type { Profile } from '@divit/domain/account/profile';
+import type { Day } from '@divit/domain/dates/days';
+import { localize } from '@divit/domain/i18n/language';
+import { applyEdit, type RecordEdit } from '@divit/domain/records/applyEdit';
+import { RecordSet } from '@divit/domain/records/recordSet';
+import type { Edit } from '@divit/domain/sync/protocol';
+import { httpTransport } from '@divit/mobile-app/src/lib/api/httpTransport';
+import { serverCalls } from '@divit/mobile-app/src/lib/api/serverCalls';
+import { sampleClasses } from './classes';
+import { sampleClassroom } from './classroom';
+import { addSampleCommunity } from './community';
+import { TEST_LOGINS } from './logins';
+import { addSampleOutcomes } from './outcomes/index';
+import { samplePupilRecords } from './pupils';
+import { seededRandom } from './random';
+import { sampleSchoolWeek } from './school';
+import { sampleScoring } from './scoring';
+
+const SAMPLERS = [
+  sampleClasses,
+  sampleClassroom,
+  sampleScoring,
+  samplePupilRecords,
+  sampleSchoolWeek,
+];
+
+type TokenFor = (email: string, isAdmin: boolean) => Promise<string> | string;
+
+/** The sample teacher's records, as of a day. */
+export function sampleEdits(today: Day): Edit[] {
+  const records = new RecordSet();
+  const context = {
+    today,
+    now: new Date(today),
+    content: localize(starterContent(), 'tr'),
+    newId: randomUUID,
+  };
+  return SAMPLERS.flatMap((sampler, seed) => {
+    const edits = sampler({ ...context, records, random: seededRandom(seed + 1) });
+    for (const edit of edits) applyEdit(records, edit as RecordEdit, context);
+    return edits;
+  });
+}
+
+/** Makes the test logins and their data, unless an earlier start has. */
+export async function addSampleData(
+  serverUrl: string,
+  today: Day,
+  tokenFor: TokenFor,
+): Promise<void> {
+  async function logIn(who: keyof typeof TEST_LOGINS) {
+    const token = await tokenFor(TEST_LOGINS[who].email, who === 'admin');
+    const credentials = {
+      token: () => token,
+      onRenewed: () => undefined,
+      onRejected: () => undefined,
+    };
+    const calls = serverCalls(httpTransport(serverUrl), () => 'en', credentials);
+    const { id, displayName } = await calls.get<Profile>('/me');
+    if (!displayName) await calls.send('PUT', '/me', TEST_LOGINS[who].profile);
+    return { ...calls, id, token, isNew: !displayName };
+  }
+
+  const logins = {
+    teacher: await logIn('teacher'),
+    colleague: await logIn('colleague'),
+    admin: await logIn('admin'),
+  };
+  if (logins.admin.isNew) {
+    await addSampleOutcomes(logins, serverUrl);
+    await addSampleCommunity(logins, serverUrl);
+  }
+  if (logins.teacher.isNew) {
+    const changes = sampleEdits(today).map((edit, seq) => ({ ...edit, seq }));
+    while (changes.length > 0) {
+      await logins.teacher.send('POST', '/sync', {
+        launchId: randomUUID(),
+        changes: changes.splice(0, 2000),
+      });
+    }
+  }
+  await Promise.all(Object.values(logins).map((login) => login.send('POST', '/auth/signout')));
+}

@@ -1,0 +1,3 @@
+import type { SharedSampler } from '../sampler';
+
+export const addSampleOutcomes: SharedSampler = async () => undefined;

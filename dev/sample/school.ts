@@ -1,0 +1,3 @@
+import type { Sampler } from './sampler';
+
+export const sampleSchoolWeek: Sampler = () => [];

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  globalSetup: './test/browser/support/buildApp.ts',
+  reporter: 'list',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions: chromiumOptions(), actionTimeout: 15_000 },
+});
