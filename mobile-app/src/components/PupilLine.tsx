@@ -10,6 +10,9 @@ type Named = Pick<Pupil, 'number' | 'fullName'>;
 /** Two students can share a name, so pickers and labels give the number too. */
 export const pupilLabel = ({ number, fullName }: Named): string => `${number} ${fullName}`;
 
+export const pupilChoices = (pupils: readonly Pupil[]) =>
+  pupils.map((pupil) => ({ value: pupil.id, label: pupilLabel(pupil) }));
+
 export function NumberDisc({ number }: { number: number }) {
   return (
     <View style={useStyles().disc}>

@@ -1,5 +1,94 @@
+import { showDay } from '@divit/domain/dates/dayNames';
+import {
+  interviewModeName,
+  interviewsOfClass,
+  type PupilInterview,
+} from '@divit/domain/pupils/interviews';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button, GlyphButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { LongList } from '../../components/LongList';
+import { NoStudentsCard } from '../../components/NoStudentsCard';
+import { pupilLabel, PupilLine } from '../../components/PupilLine';
+import { EmptyCard } from '../../components/States';
+import { Tappable } from '../../components/Tappable';
+import { useRecords } from '../../hooks/useRecords';
+import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { openPaper } from '../papers/openPaper';
+import { interviewStrings } from './strings';
 
-export function InterviewsSection(_props: { schoolClass: SchoolClass }) {
-  return null;
+function InterviewCard({
+  interview: { id, pupil, date, topic, mode, followUpDate },
+}: {
+  interview: PupilInterview;
+}) {
+  const t = useStrings(interviewStrings);
+  const { classId } = pupil;
+  const name = `${pupilLabel(pupil)}, ${topic}`;
+  return (
+    <Card>
+      <Row top>
+        <Tappable
+          label={t('open', { name })}
+          onPress={() => router.push(`/interview?classId=${classId}&id=${id}`)}
+          style={styles.summary}
+        >
+          <PupilLine pupil={pupil} hint={topic} />
+          <Row gap={6} wrap>
+            <Badge
+              tone="neutral"
+              text={`${showDay(date)} · ${interviewModeName(mode, useLanguage())}`}
+            />
+            {followUpDate !== null && (
+              <Badge icon="clock" text={t('followUpOn', { date: showDay(followUpDate) })} />
+            )}
+          </Row>
+        </Tappable>
+        <GlyphButton
+          icon="printer"
+          label={t('print', { name })}
+          onPress={() => openPaper('interviewForm', { classId, interviewId: id })}
+        />
+      </Row>
+    </Card>
+  );
 }
+
+export function InterviewsSection({ schoolClass: { id: classId } }: { schoolClass: SchoolClass }) {
+  const t = useStrings(interviewStrings);
+  const hasStudents = useRecords((records) => records.under('students', classId).length > 0);
+  const interviews = useRecords((records) => interviewsOfClass(records, classId).reverse());
+  if (!hasStudents) return <NoStudentsCard />;
+
+  const add = { label: t('add'), onPress: () => router.push(`/interview?classId=${classId}`) };
+  const blank = {
+    label: t('blank'),
+    onPress: () => openPaper('interviewForm', { classId, blank: true }),
+  };
+  return (
+    <LongList
+      items={interviews}
+      keyOf={({ id }) => id}
+      row={(interview) => <InterviewCard interview={interview} />}
+      header={
+        interviews.length > 0 && (
+          <Row wrap>
+            <Button grow icon="plus" {...add} />
+            <Button grow look="secondary" icon="printer" {...blank} />
+          </Row>
+        )
+      }
+      empty={
+        <EmptyCard icon="message-square" title={t('none')} message={t('noneMessage')} action={add}>
+          <Button look="quiet" icon="printer" {...blank} />
+        </EmptyCard>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1, gap: 8 } });

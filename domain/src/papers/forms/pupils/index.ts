@@ -1,1 +1,4 @@
-export const pupilForms = {};
+import { heightWeight } from './heightWeight';
+import { interviewForm } from './interviewForm';
+
+export const pupilForms = { heightWeight, interviewForm };

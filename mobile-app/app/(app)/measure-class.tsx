@@ -1,0 +1,1 @@
+export { MeasureClassScreen as default } from '../../src/features/health/MeasureClassScreen';
