@@ -246,9 +246,12 @@ CREATE TABLE "seating_plans" (
 	"owner_id" uuid NOT NULL,
 	"bucket" text NOT NULL,
 	"class_id" uuid NOT NULL,
-	"blocks" integer NOT NULL,
-	"rows" integer NOT NULL,
+	"blocks" integer,
+	"rows" integer,
+	"desk_size" integer NOT NULL,
+	"door_side" text NOT NULL,
 	"seats" jsonb NOT NULL,
+	"picked" jsonb NOT NULL,
 	CONSTRAINT "seating_plans_key" PRIMARY KEY("owner_id","class_id")
 );
 --> statement-breakpoint

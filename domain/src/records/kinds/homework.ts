@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { idField, mondayField, nameField, wholeField } from '../../validation/fields';
 import type { KindDefinition, Stamped } from '../definition';
 
+export const LAST_POSITION = 100_000;
+
 export const homeworkItemFields = z.object({
   id: idField,
   classId: idField,
   weekStart: mondayField,
   title: nameField(200),
   /** Orders the columns of a week. */
-  position: wholeField(0, 100_000).default(0),
+  position: wholeField(0, LAST_POSITION).default(0),
 });
 export type HomeworkItem = Stamped<z.output<typeof homeworkItemFields>>;
 

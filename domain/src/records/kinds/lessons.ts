@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { idField, schoolYearField, wholeField } from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
+export const LAST_SCHOOL_DAY = 5;
 export const LAST_PERIOD = 12;
 
 /** One cell of the weekly timetable. */
 export const lessonFields = z.object({
   academicYear: schoolYearField,
-  day: wholeField(1, 5),
+  day: wholeField(1, LAST_SCHOOL_DAY),
   period: wholeField(1, LAST_PERIOD),
   classId: idField,
 });

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { dayField, idField, wholeField } from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
+export const MOST_IN_A_DAY = 99;
+
 /** One student's pluses and minuses on one day. */
 export const participationFields = z.object({
   studentId: idField,
   date: dayField,
-  plus: wholeField(0, 99).default(0),
-  minus: wholeField(0, 99).default(0),
+  plus: wholeField(0, MOST_IN_A_DAY).default(0),
+  minus: wholeField(0, MOST_IN_A_DAY).default(0),
 });
 export type Participation = z.output<typeof participationFields>;
 

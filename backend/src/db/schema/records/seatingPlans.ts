@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { cellColumns, ownKey, underRecord } from '../../columns';
 import { classes } from './classes';
 
@@ -7,9 +7,12 @@ export const seatingPlans = pgTable(
   {
     ...cellColumns(),
     classId: uuid().notNull(),
-    blocks: integer().notNull(),
-    rows: integer().notNull(),
+    blocks: integer(),
+    rows: integer(),
+    deskSize: integer().notNull(),
+    doorSide: text().notNull(),
     seats: jsonb().notNull(),
+    picked: jsonb().notNull(),
   },
   (table) => [
     ...ownKey('seating_plans', table, table.classId),

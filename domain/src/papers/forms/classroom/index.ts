@@ -1,1 +1,6 @@
-export const classroomForms = {};
+import { checklist } from './checklist';
+import { homeworkSummary } from './homeworkSummary';
+import { seatingPlan } from './seatingPlan';
+import { timetable } from './timetable';
+
+export const classroomForms = { checklist, homeworkSummary, seatingPlan, timetable };
