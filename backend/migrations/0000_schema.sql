@@ -72,6 +72,7 @@ CREATE TABLE "assessments" (
 	"title" text NOT NULL,
 	"date" date NOT NULL,
 	"participants" jsonb,
+	"measures" text NOT NULL,
 	CONSTRAINT "assessments_key" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint

@@ -14,6 +14,7 @@ export const assessments = pgTable(
     title: text().notNull(),
     date: day().notNull(),
     participants: jsonb(),
+    measures: text().notNull(),
   },
   (table) => [
     ...ownKey('assessments', table, table.id),

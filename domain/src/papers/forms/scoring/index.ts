@@ -1,1 +1,5 @@
-export const scoringForms = {};
+import { examAnalysis } from './examAnalysis';
+import { scoreForms } from './scoreForms';
+import { scoreSheet } from './scoreSheet';
+
+export const scoringForms = { scoreSheet, scoreForms, examAnalysis };

@@ -1,0 +1,58 @@
+import type { OfficialEntry } from '../content/officialCalendar';
+import type { Day } from '../dates/days';
+import { termHalves } from '../dates/schoolWeeks';
+import type { Language } from '../i18n/language';
+import { defineStrings } from '../i18n/strings';
+import type { Assessment, AssessmentKind } from '../records/kinds/assessments';
+import type { RecordReader } from '../records/recordSet';
+import { compareText } from '../text/text';
+
+const LAST_MIDDLE_GRADE = 8;
+
+const strings = defineStrings('assessmentNames', {
+  en: {
+    performance: 'Term {{term}} Performance Task {{number}}',
+    classwork: 'Term {{term}} Class Participation {{number}}',
+    project: 'Term {{term}} Project {{number}}',
+    exam: 'Term {{term}} Exam {{number}}',
+  },
+  tr: {
+    performance: '{{term}}. Dönem {{number}}. Performans Çalışması',
+    classwork: '{{term}}. Dönem {{number}}. Ders Etkinliklerine Katılım',
+    project: '{{term}}. Dönem {{number}}. Proje',
+    exam: '{{term}}. Dönem {{number}}. Sınav',
+  },
+});
+
+type Source = { records: RecordReader; content: { calendar: readonly OfficialEntry[] } };
+
+/** An assessment, or one that is about to be made and has no id yet. */
+type Planned = Pick<Assessment, 'classId' | 'kind' | 'date'> & { id?: string };
+
+export function byDateHeld(a: Assessment, b: Assessment): number {
+  return compareText(a.date, b.date) || compareText(a.title, b.title) || compareText(a.id, b.id);
+}
+
+/** Its term, and which of its kind it is in that term. */
+export function placeInYear({ records, content }: Source, { id, classId, kind, date }: Planned) {
+  const { academicYear } = records.need('classes', classId);
+  const secondTerm = termHalves(content.calendar, academicYear)[2];
+  const termOf = (day: Day) => (day < secondTerm.from ? 1 : 2);
+  const upToItsDay = records
+    .under('assessments', classId)
+    .filter((one) => one.kind === kind && one.date <= date && termOf(one.date) === termOf(date))
+    .sort(byDateHeld);
+  const at = upToItsDay.findIndex((one) => one.id === id);
+  return { term: termOf(date), number: 1 + (at < 0 ? upToItsDay.length : at) };
+}
+
+/** Up to grade 8 the regulation knows no performance task, only taking part in class. */
+function officialKind(kind: AssessmentKind, grade: number) {
+  return kind === 'performance' && grade >= 1 && grade <= LAST_MIDDLE_GRADE ? 'classwork' : kind;
+}
+
+/** 1. Dönem 2. Performans Çalışması: how papers name it, and the title suggested for a new one. */
+export function officialName(source: Source, planned: Planned, language: Language): string {
+  const { grade } = source.records.need('classes', planned.classId);
+  return strings.in(language)(officialKind(planned.kind, grade), placeInYear(source, planned));
+}
