@@ -60,6 +60,27 @@ CREATE TABLE "installed_starters" (
 	"id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "library_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text NOT NULL,
+	"description" text NOT NULL,
+	"description_en" text NOT NULL,
+	"category" text NOT NULL,
+	"tags" text[] NOT NULL,
+	"tags_en" text[] NOT NULL,
+	"extension" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"personalised" boolean NOT NULL,
+	"content" "bytea",
+	"removed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "library_revision" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"tag" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"owner_id" uuid NOT NULL,
 	"bucket" text NOT NULL,
@@ -217,8 +238,11 @@ CREATE TABLE "meeting_drafts" (
 	"meeting_type" text NOT NULL,
 	"term" text NOT NULL,
 	"date" date,
+	"time" text NOT NULL,
 	"place" text NOT NULL,
-	"attendees" jsonb NOT NULL,
+	"chair" text NOT NULL,
+	"attendees" jsonb,
+	"agenda" jsonb,
 	CONSTRAINT "meeting_drafts_key" PRIMARY KEY("owner_id","meeting_type","term")
 );
 --> statement-breakpoint

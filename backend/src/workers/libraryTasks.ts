@@ -1,1 +1,3 @@
-export const libraryTasks = {};
+import { docxHasPlaceholders, fillDocx } from '../files/docxPlaceholders';
+
+export const libraryTasks = { docxHasPlaceholders, fillDocx };

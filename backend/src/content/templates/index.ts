@@ -1,3 +1,4 @@
 import type { Starters } from '../starters';
+import { planNoteTemplates } from './planNote';
 
-export const starterTemplates: Starters<'templates'> = {};
+export const starterTemplates: Starters<'templates'> = { ...planNoteTemplates };

@@ -1,21 +1,79 @@
 import { z } from 'zod';
-import { dayField, lineField, nameField } from '../../validation/fields';
+import { defineStrings } from '../../i18n/strings';
+import {
+  because,
+  dayField,
+  idField,
+  lineField,
+  nameField,
+  proseField,
+} from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
 export const MEETING_TYPES = ['subjectGroup', 'classBoard', 'parents'] as const;
 export const MEETING_TERMS = ['first', 'second', 'yearEnd'] as const;
+export const MAX_AGENDA_ITEMS = 40;
+export const MAX_ATTENDEES = 60;
 
-export const meetingDraftFields = z.object({
+const strings = defineStrings('meetingDraftRules', {
+  en: { time: 'Write the time like 14:30.', twice: 'An agenda item can be listed only once.' },
+  tr: {
+    time: 'Saati 14.30 biçiminde yazın.',
+    twice: 'Bir gündem maddesi yalnızca bir kez yer alabilir.',
+  },
+});
+
+export const meetingKindSchema = z.object({
   meetingType: z.enum(MEETING_TYPES),
   term: z.enum(MEETING_TERMS),
+});
+export type MeetingKind = z.output<typeof meetingKindSchema>;
+
+/** A school returns minutes in which an item was never discussed, so `text` is required. */
+export const agendaWordingSchema = z.object({
+  title: nameField(200),
+  text: proseField(3000).min(1),
+  /** One decision to a line. */
+  decision: proseField(1000),
+});
+export type AgendaWording = z.output<typeof agendaWordingSchema>;
+
+/** With no wording of her own, `id` names a template, and the item follows that template. */
+const agendaEntrySchema = z.object({
+  id: idField,
+  wording: agendaWordingSchema.nullable().default(null),
+});
+export type AgendaEntry = z.output<typeof agendaEntrySchema>;
+
+export const meetingDraftFields = meetingKindSchema.extend({
   date: dayField.nullable().default(null),
+  time: lineField(5)
+    .refine(
+      (time) => /^(([01]?\d|2[0-3])[.:][0-5]\d)?$/.test(time),
+      because(strings.phrase('time')),
+    )
+    .default(''),
   place: lineField(120).default(''),
-  attendees: z.array(nameField(100)).max(100).default([]),
+  /** Empty when she chairs the meeting herself. */
+  chair: lineField(100).default(''),
+  /** Null stands for the colleagues in her profile. */
+  attendees: z.array(nameField(100)).max(MAX_ATTENDEES).nullable().default(null),
+  /** Null stands for the sample's agenda. */
+  agenda: z
+    .array(agendaEntrySchema)
+    .min(1)
+    .max(MAX_AGENDA_ITEMS)
+    .refine(
+      (entries) => new Set(entries.map(({ id }) => id)).size === entries.length,
+      because(strings.phrase('twice')),
+    )
+    .nullable()
+    .default(null),
 });
 export type MeetingDraft = z.output<typeof meetingDraftFields>;
 
 export const meetingDraftKind: KindDefinition<typeof meetingDraftFields, MeetingDraft> = {
   fields: meetingDraftFields,
   cellKey: ['meetingType', 'term'],
-  shelf: () => 'meetings',
+  shelf: ({ meetingType }) => meetingType,
 };

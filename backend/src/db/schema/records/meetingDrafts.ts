@@ -8,8 +8,11 @@ export const meetingDrafts = pgTable(
     meetingType: text().notNull(),
     term: text().notNull(),
     date: day(),
+    time: text().notNull(),
     place: text().notNull(),
-    attendees: jsonb().notNull(),
+    chair: text().notNull(),
+    attendees: jsonb(),
+    agenda: jsonb(),
   },
   (table) => [
     ...ownKey('meeting_drafts', table, table.meetingType, table.term),

@@ -1,1 +1,3 @@
-export const meetingForms = {};
+import { groupReport } from './groupReport';
+
+export const meetingForms = { groupReport };

@@ -1,0 +1,64 @@
+import {
+  fillPlaceholders,
+  PLACEHOLDER,
+  placeholderFault,
+  type PlaceholderValues,
+} from '@divit/domain/content/placeholders';
+import { badField } from '@divit/domain/validation/refusal';
+import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
+import { unpackDocx } from './docxParts';
+
+const PART_WITH_TEXT = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
+const PARAGRAPH_EDGE = /(?=<w:p[ >]|<\/w:p>)/;
+const RUN_TEXT = /<w:t(?: [^<>]*)?>([^<]*)<\/w:t>/g;
+
+const asXmlText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
+const textOf = (paragraph: string) =>
+  Array.from(paragraph.matchAll(RUN_TEXT), ([, text]) => text).join('');
+
+const paragraphsByPart = (parts: Unzipped) =>
+  Object.entries(parts)
+    .filter(([name]) => PART_WITH_TEXT.test(name))
+    .map(([name, xml]) => ({ name, paragraphs: strFromU8(xml).split(PARAGRAPH_EDGE) }));
+
+/**
+ * Word cuts text into runs wherever typing paused or the spell checker looked, so a placeholder may
+ * lie across several. Its value goes into the run where it starts, and takes that run's formatting.
+ */
+function fillParagraph(paragraph: string, values: PlaceholderValues): string {
+  const text = textOf(paragraph);
+  const found = [...text.matchAll(PLACEHOLDER)];
+  if (found.length === 0) return paragraph;
+
+  const letters = text.split('');
+  for (const { 0: placeholder, index } of found) {
+    letters.fill('', index, index + placeholder.length);
+    letters[index] = asXmlText(fillPlaceholders(placeholder, values));
+  }
+
+  let end = 0;
+  return paragraph.replace(RUN_TEXT, (_, run: string) => {
+    end += run.length;
+    return `<w:t xml:space="preserve">${letters.slice(end - run.length, end).join('')}</w:t>`;
+  });
+}
+
+/** Refuses a file that is no Word document, or one with a placeholder that could not be filled. */
+export function docxHasPlaceholders(bytes: Uint8Array): boolean {
+  const texts = paragraphsByPart(unpackDocx(bytes)).flatMap(({ paragraphs }) =>
+    paragraphs.map(textOf),
+  );
+  const placeholders = texts.flatMap((text) => text.match(PLACEHOLDER) ?? []);
+  const fault = placeholderFault(placeholders.join(''));
+  if (fault) throw badField('file', fault);
+  return placeholders.length > 0;
+}
+
+export function fillDocx({ bytes, values }: { bytes: Uint8Array; values: PlaceholderValues }) {
+  const parts = unpackDocx(bytes);
+  for (const { name, paragraphs } of paragraphsByPart(parts)) {
+    parts[name] = strToU8(paragraphs.map((paragraph) => fillParagraph(paragraph, values)).join(''));
+  }
+  return zipSync(parts, { level: 3 });
+}

@@ -1,0 +1,121 @@
+import { showDay } from '../../../dates/dayNames';
+import { decisionsOf } from '../../../meetings/agenda';
+import { meetingOf, type Meeting } from '../../../meetings/meeting';
+import { MEETING_TERMS, meetingKindSchema } from '../../../records/kinds/meetingDrafts';
+import { capitals, cleanLine } from '../../../text/text';
+import { gradeField, idField, LAST_GRADE, subjectField } from '../../../validation/fields';
+import { defineForm, type PaperOwner } from '../../form';
+import type { Block, Signer } from '../../paper';
+import {
+  classTitle,
+  DOTTED_DATE,
+  DOTTED_LINE,
+  formTeacherSigner,
+  orDots,
+  principalApproval,
+  sheetHead,
+  signedName,
+} from '../../parts';
+import { parentsCircular } from './parentsCircular';
+import { minutesStrings as strings } from './strings';
+
+/** Places to sign when she has named no one. */
+const UNNAMED_MEMBERS = ['', ''];
+
+function namesOf({ language }: PaperOwner, { circle, draft: { meetingType, term } }: Meeting) {
+  const t = strings.in(language);
+  const ofGroup = meetingType === 'subjectGroup';
+  const rest = t(meetingType, { term: t(ofGroup ? `group.${term}` : term) });
+  const className = circle.schoolClass?.name ?? '';
+  const who = ofGroup ? circle.subject : className && t('ofClass', { name: className });
+  const heading = ofGroup
+    ? orDots(capitals(circle.subject, language))
+    : classTitle({ name: orDots(className) }, language);
+  return { name: cleanLine(`${who} ${rest}`), title: `${heading} ${capitals(rest, language)}` };
+}
+
+function factBlocks({ language }: PaperOwner, { draft, chair, members }: Meeting): Block[] {
+  const t = strings.in(language);
+  const unnamed = members.length === 0 ? [DOTTED_LINE] : [];
+  const others = draft.meetingType === 'parents' ? [t('parentsPresent')] : unnamed;
+  return [
+    {
+      type: 'facts',
+      facts: [
+        { label: t('number'), value: String(MEETING_TERMS.indexOf(draft.term) + 1) },
+        { label: t('date'), value: draft.date ? showDay(draft.date) : DOTTED_DATE },
+        { label: t('time'), value: orDots(draft.time) },
+        { label: t('place'), value: orDots(draft.place) },
+        { label: t('chair'), value: orDots(chair) },
+        { label: t('present'), value: [chair, ...members, ...others].filter(Boolean).join(', ') },
+      ],
+    },
+  ];
+}
+
+function agendaBlocks({ language }: PaperOwner, { agenda }: Meeting): Block[] {
+  const t = strings.in(language);
+  const numbered = (items: string[]): Block => ({
+    type: 'list',
+    numbered: true,
+    items: items.length > 0 ? items : [DOTTED_LINE],
+  });
+  return [
+    { type: 'heading', text: t('agenda') },
+    numbered(agenda.map(({ title }) => title)),
+    { type: 'heading', text: t('discussion') },
+    ...agenda.flatMap(({ title, text }, index): Block[] => [
+      { type: 'heading', text: `${index + 1}. ${title}` },
+      { type: 'text', text },
+    ]),
+    { type: 'heading', text: t('decisions') },
+    numbered(decisionsOf(agenda)),
+  ];
+}
+
+function signersOf(owner: PaperOwner, { draft, circle, chair, members }: Meeting): Signer[] {
+  const t = strings.in(owner.language);
+  const signer = (name: string, role: string) => ({ name: signedName(name, owner.language), role });
+  const member = (name: string) => signer(name, t('member'));
+
+  if (draft.meetingType === 'parents') {
+    const host = draft.chair
+      ? signer(chair, t('chair'))
+      : formTeacherSigner(owner, circle.grade ?? LAST_GRADE);
+    return [host, ...members.map(member), signer('', t('parentsVoice'))];
+  }
+  return [
+    signer(chair, t(draft.meetingType === 'subjectGroup' ? 'groupChair' : 'boardChair')),
+    ...(members.length > 0 ? members : UNNAMED_MEMBERS).map(member),
+  ];
+}
+
+export const groupReport = defineForm({
+  params: meetingKindSchema.extend({
+    subject: subjectField.optional(),
+    grade: gradeField.optional(),
+    classId: idField.optional(),
+  }),
+  // With no class named, a parents' meeting may still list the students of her only one.
+  classes: ({ meetingType, classId }) => {
+    if (meetingType !== 'parents') return [];
+    return classId ? [classId] : 'all';
+  },
+  build(source, choice) {
+    const meeting = meetingOf(source, choice);
+    const { name, title } = namesOf(source, meeting);
+    return {
+      name: `${meeting.year} ${name}`,
+      language: source.language,
+      sheets: [
+        {
+          orientation: 'portrait',
+          ...sheetHead(source, meeting.year, title),
+          blocks: [...factBlocks(source, meeting), ...agendaBlocks(source, meeting)],
+          signatures: { signers: signersOf(source, meeting), approval: principalApproval(source) },
+        },
+        ...(choice.meetingType === 'parents' ? [parentsCircular(source, meeting)] : []),
+      ],
+    };
+  },
+});
