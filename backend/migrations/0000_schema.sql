@@ -81,6 +81,26 @@ CREATE TABLE "library_revision" (
 	"tag" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "outcomes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"course" text NOT NULL,
+	"position" integer NOT NULL,
+	"subject" text NOT NULL,
+	"grade" integer NOT NULL,
+	"unit" text NOT NULL,
+	"topic" text NOT NULL,
+	"week" integer,
+	"week_end" integer,
+	"hours" integer,
+	"code" text NOT NULL,
+	"text" text NOT NULL,
+	"process_components" text NOT NULL,
+	"assessment" text NOT NULL,
+	"social_emotional" text NOT NULL,
+	"values" text NOT NULL,
+	"literacy" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"owner_id" uuid NOT NULL,
 	"bucket" text NOT NULL,
@@ -129,6 +149,7 @@ CREATE TABLE "course_plans" (
 	"weekly_hours" integer,
 	"methods" text NOT NULL,
 	"materials" text NOT NULL,
+	"moves" jsonb NOT NULL,
 	CONSTRAINT "course_plans_key" PRIMARY KEY("owner_id","grade","subject")
 );
 --> statement-breakpoint
@@ -345,6 +366,7 @@ ALTER TABLE "students" ADD CONSTRAINT "students_class" FOREIGN KEY ("owner_id","
 ALTER TABLE "batches" ADD CONSTRAINT "batches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buckets" ADD CONSTRAINT "buckets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "outcomes_course" ON "outcomes" USING btree ("course","position");--> statement-breakpoint
 CREATE INDEX "assessments_bucket" ON "assessments" USING btree ("bucket","owner_id");--> statement-breakpoint
 CREATE INDEX "assessments_by_class" ON "assessments" USING btree ("class_id","owner_id");--> statement-breakpoint
 CREATE INDEX "calendar_entries_bucket" ON "calendar_entries" USING btree ("bucket","owner_id");--> statement-breakpoint

@@ -1,24 +1,69 @@
 import { z } from 'zod';
-import { outcomeFieldsSchema } from '../../outcomes/outcome';
-import { courseSchema, proseField, wholeField } from '../../validation/fields';
+import { defineStrings } from '../../i18n/strings';
+import { sumOf } from '../../lists';
+import {
+  outcomeFieldsSchema,
+  OUTCOMES_PER_COURSE,
+  planWeekField,
+  weeksInOrder,
+  type OutcomeFields,
+} from '../../outcomes/outcome';
+import { OUTCOME_KEY, type Moves } from '../../plans/placing';
+import { because, courseSchema, proseField, wholeField } from '../../validation/fields';
+import { badField } from '../../validation/refusal';
+import { validationStrings } from '../../validation/strings';
 import type { KindDefinition } from '../definition';
+
+const strings = defineStrings('coursePlanRules', {
+  en: { tooLong: 'Your own outcomes for one course may hold {{limit}} characters in all.' },
+  tr: {
+    tooLong: 'Bir ders için kendi kazanımlarınız toplam en fazla {{limit}} karakter olabilir.',
+  },
+});
+
+export const MOST_WEEKLY_HOURS = 40;
+/** They live on the phone, whose storage is small. */
+export const OWN_OUTCOME_CHARACTERS = 300_000;
+
+export const weeklyHoursField = wholeField(1, MOST_WEEKLY_HOURS);
 
 /** A teacher's own way of teaching one subject and grade. */
 export const coursePlanFields = courseSchema.extend({
-  weeklyHours: wholeField(1, 40).nullable().default(null),
+  weeklyHours: weeklyHoursField.nullable().default(null),
   methods: proseField(2000).default(''),
   materials: proseField(2000).default(''),
+  /** Merged per outcome; null puts one back. */
+  moves: z.record(z.string().regex(OUTCOME_KEY), planWeekField.nullable()).default({}),
 });
-export type CoursePlan = z.output<typeof coursePlanFields>;
+export type CoursePlan = Omit<z.output<typeof coursePlanFields>, 'moves'> & { moves: Moves };
 
 export const coursePlanKind: KindDefinition<typeof coursePlanFields, CoursePlan> = {
   fields: coursePlanFields,
   cellKey: ['grade', 'subject'],
   limit: 500,
+  settle(draft, { previous }) {
+    const moves = Object.entries({ ...previous?.moves, ...draft.moves }).filter(
+      (move): move is [string, number] => move[1] !== null,
+    );
+    if (moves.length > OUTCOMES_PER_COURSE) {
+      const limit = OUTCOMES_PER_COURSE;
+      throw badField('moves', validationStrings.phrase('listTooBig', { limit }));
+    }
+    return { ...draft, moves: Object.fromEntries(moves) };
+  },
 };
 
+const charactersOf = (outcome: OutcomeFields) => Object.values(outcome).join('').length;
+
 export const ownOutcomesFields = courseSchema.extend({
-  outcomes: z.array(outcomeFieldsSchema).min(1).max(2000),
+  outcomes: z
+    .array(outcomeFieldsSchema.check(weeksInOrder))
+    .min(1)
+    .max(OUTCOMES_PER_COURSE)
+    .refine(
+      (outcomes) => sumOf(outcomes.map(charactersOf)) <= OWN_OUTCOME_CHARACTERS,
+      because(strings.phrase('tooLong', { limit: OWN_OUTCOME_CHARACTERS })),
+    ),
 });
 export type OwnOutcomes = z.output<typeof ownOutcomesFields>;
 

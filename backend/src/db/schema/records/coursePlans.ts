@@ -10,6 +10,7 @@ export const coursePlans = pgTable(
     weeklyHours: integer(),
     methods: text().notNull(),
     materials: text().notNull(),
+    moves: jsonb().notNull(),
   },
   (table) => [
     ...ownKey('course_plans', table, table.grade, table.subject),

@@ -1,1 +1,3 @@
-export const planForms = {};
+import { annualPlan } from './annualPlan';
+
+export const planForms = { annualPlan };

@@ -1,0 +1,102 @@
+import { monthName, monthOf, showDay } from '../../../dates/dayNames';
+import type { StringKey } from '../../../i18n/strings';
+import { distinct } from '../../../lists';
+import { outcomeLine, type WordedField } from '../../../outcomes/outcome';
+import { followsOlderCurriculum } from '../../../plans/curriculum';
+import { taughtIn, wordingsOf, type PlanWeek } from '../../../plans/schedule';
+import { assessmentsByWeek } from '../../../plans/weekAssessments';
+import {
+  breakName,
+  continuationNote,
+  occasionsByWeek,
+  planWeekName,
+} from '../../../plans/weekWords';
+import { capitals } from '../../../text/text';
+import type { HeldSource } from '../../form';
+import type { PaperColumn, PaperRow, TableBlock } from '../../paper';
+import { annualPlanStrings as strings } from './annualStrings';
+import type { CourseYear } from './planSource';
+
+type PlanColumn = {
+  name: StringKey<typeof strings>;
+  shape: PaperColumn;
+  lines: (week: PlanWeek) => string[];
+};
+
+function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanColumn[] {
+  const centred = (width: number): PaperColumn => ({ width, align: 'center' });
+  const whereItStarts = (name: WordedField & PlanColumn['name'], shape: PaperColumn) => ({
+    name,
+    shape,
+    lines: ({ starting }: PlanWeek) => wordingsOf(starting, name),
+  });
+  const months = ({ dates }: PlanWeek) =>
+    distinct(dates ? [monthOf(dates.from), monthOf(dates.to)] : []).map((month) =>
+      capitals(monthName(month, language), language),
+    );
+  const weekAndDates = ({ number, through, dates }: PlanWeek) => [
+    planWeekName(number, through, language),
+    ...(dates ? [showDay(dates.from), showDay(dates.to)] : []),
+  ];
+
+  return [
+    { name: 'month', shape: centred(language === 'tr' ? 46 : 56), lines: months },
+    { name: 'week', shape: centred(62), lines: weekAndDates },
+    { name: 'hours', shape: centred(38), lines: () => [String(plan.weeklyHours ?? '')] },
+    { name: 'unit', shape: { weight: 3 }, lines: (week) => wordingsOf(taughtIn(week), 'unit') },
+    { name: 'topic', shape: { weight: 3 }, lines: (week) => wordingsOf(taughtIn(week), 'topic') },
+    {
+      name: followsOlderCurriculum(plan.outcomes) ? 'attainments' : 'outcomes',
+      shape: { weight: 8 },
+      lines: (week) => [continuationNote(week, language), ...week.starting.map(outcomeLine)],
+    },
+    whereItStarts('processComponents', { weight: 6 }),
+    whereItStarts('socialEmotional', { weight: 2.5, rotated: true }),
+    whereItStarts('values', { weight: 2.5, rotated: true }),
+    whereItStarts('literacy', { weight: 2.5, rotated: true }),
+    {
+      name: 'assessment',
+      shape: { width: 82 },
+      lines: assessmentsByWeek(plan, content.calendar, language),
+    },
+    {
+      name: 'occasions',
+      shape: { weight: 3.5 },
+      lines: occasionsByWeek(plan.weeks, content.calendar, language),
+    },
+  ];
+}
+
+/** A row for each teaching week and a band for each holiday. A column with nothing in it is left out. */
+export function annualTable(source: HeldSource, plan: CourseYear): TableBlock {
+  const { language } = source;
+  const { weeks, breaks, weeklyHours: hours } = plan;
+  const t = strings.in(language);
+  const columns = columnsOf(source, plan)
+    .map(({ lines, ...column }) => ({
+      ...column,
+      cells: weeks.map((week) => lines(week).filter(Boolean).join('\n')),
+    }))
+    .filter(({ cells }) => cells.some(Boolean));
+
+  const bandsAfter = (number: number): PaperRow[] =>
+    breaks
+      .filter(({ afterWeek }) => afterWeek === number)
+      .map((rest) => ({
+        band: `${capitals(breakName(rest, language), language)} (${showDay(rest.from)} – ${showDay(rest.to)})`,
+      }));
+  const rows = weeks.flatMap(({ number }, at): PaperRow[] => [
+    columns.map(({ cells }) => cells[at] ?? ''),
+    ...bandsAfter(number),
+  ]);
+  const total = hours
+    ? [{ band: t('total', { weeks: weeks.length, hours, total: weeks.length * hours }) }]
+    : [];
+
+  return {
+    type: 'table',
+    dense: true,
+    columns: columns.map(({ name, shape }) => ({ ...shape, heading: t(name) })),
+    rows: [...bandsAfter(0), ...rows, ...total],
+  };
+}

@@ -1,0 +1,43 @@
+import type { Day } from '@divit/domain/dates/days';
+import { schoolYearOf, type SchoolYear } from '@divit/domain/dates/schoolYear';
+import type { Outcome, OutcomeFields } from '@divit/domain/outcomes/outcome';
+import { coursePlanOf, ownOutcomesOf } from '@divit/domain/plans/ownPlan';
+import { planWeekOn, scheduleYear, taughtIn } from '@divit/domain/plans/schedule';
+import type { Course } from '@divit/domain/validation/fields';
+import { useMemo } from 'react';
+import { useRecords, useSharedContent } from '../../hooks/useRecords';
+import { useServerQuery } from '../../hooks/useServerQuery';
+
+/** The server's outcomes for a course. Once read, they are there with no connection. */
+export function useSharedOutcomes({ subject, grade }: Course, enabled = true) {
+  return useServerQuery<Outcome[]>('/outcomes', { query: { subject, grade }, keep: true, enabled });
+}
+
+/** Her own outcomes for a course, or else the server's. Undefined until those have been read. */
+export function useCourseOutcomes(course: Course) {
+  const own = useRecords((records) => ownOutcomesOf(records, course));
+  const { data, error, refetch } = useSharedOutcomes(course, !own);
+  const outcomes: OutcomeFields[] | undefined = own ?? data;
+  return { outcomes, isOwn: own !== undefined, error, refetch };
+}
+
+/** The course's outcomes laid over a year's weeks, with her moves. */
+export function useCourseSchedule(course: Course, year: SchoolYear) {
+  const { outcomes, ...read } = useCourseOutcomes(course);
+  const { calendar } = useSharedContent();
+  const moves = useRecords((records) => coursePlanOf(records, course).moves);
+  const data = useMemo(
+    () => outcomes && scheduleYear(outcomes, calendar, year, moves),
+    [outcomes, calendar, year, moves],
+  );
+  return { ...read, data };
+}
+
+/** What her plan has for the week of a day. Nothing in a holiday, or while outcomes are unread. */
+export function useWeekOutcomes(course: Course, day: Day): OutcomeFields[] {
+  const { data: schedule } = useCourseSchedule(course, schoolYearOf(day));
+  return useMemo(() => {
+    const week = schedule && planWeekOn(schedule, day);
+    return week ? taughtIn(week) : [];
+  }, [schedule, day]);
+}
