@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { groupInto } from '../lists';
+import type { Outcome } from '../outcomes/outcome';
 import { REQUEST_TYPES, type NewRequest } from '../requests/request';
+import { foldText } from '../text/text';
+import type { Course } from '../validation/fields';
 import { parseOrRefuse } from '../validation/refusal';
-import type { PaperForm } from './form';
+import type { HeldSource, PaperForm } from './form';
 import { classroomForms } from './forms/classroom/index';
 import { meetingForms } from './forms/meetings/index';
 import { planForms } from './forms/plans/index';
@@ -9,6 +13,7 @@ import { pupilForms } from './forms/pupils/index';
 import { rosterForms } from './forms/rosters/index';
 import { schoolForms } from './forms/school/index';
 import { scoringForms } from './forms/scoring/index';
+import type { Paper } from './paper';
 
 const catalogue = {
   ...planForms,
@@ -48,4 +53,25 @@ export function orderOfRequest({ type, params }: NewRequest): PaperOrder {
 
 export function classesOfOrder({ form, params }: PaperOrder): readonly string[] | 'all' {
   return form.classes?.(params) ?? (typeof params.classId === 'string' ? [params.classId] : []);
+}
+
+const keyOfCourse = ({ subject, grade }: Course) => `${grade} ${foldText(subject)}`;
+
+/** The courses whose shared outcomes `buildPaper` must be given, each once. */
+export function coursesOfOrder({ form, params }: PaperOrder, source: HeldSource): Course[] {
+  const courses = (form.courses?.(source, params) ?? []).map(({ subject, grade }) => ({
+    subject,
+    grade,
+  }));
+  return [...new Map(courses.map((course) => [keyOfCourse(course), course])).values()];
+}
+
+export function buildPaper(
+  { form, params }: PaperOrder,
+  source: HeldSource,
+  outcomes: readonly Outcome[],
+): Paper {
+  const byCourse = groupInto(outcomes, keyOfCourse);
+  const sharedOutcomes = (course: Course) => byCourse.get(keyOfCourse(course)) ?? [];
+  return form.build({ ...source, sharedOutcomes }, params);
 }

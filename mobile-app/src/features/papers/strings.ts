@@ -1,0 +1,36 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const paperStrings = defineStrings('paperScreen', {
+  en: {
+    title: 'Preview',
+    previewOf: 'Preview: {{name}}',
+    contents: 'Contents of the form',
+    filled: 'Filled',
+    blank: 'Blank',
+    share: 'Share',
+    email: 'E-mail',
+    emailPlan: 'Send plan by e-mail',
+    emailChecklist: 'E-mail checklist',
+    emailSample: 'Send sample by e-mail',
+    offline: 'You are offline. Print and Share still work, and an e-mail goes out later.',
+    notBuilt: 'This paper could not be prepared',
+    pdfFailed: 'The PDF could not be made',
+    pdfAdvice: 'Nothing has changed. Check that the phone has free space, then try again.',
+  },
+  tr: {
+    title: 'Önizleme',
+    previewOf: 'Önizleme: {{name}}',
+    contents: 'Formun içeriği',
+    filled: 'Dolu',
+    blank: 'Boş',
+    share: 'Paylaş',
+    email: 'E-posta',
+    emailPlan: 'Planı e-postayla gönder',
+    emailChecklist: 'Çizelgeyi e-postayla gönder',
+    emailSample: 'Örneği e-postayla gönder',
+    offline: 'Çevrimdışısınız. Yazdırabilir ve paylaşabilirsiniz; e-posta sonra gönderilir.',
+    notBuilt: 'Bu belge hazırlanamadı',
+    pdfFailed: 'PDF oluşturulamadı',
+    pdfAdvice: 'Hiçbir şey değişmedi. Telefonda boş yer olduğunu kontrol edip yeniden deneyin.',
+  },
+});

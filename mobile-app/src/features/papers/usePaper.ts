@@ -1,0 +1,64 @@
+import type { Outcome } from '@divit/domain/outcomes/outcome';
+import {
+  buildPaper,
+  coursesOfOrder,
+  orderPaper,
+  type FormName,
+  type FormParams,
+} from '@divit/domain/papers/catalogue';
+import type { Paper } from '@divit/domain/papers/paper';
+import { useQueries } from '@tanstack/react-query';
+import type { Read } from '../../components/States';
+import { useOwnProfile, useRecords, useSharedContent } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { useDesk } from '../../providers/session';
+
+function attempt<Data>(make: () => Data): { data?: Data; error?: unknown } {
+  try {
+    return { data: make() };
+  } catch (error) {
+    return { error };
+  }
+}
+
+/** As `usePaper`, for a name and parameters that came from outside, such as a route's. */
+export function useUncheckedPaper(form: unknown, params: unknown): Read<Paper> {
+  const { server } = useDesk();
+  const profile = useOwnProfile();
+  const { language } = profile;
+  const held = { profile, language, today: useToday(), content: useSharedContent(language) };
+
+  const courses = useRecords(
+    (records) =>
+      attempt(() => coursesOfOrder(orderPaper(form, params), { ...held, records })).data ?? [],
+  );
+  const reads = useQueries({
+    queries: courses.map((course) => ({
+      queryKey: ['/outcomes', course],
+      queryFn: () => server.get<Outcome[]>('/outcomes', course),
+      meta: { keep: true },
+    })),
+  });
+  const awaited = reads.filter(({ data }) => data === undefined);
+
+  const built = useRecords((records) => {
+    if (awaited.length > 0) return {};
+    const outcomes = reads.flatMap(({ data }) => data ?? []);
+    return attempt(() => buildPaper(orderPaper(form, params), { ...held, records }, outcomes));
+  });
+
+  return {
+    data: built.data,
+    error: built.error ?? awaited.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(reads.map((read) => read.refetch())),
+  };
+}
+
+/**
+ * Builds a paper from what the phone holds, once any outcomes it needs are read. It is built on
+ * each render, so keep fast-changing state in a component below.
+ */
+export const usePaper: <Name extends FormName>(
+  form: Name,
+  params: FormParams<Name>,
+) => Read<Paper> = useUncheckedPaper;
