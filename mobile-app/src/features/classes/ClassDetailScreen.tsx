@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { SectionTabs } from '../../components/Choices';
+import { GoneScreen } from '../../components/GoneScreen';
+import { Screen } from '../../components/Screen';
+import { useRecords } from '../../hooks/useRecords';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { CLASS_SECTIONS, sectionStrings } from './sections';
+
+export function ClassDetailScreen() {
+  const t = useStrings(sectionStrings);
+  const { classId, section } = useLocalSearchParams<{ classId: string; section?: string }>();
+  const schoolClass = useRecords((records) => records.get('classes', classId));
+  if (!schoolClass) return <GoneScreen />;
+
+  const shown = CLASS_SECTIONS.find(({ key }) => key === section) ?? CLASS_SECTIONS[0];
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={schoolClass.name}
+      subtitle={`${schoolClass.subject} · ${schoolClass.academicYear}`}
+    >
+      <SectionTabs
+        label={t('sections')}
+        choices={CLASS_SECTIONS.map(({ key, icon }) => ({ value: key, icon, label: t(key) }))}
+        value={shown.key}
+        onChange={(chosen) => router.setParams({ section: chosen })}
+      />
+      <shown.Section key={schoolClass.id} schoolClass={schoolClass} />
+    </Screen>
+  );
+}
