@@ -7,8 +7,12 @@ import { memoryStorage, memoryVault, plantToken } from './phoneParts';
  * The app's real session, ledger and sync against a server, with no screens and no socket.
  * `network` is 'up', 'down', or 'losesAnswers', where calls arrive but their answers do not.
  */
-export async function headlessPhone(server, token, storage = memoryStorage()) {
-  const send = httpTransport(server.url);
+export async function headlessPhone(
+  server,
+  token,
+  { storage = memoryStorage(), watched = (send) => send, network = 'up' } = {},
+) {
+  const send = watched(httpTransport(server.url));
   const services = {
     serverUrl: 'https://divit.example.test',
     async transport(call) {
@@ -28,7 +32,7 @@ export async function headlessPhone(server, token, storage = memoryStorage()) {
   };
 
   const phone = {
-    network: 'up',
+    network,
     services,
     storage,
     session: undefined,
