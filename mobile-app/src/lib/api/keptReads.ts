@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryClientConfig, type QueryKey } from '@tanstack/react-query';
 import type { Locker } from '../storage/locker';
 
 const FOLDER = 'reads/';
@@ -6,16 +6,19 @@ const FRESH_MS = 30_000;
 // Reads are a convenience, and must leave most of Android's storage to her own records.
 const KEPT_CHARACTERS = 1_000_000;
 
+/** A read is tried once, connected or not, so that a failure shows with its Retry at once. */
+export const READ_DEFAULTS: QueryClientConfig = {
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: FRESH_MS, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+};
+
 type KeptRead = { key: QueryKey; data: unknown; at: number };
 
 /** A query client whose reads marked `meta.keep` are there after a restart with no connection. */
 export async function openKeptReads(locker: Locker): Promise<QueryClient> {
-  const client = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: FRESH_MS, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
+  const client = new QueryClient(READ_DEFAULTS);
 
   // In the order last read, so the first is the one to let go.
   const kept = new Map<string, { data: unknown; size: number }>();

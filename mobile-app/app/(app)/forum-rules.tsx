@@ -1,0 +1,1 @@
+export { ForumRulesScreen as default } from '../../src/features/privacy/TermsScreens';
