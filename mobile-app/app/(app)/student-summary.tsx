@@ -1,0 +1,1 @@
+export { PupilSummaryScreen as default } from '../../src/features/studentSummary/PupilSummaryScreen';
