@@ -60,6 +60,34 @@ CREATE TABLE "installed_starters" (
 	"id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "forum_postings" (
+	"user_id" uuid NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forum_posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"topic_id" uuid,
+	"author_id" uuid,
+	"category" text DEFAULT 'general' NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"body" text NOT NULL,
+	"words" "tsvector",
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "forum_reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "forum_reports_once" UNIQUE("post_id","reporter_id")
+);
+--> statement-breakpoint
 CREATE TABLE "library_files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"title" text NOT NULL,
@@ -79,6 +107,27 @@ CREATE TABLE "library_files" (
 CREATE TABLE "library_revision" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"tag" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"first_id" uuid,
+	"second_id" uuid,
+	"first_read" integer DEFAULT 0 NOT NULL,
+	"second_read" integer DEFAULT 0 NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_pair" UNIQUE("first_id","second_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_order" UNIQUE("conversation_id","seq")
 );
 --> statement-breakpoint
 CREATE TABLE "outcomes" (
@@ -343,6 +392,15 @@ CREATE TABLE "buckets" (
 --> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_postings" ADD CONSTRAINT "forum_postings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_topic_id_forum_posts_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."forum_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_reports" ADD CONSTRAINT "forum_reports_post_id_forum_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."forum_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_reports" ADD CONSTRAINT "forum_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_id_users_id_fk" FOREIGN KEY ("first_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_id_users_id_fk" FOREIGN KEY ("second_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_class" FOREIGN KEY ("owner_id","class_id") REFERENCES "public"."classes"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_entries" ADD CONSTRAINT "calendar_entries_owner" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_owner" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -366,6 +424,17 @@ ALTER TABLE "students" ADD CONSTRAINT "students_class" FOREIGN KEY ("owner_id","
 ALTER TABLE "batches" ADD CONSTRAINT "batches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buckets" ADD CONSTRAINT "buckets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "forum_postings_user" ON "forum_postings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "forum_topics_by_time" ON "forum_posts" USING btree ("created_at","id") WHERE topic_id is null;--> statement-breakpoint
+CREATE INDEX "forum_topics_by_category" ON "forum_posts" USING btree ("category","created_at","id") WHERE topic_id is null;--> statement-breakpoint
+CREATE INDEX "forum_replies_by_time" ON "forum_posts" USING btree ("topic_id","created_at","id") WHERE topic_id is not null;--> statement-breakpoint
+CREATE INDEX "forum_posts_hidden" ON "forum_posts" USING btree ("created_at","id") WHERE hidden_reason is not null;--> statement-breakpoint
+CREATE INDEX "forum_posts_author" ON "forum_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "forum_posts_words" ON "forum_posts" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "forum_reports_queue" ON "forum_reports" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "forum_reports_reporter" ON "forum_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "conversations_second" ON "conversations" USING btree ("second_id");--> statement-breakpoint
+CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id","conversation_id","seq");--> statement-breakpoint
 CREATE INDEX "outcomes_course" ON "outcomes" USING btree ("course","position");--> statement-breakpoint
 CREATE INDEX "assessments_bucket" ON "assessments" USING btree ("bucket","owner_id");--> statement-breakpoint
 CREATE INDEX "assessments_by_class" ON "assessments" USING btree ("class_id","owner_id");--> statement-breakpoint

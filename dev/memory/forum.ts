@@ -1,3 +1,152 @@
-import type { MemoryRoutes } from './state';
+import { randomUUID } from 'node:crypto';
+import { refuseIfAllowanceSpent } from '@divit/domain/forum/allowance';
+import { refuseIfSuspended, takenId } from '@divit/domain/forum/member';
+import {
+  newReplySchema,
+  newTopicSchema,
+  replyFieldsSchema,
+  topicFilterSchema,
+  topicPatchSchema,
+  type TopicFields,
+} from '@divit/domain/forum/post';
+import { indexWords, searchTerms } from '@divit/domain/forum/search';
+import {
+  asPost,
+  missingPost,
+  opensFor,
+  refuseIfHidden,
+  type StoredPost,
+} from '@divit/domain/forum/storedPost';
+import { parseOrRefuse } from '@divit/domain/validation/refusal';
+import { communityOf, pageAfter } from './communityState';
+import { moderationRoutes } from './moderation';
+import { lookUp, postAt } from './posts';
+import {
+  keptFor,
+  type MemoryAccount,
+  type MemoryCall,
+  type MemoryRoutes,
+  type MemoryState,
+} from './state';
 
-export const forumRoutes: MemoryRoutes = {};
+const postingsOf = keptFor((_: MemoryAccount): Date[] => []);
+
+const shown = ({ state, language }: MemoryCall, post: StoredPost) =>
+  asPost(lookUp(state, post), language);
+
+const listed = ({ state, account }: MemoryCall, topicId: string | null) =>
+  communityOf(state).posts.filter(
+    (post) =>
+      post.topicId === topicId && (!post.hiddenReason || post.authorId === account.profile.id),
+  );
+
+function matches({ title, body }: StoredPost, query: string): boolean {
+  const [words, terms] = [indexWords(`${title} ${body}`), searchTerms(query)];
+  const holds = (stem: string, whole: boolean) =>
+    words.some((word) => (whole ? word === stem : word.startsWith(stem)));
+  return (
+    terms.length > 0 && terms.every(({ stems, whole }) => stems.some((stem) => holds(stem, whole)))
+  );
+}
+
+function openTopic({ state, account, ids: [id = ''] }: MemoryCall): StoredPost {
+  const topic = postAt(state, { id });
+  if (!opensFor(topic, account.profile)) throw missingPost();
+  return topic;
+}
+
+function ownPost({ state, account, ids: [topicId = '', replyId] }: MemoryCall): StoredPost {
+  const post = postAt(state, replyId ? { id: replyId, topicId } : { id: topicId });
+  if (post.authorId !== account.profile.id) throw missingPost();
+  return post;
+}
+
+function publish(
+  call: MemoryCall,
+  { id = randomUUID(), ...fields }: { id?: string; body: string },
+) {
+  const {
+    state,
+    account,
+    ids: [topicId = null],
+  } = call;
+  const { posts } = communityOf(state);
+  const earlier = posts.find((post) => post.id === id);
+  if (earlier?.authorId === account.profile.id && earlier.topicId === topicId)
+    return shown(call, earlier);
+  if (earlier) throw takenId();
+
+  refuseIfSuspended(account.profile);
+  if (topicId) refuseIfHidden(openTopic(call));
+  refuseIfAllowanceSpent(postingsOf(account), state.clock());
+  const post: StoredPost = {
+    category: 'general',
+    title: '',
+    ...fields,
+    id,
+    topicId,
+    authorId: account.profile.id,
+    hiddenReason: null,
+    createdAt: state.clock(),
+    editedAt: null,
+  };
+  postingsOf(account).push(post.createdAt);
+  posts.push(post);
+  return shown(call, post);
+}
+
+function revise(call: MemoryCall, patch: Partial<TopicFields>) {
+  const post = ownPost(call);
+  refuseIfSuspended(call.account.profile);
+  refuseIfHidden(post);
+  return shown(call, Object.assign(post, patch, { editedAt: call.state.clock() }));
+}
+
+function withdraw(call: MemoryCall) {
+  const [{ id }, community] = [ownPost(call), communityOf(call.state)];
+  community.posts = community.posts.filter((post) => post.id !== id && post.topicId !== id);
+  community.reports = community.reports.filter(({ targetPath }) => !targetPath.includes(id));
+  return null;
+}
+
+export const forumRoutes: MemoryRoutes = {
+  'GET /forum/topics'(call) {
+    const { category, q } = parseOrRefuse(topicFilterSchema, call.query);
+    const topics = listed(call, null).filter(
+      (topic) => (!category || topic.category === category) && (!q || matches(topic, q)),
+    );
+    return pageAfter(call, topics.map((topic) => shown(call, topic)).reverse());
+  },
+  'POST /forum/topics': (call) => publish(call, parseOrRefuse(newTopicSchema, call.body)),
+  'GET /forum/topics/:id': (call) => shown(call, openTopic(call)),
+  'PATCH /forum/topics/:id': (call) => revise(call, parseOrRefuse(topicPatchSchema, call.body)),
+  'DELETE /forum/topics/:id': withdraw,
+  'GET /forum/topics/:id/replies': (call) =>
+    pageAfter(
+      call,
+      listed(call, openTopic(call).id).map((reply) => shown(call, reply)),
+    ),
+  'POST /forum/topics/:id/replies': (call) =>
+    publish(call, parseOrRefuse(newReplySchema, call.body)),
+  'PATCH /forum/topics/:id/replies/:replyId': (call) =>
+    revise(call, parseOrRefuse(replyFieldsSchema, call.body)),
+  'DELETE /forum/topics/:id/replies/:replyId': withdraw,
+  ...moderationRoutes,
+};
+
+export function forgetMember(state: MemoryState, userId: string, eraseText: boolean): void {
+  const community = communityOf(state);
+  for (const post of community.posts.filter(({ authorId }) => authorId === userId)) {
+    Object.assign(post, { authorId: null }, eraseText && { title: '', body: '' });
+  }
+  for (const report of community.reports.filter(({ reporterId }) => reporterId === userId)) {
+    Object.assign(report, { reporterId: null, reason: '' });
+  }
+  community.threads = community.threads.filter((thread) => {
+    thread.messages = thread.messages.filter(({ senderId }) => senderId !== userId);
+    return !thread.read.delete(userId) || thread.messages.length > 0;
+  });
+  for (const { profile } of state.accounts.values()) {
+    profile.blocked = profile.blocked.filter((id) => id !== userId);
+  }
+}

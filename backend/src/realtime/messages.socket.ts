@@ -1,4 +1,50 @@
+import { languageSchema } from '@divit/domain/i18n/language';
+import { defineStrings } from '@divit/domain/i18n/strings';
+import { MESSAGE_SEND, outgoingMessageSchema, type Delivery } from '@divit/domain/messages/message';
+import { parseOrRefuse, Refusal } from '@divit/domain/validation/refusal';
 import type { Socket } from 'socket.io';
 import type { Backend } from '../backend';
+import { refusalFor } from '../middleware/refusals';
+import { deliverMessage, MESSAGES_PER_ACCOUNT } from '../services/messages.service';
+import { identifySocket } from './socketCaller';
 
-export function listenForMessages(_backend: Backend, _socket: Socket): void {}
+const strings = defineStrings('messageSocket', {
+  en: { backlog: 'Too many messages were sent at once. Try again in a minute.' },
+  tr: { backlog: 'Aynı anda çok fazla mesaj gönderildi. Bir dakika sonra yeniden deneyin.' },
+});
+
+const socketLanguage = languageSchema.catch('tr');
+
+export function listenForMessages(backend: Backend, socket: Socket): void {
+  const language = socketLanguage.parse(socket.handshake.auth.language);
+  let lastInLine: Promise<unknown> = Promise.resolve();
+  let waiting = 0;
+
+  async function deliver(payload: unknown): Promise<Delivery> {
+    const { account } = await identifySocket(backend, socket);
+    return deliverMessage(backend, account.id, parseOrRefuse(outgoingMessageSchema, payload));
+  }
+
+  /** One at a time, so that messages keep their order even if a client does not wait between them. */
+  async function deliverInTurn(payload: unknown): Promise<Delivery> {
+    if (waiting >= MESSAGES_PER_ACCOUNT.times) {
+      throw new Refusal(429, 'rate_limited', strings.phrase('backlog'));
+    }
+    waiting += 1;
+    const delivery = lastInLine.then(() => deliver(payload)).finally(() => (waiting -= 1));
+    lastInLine = delivery.catch(() => undefined);
+    return delivery;
+  }
+
+  socket.on(MESSAGE_SEND, async (...parts: unknown[]) => {
+    const acknowledge = parts.find((part) => typeof part === 'function');
+    try {
+      const delivery = await deliverInTurn(parts[0]);
+      acknowledge?.(delivery);
+    } catch (error) {
+      const refusal = refusalFor(error, backend.log);
+      acknowledge?.({ error: refusal.describe(language) });
+      if (refusal.status === 401) socket.disconnect(true);
+    }
+  });
+}

@@ -1,23 +1,18 @@
 import type { Server as HttpServer } from 'node:http';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Backend } from '../backend';
 import { refusalFor } from '../middleware/refusals';
 import { listenForMessages } from './messages.socket';
+import { openRelay } from './relay';
 import { accountRoom, sessionRoom } from './rooms';
 import { identifySocket } from './socketCaller';
 
 const MAX_EVENT_BYTES = 64 * 1024;
-// NOTIFY takes under 8,000 bytes, the adapter's own envelope included.
-const NOTIFY_BYTES = 7000;
 
 export function serveSockets(backend: Backend, http: HttpServer): void {
-  const { sockets, db, settings, log } = backend;
-  sockets.adapter(
-    createAdapter(db.$client, {
-      payloadThreshold: NOTIFY_BYTES,
-      errorHandler: (error) => log.warn({ error }, 'the socket adapter failed'),
-    }),
-  );
+  const { sockets, settings, log } = backend;
+  const relay = openRelay(backend);
+  sockets.adapter(relay.adapter);
+  http.once('close', () => void relay.close());
   sockets.attach(http, {
     cors: { origin: settings.BROWSER_ORIGINS },
     maxHttpBufferSize: MAX_EVENT_BYTES,

@@ -1,0 +1,46 @@
+import { UNREAD_UPDATE, type UnreadUpdate } from '@divit/domain/messages/message';
+import { missingRecord } from '@divit/domain/validation/refusal';
+import { and, eq, or, sql, type AnyColumn } from 'drizzle-orm';
+import type { Backend } from '../../backend';
+import type { Database } from '../../db/database';
+import { users } from '../../db/schema/accounts';
+import { conversations, messages } from '../../db/schema/messages';
+import { accountRoom } from '../../realtime/rooms';
+
+const { id, firstId, secondId, firstRead, secondRead } = conversations;
+
+export const hasMember = (userId: string) => or(eq(firstId, userId), eq(secondId, userId));
+
+export const isHers = (conversationId: string, userId: string) =>
+  and(eq(id, conversationId), hasMember(userId));
+
+/** Another pair's conversation is like one that does not exist, for admins too. */
+export function orMissing<Row>([row]: Row[]): Row {
+  if (!row) throw missingRecord();
+  return row;
+}
+
+const bySeat = (userId: string | AnyColumn, ifFirst: AnyColumn, ifSecond: AnyColumn) =>
+  sql`(case when ${firstId} = ${userId} then ${ifFirst} else ${ifSecond} end)`;
+
+export const partnerOf = (userId: string | AnyColumn) => bySeat(userId, secondId, firstId);
+
+/** What the other member wrote past this one's read position. No counter is kept that could drift. */
+export function unreadOf(userId: string | AnyColumn) {
+  const isUnread = and(
+    eq(messages.senderId, partnerOf(userId)),
+    eq(messages.conversationId, id),
+    sql`${messages.seq} > ${bySeat(userId, firstRead, secondRead)}`,
+  );
+  return sql<number>`(select count(*)::int from ${messages} where ${isUnread})`;
+}
+
+export const selectCorrespondent = (db: Database, userId: string) =>
+  db
+    .select({ id: users.id, blocked: users.blocked, acceptsMessages: users.acceptsMessages })
+    .from(users)
+    .where(eq(users.id, userId));
+
+export function announceUnread({ sockets }: Backend, userId: string, update: UnreadUpdate): void {
+  sockets.to(accountRoom(userId)).emit(UNREAD_UPDATE, update);
+}

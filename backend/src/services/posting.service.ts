@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { allowanceStart, refuseIfAllowanceSpent } from '@divit/domain/forum/allowance';
+import { refuseIfSuspended, takenId } from '@divit/domain/forum/member';
+import type { PostAddress, TopicFields } from '@divit/domain/forum/post';
+import {
+  missingPost,
+  opensFor,
+  refuseIfHidden,
+  type ReadPost,
+} from '@divit/domain/forum/storedPost';
+import { and, eq, lte } from 'drizzle-orm';
+import type { Backend } from '../backend';
+import { inTransaction, type Transaction } from '../db/database';
+import { forumPostings, forumPosts } from '../db/schema/forum';
+import { lockAccount } from './accounts.service';
+import { lockPost, readPost, selectPosts } from './forum/postRows';
+import { wordsOfTopic } from './forum/topicSearch';
+
+type NewPost = { id?: string } & (
+  (TopicFields & { topicId: null }) | { body: string; topicId: string }
+);
+
+/** The author's account must be locked. */
+async function spendAllowance(tx: Transaction, userId: string, now: Date): Promise<void> {
+  const hers = eq(forumPostings.userId, userId);
+  await tx.delete(forumPostings).where(and(hers, lte(forumPostings.postedAt, allowanceStart(now))));
+  const postings = await tx.select().from(forumPostings).where(hers);
+  refuseIfAllowanceSpent(
+    postings.map(({ postedAt }) => postedAt),
+    now,
+  );
+  await tx.insert(forumPostings).values({ userId, postedAt: now });
+}
+
+/** The same id again gives the post that it made, and spends nothing. */
+export function publishPost(
+  { db, clock }: Backend,
+  authorId: string,
+  { id = randomUUID(), ...fields }: NewPost,
+): Promise<ReadPost> {
+  return inTransaction(db, async (tx) => {
+    const author = await lockAccount(tx, authorId);
+    const [earlier] = await selectPosts(tx).where(eq(forumPosts.id, id));
+    if (earlier?.authorId === authorId && earlier.topicId === fields.topicId) return earlier;
+
+    refuseIfSuspended(author);
+    if (fields.topicId) {
+      const topic = await lockPost(tx, { id: fields.topicId }, 'key share');
+      if (!opensFor(topic, author)) throw missingPost();
+      refuseIfHidden(topic);
+    }
+    const createdAt = clock();
+    await spendAllowance(tx, authorId, createdAt);
+
+    const words = fields.topicId === null ? wordsOfTopic(fields) : null;
+    const { rowCount } = await tx
+      .insert(forumPosts)
+      .values({ ...fields, id, authorId, words, createdAt })
+      .onConflictDoNothing();
+    if (!rowCount) throw takenId();
+    return readPost(tx, { id, topicId: fields.topicId });
+  });
+}
+
+async function lockOwnPost(tx: Transaction, authorId: string, address: PostAddress) {
+  const post = await lockPost(tx, address);
+  if (post.authorId !== authorId) throw missingPost();
+  return post;
+}
+
+export function revisePost(
+  { db, clock }: Backend,
+  authorId: string,
+  address: PostAddress,
+  patch: Partial<TopicFields>,
+): Promise<ReadPost> {
+  return inTransaction(db, async (tx) => {
+    const author = await lockAccount(tx, authorId);
+    const post = await lockOwnPost(tx, authorId, address);
+    refuseIfSuspended(author);
+    // The admin must review the text that was hidden, not one written since.
+    refuseIfHidden(post);
+    if (Object.keys(patch).length > 0) {
+      const words = post.topicId ? null : wordsOfTopic({ ...post, ...patch });
+      await tx
+        .update(forumPosts)
+        .set({ ...patch, words, editedAt: clock() })
+        .where(eq(forumPosts.id, post.id));
+    }
+    return readPost(tx, address);
+  });
+}
+
+/** A topic takes its replies with it. */
+export function withdrawPost({ db }: Backend, authorId: string, address: PostAddress) {
+  return inTransaction(db, async (tx) => {
+    const { id } = await lockOwnPost(tx, authorId, address);
+    await tx.delete(forumPosts).where(eq(forumPosts.id, id));
+    return null;
+  });
+}

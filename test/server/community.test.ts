@@ -1,0 +1,178 @@
+import { inTransaction } from '@divit/backend/db/database';
+import { forgetMember, writingsOf } from '@divit/backend/services/membership.service';
+import { MESSAGES_PER_ACCOUNT } from '@divit/backend/services/messages.service';
+import { countFrom } from '@divit/domain/lists';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { callerAt } from '../support/caller';
+import {
+  listenAs,
+  pairOn,
+  readAllPages,
+  reportPath,
+  startTopic,
+  textsIn,
+} from '../support/community';
+import { startTestServer } from '../support/server';
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.stop());
+
+test('pages of topics and of search results skip and repeat nothing when times are equal', async () => {
+  const reader = await server.teacher();
+  // The oldest 120 hold a word that only the index can find, behind 2,100 newer ones.
+  await server.query(`
+    insert into forum_posts (id, category, title, body, words, created_at)
+    select gen_random_uuid(), case when n <= 120 then 'plans' else 'parents' end, 'Başlık', 'Metin',
+      case when n <= 120 then 'nadir' else 'yaygin' end::tsvector,
+      case when n <= 120 then '2025-01-01' else '2025-02-01' end::timestamptz
+    from generate_series(1, 2220) n`);
+
+  const listed = await readAllPages(reader, '/forum/topics?category=plans');
+  expect(listed.lengths).toEqual([50, 50, 20]);
+  expect(new Set(listed.items.map(({ id }) => id)).size).toBe(120);
+  expect(await readAllPages(reader, '/forum/topics?q=nadir')).toEqual(listed);
+  expect(await reader.get('/forum/topics?q=yaygın')).toEqual(
+    await reader.get('/forum/topics?category=parents'),
+  );
+  expect((await reader.call('GET', '/forum/topics?cursor=nonsense')).status).toBe(400);
+});
+
+test('a socket survives any payload, and a message with no callback is still delivered', async () => {
+  const { bora, conversation, hers } = await pairOn(server);
+  const odd = [
+    null,
+    7,
+    'text',
+    [],
+    {},
+    Buffer.from('x'),
+    { conversationId: conversation.id, text: { a: 1 } },
+    { conversationId: 'x', text: 'a' },
+  ];
+  for (const payload of odd) {
+    hers.socket.emit('message:send', payload, 'not a callback');
+    expect((await hers.socket.emitWithAck('message:send', payload)).error.code).toBe('invalid');
+  }
+  expect((await hers.socket.emitWithAck('message:send')).error.code).toBe('invalid');
+  hers.socket
+    .emit('error', 'an event that Node treats specially')
+    .emit('unknown')
+    .emit('message:send');
+  hers.socket.emit('message:send', { conversationId: conversation.id, text: 'Sessiz\0' });
+  await hers.say(conversation, 'Sesli');
+  expect(await textsIn(bora, conversation)).toEqual(['Sessiz', 'Sesli']);
+});
+
+test('a flood of messages is refused past the limit, and every one gets its answer', async () => {
+  const { ayse, bora, conversation, hers } = await pairOn(server);
+  const { times } = MESSAGES_PER_ACCOUNT;
+  await hers.say(conversation, '0');
+  await server.query('update rate_limits set points = $1 where key = $2', [
+    times - 2,
+    `messages:${ayse.id}`,
+  ]);
+
+  const answers = await Promise.all(
+    countFrom(1, times + 20).map((n) => hers.say(conversation, String(n))),
+  );
+  expect(answers.filter(({ error }) => error?.code === 'rate_limited')).toHaveLength(times + 18);
+  expect(await textsIn(bora, conversation)).toEqual(['0', '1', '2']);
+});
+
+test('signing out closes that session’s socket and leaves her other phone connected', async () => {
+  const { ayse, conversation, hers } = await pairOn(server);
+  const tablet = await listenAs(callerAt(server.url, await ayse.anotherToken()));
+  await ayse.post('/auth/signout');
+  await expect.poll(() => hers.socket.connected).toBe(false);
+  await expect(ayse.socket()).rejects.toMatchObject({ data: { status: 401 } });
+  expect((await tablet.say(conversation, 'Tabletten')).status).toBe('sent');
+});
+
+test('a socket whose session has ended unannounced can send nothing', async () => {
+  const { ayse, bora, conversation, hers } = await pairOn(server);
+  await server.query('delete from sessions where user_id = $1', [ayse.id]);
+  expect(await hers.say(conversation, 'Merhaba')).toHaveProperty('error');
+  await expect.poll(() => hers.socket.connected).toBe(false);
+  expect(await textsIn(bora, conversation)).toEqual([]);
+});
+
+describe('a teacher who leaves', () => {
+  async function writeEverywhere(marker) {
+    const pair = await pairOn(server);
+    const { ayse, bora, conversation, hers, his } = pair;
+    const topic = await startTopic(ayse, { title: `Konu ${marker}`, body: marker });
+    const hisTopic = await startTopic(bora);
+    await ayse.post(`/forum/topics/${hisTopic.id}/replies`, { body: marker });
+    await reportPath(ayse, `topics/${hisTopic.id}`, marker);
+    const { message: hisMessage } = await his.say(conversation, 'Onun yazdığı');
+    await hers.say(conversation, marker);
+    await bora.put(`/me/blocked/${ayse.id}`);
+    return { ...pair, topic, hisTopic, hisMessage };
+  }
+
+  const leave = ({ id }, eraseText) =>
+    inTransaction(server.backend.db, async (tx) => {
+      await forgetMember(tx, id, { eraseText });
+      await tx.$client.query('delete from users where id = $1', [id]);
+    });
+
+  async function tablesHolding(marker) {
+    const holding = [];
+    for (const { tablename } of await server.query(
+      "select tablename from pg_tables where schemaname = 'public'",
+    )) {
+      const rows = await server.query(`select from ${tablename} t where t::text ilike $1`, [
+        `%${marker}%`,
+      ]);
+      if (rows.length > 0) holding.push(tablename);
+    }
+    return holding;
+  }
+
+  test('can take with her all that she wrote, and nothing that others wrote', async () => {
+    const { ayse } = await writeEverywhere('disaaktar');
+    expect(await writingsOf(server.backend.db, ayse.id)).toMatchObject({
+      topics: [{ title: 'Konu disaaktar' }],
+      replies: [{ body: 'disaaktar' }],
+      reports: [{ reason: 'disaaktar' }],
+      messages: [{ text: 'disaaktar' }],
+    });
+  });
+
+  test('becomes a former member, and the other teacher keeps only what he wrote', async () => {
+    const { ayse, bora, conversation, his, topic, hisMessage } = await writeEverywhere('kalsin');
+    await leave(ayse, false);
+
+    const path = `/forum/topics/${topic.id}`;
+    expect(await bora.get(path)).toMatchObject({
+      authorId: null,
+      authorName: 'Former member',
+      body: 'kalsin',
+    });
+    expect(
+      (await bora.call('GET', path, undefined, { 'accept-language': 'tr' })).data.authorName,
+    ).toBe('Eski üye');
+    expect(await tablesHolding('kalsin')).toEqual(['forum_posts']);
+    expect(await bora.get('/conversations')).toMatchObject([
+      {
+        memberIds: [bora.id],
+        partner: { id: null, name: 'Former member' },
+        lastMessage: 'Onun yazdığı',
+        lastAt: hisMessage.createdAt,
+        unread: { [bora.id]: 0 },
+      },
+    ]);
+    expect((await bora.get('/me')).blocked).toEqual([]);
+    expect(await his.say(conversation, 'Orada mısınız?')).toEqual({ status: 'notDelivered' });
+  });
+
+  test('can have her forum text erased too, from search as well', async () => {
+    const { ayse, bora, hisTopic } = await writeEverywhere('silinsin');
+    await leave(ayse, true);
+    expect(await tablesHolding('silinsin')).toEqual([]);
+    expect(await bora.get(`/forum/topics/${hisTopic.id}/replies`)).toMatchObject([
+      { authorName: 'Former member', body: 'Erased by its author' },
+    ]);
+  });
+});
