@@ -6,5 +6,9 @@ export default defineConfig({
   fixedExtension: false,
   sourcemap: true,
   // domain has no build of its own, so it comes along with the libraries that only it uses.
-  deps: { alwaysBundle: [/^@divit\/domain/], onlyBundle: ['date-fns', 'i18next'] },
+  deps: {
+    neverBundle: [/^pdfmake/],
+    alwaysBundle: [/^@divit\/domain/],
+    onlyBundle: ['date-fns', 'i18next'],
+  },
 });
