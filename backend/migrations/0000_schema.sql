@@ -228,7 +228,11 @@ CREATE TABLE "duty_lists" (
 	"id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"week_start" date NOT NULL,
+	"shift" text NOT NULL,
+	"locations" jsonb NOT NULL,
 	"entries" jsonb NOT NULL,
+	"administrators" jsonb NOT NULL,
+	"vice_principal" text NOT NULL,
 	CONSTRAINT "duty_lists_key" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint

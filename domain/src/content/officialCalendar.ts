@@ -1,6 +1,15 @@
 import { z } from 'zod';
+import { daysBetween } from '../dates/days';
 import type { Localized } from '../i18n/language';
-import { bilingualField, dayField, endsAfterStart, idField, nameField } from '../validation/fields';
+import { defineStrings } from '../i18n/strings';
+import {
+  because,
+  bilingualField,
+  dayField,
+  endsAfterStart,
+  idField,
+  nameField,
+} from '../validation/fields';
 
 export const OFFICIAL_ENTRY_KINDS = [
   'term',
@@ -9,6 +18,14 @@ export const OFFICIAL_ENTRY_KINDS = [
   'meeting',
   'commemoration',
 ] as const;
+
+/** A mistyped year would otherwise stretch a term, and every teacher's plan with it, over decades. */
+export const LONGEST_OFFICIAL_ENTRY = 366;
+
+const strings = defineStrings('officialCalendarRules', {
+  en: { tooLong: 'An official entry lasts at most {{limit}} days.' },
+  tr: { tooLong: 'Resmî bir kayıt en fazla {{limit}} gün sürebilir.' },
+});
 
 export const officialEntrySchema = z
   .object({
@@ -19,5 +36,9 @@ export const officialEntrySchema = z
     endDate: dayField.nullable().default(null),
     halfDay: z.boolean().default(false),
   })
-  .check(endsAfterStart);
+  .check(endsAfterStart)
+  .refine(
+    ({ date, endDate }) => endDate === null || daysBetween(date, endDate) < LONGEST_OFFICIAL_ENTRY,
+    because(strings.phrase('tooLong', { limit: LONGEST_OFFICIAL_ENTRY }), 'endDate'),
+  );
 export type OfficialEntry = Localized<z.output<typeof officialEntrySchema>>;

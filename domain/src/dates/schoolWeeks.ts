@@ -1,9 +1,11 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import { countFrom, distinct } from '../lists';
-import { mondayOf, shiftDay, spanHolds, type Day, type DaySpan } from './days';
+import { mondayOf, shiftDay, spanHolds, weekdayOf, type Day, type DaySpan } from './days';
 import { firstYearOf, schoolYearOf, schoolYearSpan, type SchoolYear } from './schoolYear';
 
 const FULL_DAYS_OF_A_TEACHING_WEEK = 2;
+const DAYS_OF_A_YEAR = 365;
+export const FRIDAY = 5;
 
 export type SchoolWeek = DaySpan & {
   /** The teaching week's number, or null for a holiday week. */
@@ -69,4 +71,24 @@ export function teachingWeekOf(calendar: readonly OfficialEntry[], day: Day): nu
   const monday = mondayOf(day);
   const weeks = schoolWeeks(calendar, schoolYearOf(day));
   return weeks.find((week) => week.from === monday)?.number ?? null;
+}
+
+/** The holidays that close the school for a whole day. */
+export function closuresOn(calendar: readonly OfficialEntry[], day: Day): OfficialEntry[] {
+  return holidaysOn(calendar, day).filter(({ halfDay }) => !halfDay);
+}
+
+/** A half day counts. In a year that the calendar lacks, so does any weekday. */
+export function isSchoolDay(calendar: readonly OfficialEntry[], day: Day): boolean {
+  if (weekdayOf(day) > FRIDAY || closuresOn(calendar, day).length > 0) return false;
+  const terms = officialTerms(calendar, schoolYearOf(day));
+  return terms.length === 0 || terms.some((term) => spanHolds(term, day));
+}
+
+/** The first school day from `day` on, if one comes within a year. */
+export function schoolDayFrom(calendar: readonly OfficialEntry[], day: Day): Day | undefined {
+  const wait = countFrom(0, DAYS_OF_A_YEAR).find((days) =>
+    isSchoolDay(calendar, shiftDay(day, days)),
+  );
+  return wait === undefined ? undefined : shiftDay(day, wait);
 }

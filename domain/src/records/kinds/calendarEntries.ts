@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { dayField, endsAfterStart, idField, nameField } from '../../validation/fields';
 import type { KindDefinition, Stamped } from '../definition';
 
+export const PERSONAL_ENTRY_KINDS = ['personal', 'exam', 'meeting', 'holiday', 'term'] as const;
+
 export const calendarEntryFields = z
   .object({
     id: idField,
     title: nameField(200),
-    kind: z.enum(['personal', 'exam', 'meeting', 'holiday', 'term']).default('personal'),
+    kind: z.enum(PERSONAL_ENTRY_KINDS).default('personal'),
     date: dayField,
     endDate: dayField.nullable().default(null),
   })

@@ -1,4 +1,4 @@
-import { jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { day, ownKey, recordColumns, underAccount } from '../../columns';
 
 export const dutyLists = pgTable(
@@ -6,7 +6,11 @@ export const dutyLists = pgTable(
   {
     ...recordColumns(),
     weekStart: day().notNull(),
+    shift: text().notNull(),
+    locations: jsonb().notNull(),
     entries: jsonb().notNull(),
+    administrators: jsonb().notNull(),
+    vicePrincipal: text().notNull(),
   },
   (table) => [...ownKey('duty_lists', table, table.id), underAccount('duty_lists', table)],
 );

@@ -1,1 +1,3 @@
-export const schoolForms = {};
+import { dutyList } from './dutyList';
+
+export const schoolForms = { dutyList };
