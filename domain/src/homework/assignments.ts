@@ -43,3 +43,13 @@ export function openingWeek(records: RecordReader, schoolClass: SchoolClass, tod
   const weeks = assignmentsIn(records, schoolClass.id).map(({ weekStart }) => weekStart);
   return weeks.sort().at(-1) ?? mondayOf(year.from);
 }
+
+/** Her other classes of the same subject, grade and year, which usually get the same homework. */
+export function parallelClasses(records: RecordReader, schoolClass: SchoolClass): SchoolClass[] {
+  const { id, subject, grade, academicYear } = schoolClass;
+  return records
+    .all('classes')
+    .filter((other) => other.id !== id && other.academicYear === academicYear)
+    .filter((other) => other.subject === subject && other.grade === grade)
+    .sort((a, b) => compareText(a.name, b.name));
+}

@@ -14,11 +14,7 @@ export function markOf(records: RecordReader, homeworkId: string, studentId: str
   return records.get('marks', cellKey(homeworkId, studentId))?.status ?? 'notChecked';
 }
 
-/** A tap cycles. With a stamp chosen it gives that status at once, and a second tap takes it back. */
-export function statusAfterTap(status: MarkStatus, stamp: MarkStatus | null): MarkStatus {
-  if (!stamp) return AFTER_A_TAP[status];
-  return status === stamp ? 'notChecked' : stamp;
-}
+export const statusAfterTap = (status: MarkStatus): MarkStatus => AFTER_A_TAP[status];
 
 /** Done for everyone in the class who has not been checked on this assignment. */
 export function restDone(records: RecordReader, item: HomeworkItem): HomeworkMark[] {
