@@ -1,5 +1,7 @@
 import { mondayOf, spanHolds, type Day, type DaySpan } from '../dates/days';
 import { schoolYearSpan } from '../dates/schoolYear';
+import { courseKey } from '../outcomes/courses';
+import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import { LAST_POSITION, type HomeworkItem } from '../records/kinds/homework';
 import type { RecordReader } from '../records/recordSet';
@@ -46,10 +48,7 @@ export function openingWeek(records: RecordReader, schoolClass: SchoolClass, tod
 
 /** Her other classes of the same subject, grade and year, which usually get the same homework. */
 export function parallelClasses(records: RecordReader, schoolClass: SchoolClass): SchoolClass[] {
-  const { id, subject, grade, academicYear } = schoolClass;
-  return records
-    .all('classes')
-    .filter((other) => other.id !== id && other.academicYear === academicYear)
-    .filter((other) => other.subject === subject && other.grade === grade)
-    .sort((a, b) => compareText(a.name, b.name));
+  return classesOfYear(records, schoolClass.academicYear).filter(
+    (other) => other.id !== schoolClass.id && courseKey(other) === courseKey(schoolClass),
+  );
 }

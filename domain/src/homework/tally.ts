@@ -10,6 +10,8 @@ export type HomeworkStanding = { pupil: Pupil; tally: MarkTally };
 
 type WithIds = readonly { id: string }[];
 
+const MOST_SINGLED_OUT = 5;
+
 /** In the order that totals are shown. */
 export const CHECKED_STATUSES = ['done', 'partial', 'missing'] as const;
 export const TALLY_ORDER = [...CHECKED_STATUSES, 'notChecked'] as const;
@@ -48,10 +50,18 @@ export function completionPercent(tally: MarkTally): number | null {
   return checked === 0 ? null : (100 * (tally.done + tally.partial / 2)) / checked;
 }
 
-export function byMostMissed(a: HomeworkStanding, b: HomeworkStanding): number {
+function byMostMissed(a: HomeworkStanding, b: HomeworkStanding): number {
   return (
     b.tally.missing - a.tally.missing ||
     b.tally.partial - a.tally.partial ||
     bySchoolNumber(a.pupil, b.pupil)
   );
+}
+
+/** The few who have missed most, the worst first. */
+export function missedMost(standings: readonly HomeworkStanding[]): HomeworkStanding[] {
+  return standings
+    .filter(({ tally }) => tally.missing > 0)
+    .sort(byMostMissed)
+    .slice(0, MOST_SINGLED_OUT);
 }

@@ -25,3 +25,6 @@ export function participationOn(records: RecordReader, studentId: string, day: D
   const { plus = 0, minus = 0 } = records.get('participation', cellKey(studentId, day)) ?? {};
   return { plus, minus };
 }
+
+/** +5 / −1 */
+export const showPlusMinus = ({ plus, minus }: PlusMinus): string => `+${plus} / −${minus}`;

@@ -22,7 +22,9 @@ export function awaitingTurn(roster: readonly Pupil[], picked: readonly string[]
  */
 export function pickNext(roster: readonly Pupil[], picked: readonly string[], chance: Chance) {
   const drawFrom = (pupils: readonly Pupil[]) =>
-    inRandomOrder(pupils, chance).slice(0, 1).map(({ id }) => id);
+    inRandomOrder(pupils, chance)
+      .slice(0, 1)
+      .map(({ id }) => id);
 
   const waiting = awaitingTurn(roster, picked);
   if (waiting.length > 0) return [...picked, ...drawFrom(waiting)].slice(-MOST_PICKS_REMEMBERED);

@@ -22,14 +22,22 @@ export function setSeat(room: Room, seat: number, studentId: string | null): Roo
 /** With an empty seat, this is a move. */
 export function swapSeats(room: Room, one: number, other: number): Room {
   const [first = null, second = null] = [room.seats[one], room.seats[other]];
-  return withSeats(room, new Map([[one, second], [other, first]]));
+  return withSeats(
+    room,
+    new Map([
+      [one, second],
+      [other, first],
+    ]),
+  );
 }
 
-export function shuffleSeats({ desks, roster }: Room, chance: Chance): Room {
-  return fillFreeSeats(furnish(desks, [], roster), inRandomOrder(roster, chance));
+export const emptyRoom = ({ desks, roster }: Room): Room => furnish(desks, [], roster);
+
+export function shuffleSeats(room: Room, chance: Chance): Room {
+  return fillFreeSeats(emptyRoom(room), inRandomOrder(room.roster, chance));
 }
 
-/** Whoever's desk goes is `moved` to a free seat, or left `standing` when there is none. */
+/** A student whose desk goes is `moved` to a free seat, or left `standing` when there is none. */
 export function changeDesks(before: Room, desks: Desks) {
   const kept = furnish(desks, before.seats, before.roster);
   const displaced = kept.unseated.filter(({ id }) => before.seats.includes(id));

@@ -1,9 +1,9 @@
 import type { SchoolYear } from '../dates/schoolYear';
 import { countFrom, groupInto } from '../lists';
+import { byClassName } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import { LAST_SCHOOL_DAY } from '../records/kinds/lessons';
 import type { RecordReader } from '../records/recordSet';
-import { compareText } from '../text/text';
 
 export const TIMETABLE_DAYS = countFrom(1, LAST_SCHOOL_DAY);
 const USUAL_PERIODS = 8;
@@ -33,8 +33,5 @@ export function periodsNeeded(lessons: readonly TaughtLesson[]): number {
 export function hoursByClass(lessons: readonly TaughtLesson[]) {
   return [...groupInto(lessons, ({ schoolClass }) => schoolClass)]
     .map(([schoolClass, taught]) => ({ schoolClass, hours: taught.length }))
-    .sort(
-      ({ schoolClass: a }, { schoolClass: b }) =>
-        compareText(a.name, b.name) || compareText(a.subject, b.subject),
-    );
+    .sort((a, b) => byClassName(a.schoolClass, b.schoolClass));
 }

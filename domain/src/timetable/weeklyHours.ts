@@ -1,6 +1,6 @@
 import type { SchoolYear } from '../dates/schoolYear';
+import { courseKey } from '../outcomes/courses';
 import type { RecordReader } from '../records/recordSet';
-import { foldText } from '../text/text';
 import type { Course } from '../validation/fields';
 import { hoursByClass, lessonsOfWeek } from './week';
 
@@ -14,10 +14,7 @@ export function weeklyHoursOf(
   academicYear: SchoolYear,
 ): number | null {
   const counts = hoursByClass(lessonsOfWeek(records, academicYear))
-    .filter(
-      ({ schoolClass: { subject, grade } }) =>
-        grade === course.grade && foldText(subject) === foldText(course.subject),
-    )
+    .filter(({ schoolClass }) => courseKey(schoolClass) === courseKey(course))
     .map(({ hours }) => hours);
   return counts.length > 0 ? Math.max(...counts) : null;
 }

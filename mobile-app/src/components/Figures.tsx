@@ -8,17 +8,23 @@ import { Words } from './Words';
 
 export type Figure = { label: string; value: string | number; icon?: GlyphName };
 
-function Tiles({ figures, onNavy }: { figures: readonly Figure[]; onNavy?: boolean }) {
+type TileProps = { figures: readonly Figure[]; onNavy?: boolean; slim?: boolean };
+
+function Tiles({ figures, onNavy, slim }: TileProps) {
   const styles = useStyles();
   return (
-    <Row gap={6} wrap style={styles.tiles}>
+    <Row gap={slim ? 4 : 6} wrap style={styles.tiles}>
       {figures.map(({ label, value, icon }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, onNavy ? styles.navyTile : styles.insetTile]}
+          style={[
+            styles.tile,
+            onNavy ? styles.navyTile : styles.insetTile,
+            slim && styles.slimTile,
+          ]}
         >
           <Row gap={4}>
             {icon && <Glyph name={icon} ink={onNavy ? 'gold' : 'action'} size={15} />}
@@ -43,15 +49,18 @@ export function InsetFigures({ figures }: { figures: readonly Figure[] }) {
 /** The navy band of totals. Its children come above the figures. */
 export function SummaryBand({
   figures = [],
+  slim,
   children,
 }: {
   figures?: readonly Figure[];
+  /** For a screen that needs its height for rows. */
+  slim?: boolean;
   children?: ReactNode;
 }) {
   return (
-    <Column gap={8} style={[useStyles().band, { padding: children ? 12 : 6 }]}>
+    <Column gap={8} style={[useStyles().band, { padding: children ? 12 : slim ? 4 : 6 }]}>
       {children}
-      {figures.length > 0 && <Tiles figures={figures} onNavy />}
+      {figures.length > 0 && <Tiles figures={figures} onNavy slim={slim} />}
     </Column>
   );
 }
@@ -69,6 +78,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 6,
     borderRadius: 8,
   },
+  slimTile: { paddingVertical: 1 },
   navyTile: { backgroundColor: BRAND.tile },
   insetTile: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.inset },
 }));

@@ -1,0 +1,87 @@
+import { classHomework, missedMost, type HomeworkStanding } from '@divit/domain/homework/tally';
+import type { SchoolClass } from '@divit/domain/records/kinds/classes';
+import { Button, GlyphButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ClassTermPills, useClassTerm } from '../../components/ClassTermPills';
+import { Row } from '../../components/Layout';
+import { LongList } from '../../components/LongList';
+import { Notice } from '../../components/Notice';
+import { PupilLine } from '../../components/PupilLine';
+import { SectionHead } from '../../components/SectionHead';
+import { EmptyCard } from '../../components/States';
+import { useRecords } from '../../hooks/useRecords';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { openPaper } from '../papers/openPaper';
+import { MarkCount, StandingCard } from './StandingCard';
+import { homeworkStrings } from './strings';
+import { TallyBand } from './TallyBand';
+
+function MissedMost({ standings }: { standings: HomeworkStanding[] }) {
+  const t = useStrings(homeworkStrings);
+  const behind = missedMost(standings);
+  if (behind.length === 0) return <Notice tone="success" text={t('nobodyMissed')} />;
+  return (
+    <>
+      <SectionHead title={t('missedMost')} />
+      <Card>
+        {behind.map(({ pupil, tally }) => (
+          <PupilLine key={pupil.id} pupil={pupil}>
+            <MarkCount status="missing" count={tally.missing} />
+          </PupilLine>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+type Props = { schoolClass: SchoolClass; onShowWeek: () => void };
+
+export function HomeworkTerm({ schoolClass, onShowWeek }: Props) {
+  const t = useStrings(homeworkStrings);
+  const classId = schoolClass.id;
+  const chosen = useClassTerm(schoolClass);
+  const { assignments, total, standings } = useRecords((records) =>
+    classHomework(records, classId, chosen.span),
+  );
+
+  return (
+    <>
+      <Row spread>
+        <Button look="secondary" icon="chevron-left" label={t('backToWeek')} onPress={onShowWeek} />
+        <GlyphButton
+          look="secondary"
+          icon="printer"
+          label={t('printTotals')}
+          onPress={() => openPaper('homeworkSummary', { classId, term: chosen.term })}
+        />
+      </Row>
+      <LongList
+        items={assignments > 0 ? standings : []}
+        keyOf={({ pupil }) => pupil.id}
+        row={(standing) => <StandingCard {...standing} />}
+        empty={
+          <EmptyCard
+            icon="bar-chart-2"
+            title={t('emptyTermTitle')}
+            message={t('emptyTermMessage')}
+          />
+        }
+        header={
+          <>
+            <ClassTermPills {...chosen} />
+            {assignments > 0 && (
+              <>
+                <TallyBand tally={total} />
+                <MissedMost standings={standings} />
+                <SectionHead
+                  title={t('wholeClass')}
+                  hint={t('assignments', { count: assignments })}
+                />
+              </>
+            )}
+          </>
+        }
+      />
+    </>
+  );
+}

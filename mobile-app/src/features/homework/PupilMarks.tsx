@@ -1,0 +1,44 @@
+import type { Pupil } from '@divit/domain/records/kinds/students';
+import { StyleSheet } from 'react-native';
+import { NumberDisc } from '../../components/PupilLine';
+import { Words } from '../../components/Words';
+import { GRID_TEXT_SCALE, useHomeworkGrid } from './gridContext';
+import { GridLine } from './GridLine';
+import { MarkCell } from './MarkCell';
+
+const DISC_FITS_FROM = 190;
+
+export function PupilMarks({ pupil }: { pupil: Pupil }) {
+  const hasDisc = useHomeworkGrid().widths.names >= DISC_FITS_FROM;
+  return (
+    <GridLine
+      cell={(item) => <MarkCell key={item.id} item={item} pupil={pupil} />}
+      lead={
+        <>
+          {hasDisc ? (
+            <NumberDisc number={pupil.number} />
+          ) : (
+            <Words
+              type="caption"
+              ink="action"
+              maxFontSizeMultiplier={GRID_TEXT_SCALE}
+              style={styles.number}
+            >
+              {pupil.number}
+            </Words>
+          )}
+          <Words
+            grow
+            type={hasDisc ? 'strong' : 'label'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          >
+            {pupil.fullName}
+          </Words>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ number: { minWidth: 22, maxWidth: 44, flexShrink: 0 } });
