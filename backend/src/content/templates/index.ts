@@ -1,4 +1,24 @@
 import type { Starters } from '../starters';
+import { classBoardFirst } from './classBoardFirst';
+import { classBoardSecond } from './classBoardSecond';
+import { classBoardYearEnd } from './classBoardYearEnd';
+import { parentsFirst } from './parentsFirst';
+import { parentsSecond } from './parentsSecond';
+import { parentsYearEnd } from './parentsYearEnd';
 import { planNoteTemplates } from './planNote';
+import { subjectGroupFirst } from './subjectGroupFirst';
+import { subjectGroupSecond } from './subjectGroupSecond';
+import { subjectGroupYearEnd } from './subjectGroupYearEnd';
 
-export const starterTemplates: Starters<'templates'> = { ...planNoteTemplates };
+export const starterTemplates: Starters<'templates'> = {
+  ...subjectGroupFirst,
+  ...subjectGroupSecond,
+  ...subjectGroupYearEnd,
+  ...classBoardFirst,
+  ...classBoardSecond,
+  ...classBoardYearEnd,
+  ...parentsFirst,
+  ...parentsSecond,
+  ...parentsYearEnd,
+  ...planNoteTemplates,
+};
