@@ -1,4 +1,4 @@
-import { schoolYearOf } from '../dates/schoolYear';
+import { schoolYearOf, type SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { groupInto } from '../lists';
 import type { HeldSource } from '../papers/form';
@@ -18,7 +18,8 @@ export type Circle = {
   schoolClass?: SchoolClass;
 };
 
-export type MeetingChoice = MeetingKind & Partial<Course> & { classId?: string };
+export type MeetingChoice = MeetingKind &
+  Partial<Course> & { classId?: string; academicYear?: SchoolYear };
 
 // Subjects that have their own teachers, and so their own group, in a primary school too.
 const SPECIALIST_SUBJECT =

@@ -48,7 +48,7 @@ export function meetingOf(source: HeldSource, choice: MeetingChoice): Meeting {
 
   // Minutes prepared in August for a day in September belong to the coming year.
   const laterDay = draft.date && draft.date > today ? draft.date : today;
-  const year = circle.schoolClass?.academicYear ?? schoolYearOf(laterDay);
+  const year = circle.schoolClass?.academicYear ?? choice.academicYear ?? schoolYearOf(laterDay);
   const date = draft.date && schoolYearOf(draft.date) === year ? draft.date : null;
 
   const chair = draft.chair || profile.displayName;

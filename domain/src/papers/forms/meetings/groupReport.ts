@@ -3,7 +3,13 @@ import { decisionsOf } from '../../../meetings/agenda';
 import { meetingOf, type Meeting } from '../../../meetings/meeting';
 import { MEETING_TERMS, meetingKindSchema } from '../../../records/kinds/meetingDrafts';
 import { capitals, cleanLine } from '../../../text/text';
-import { gradeField, idField, LAST_GRADE, subjectField } from '../../../validation/fields';
+import {
+  gradeField,
+  idField,
+  LAST_GRADE,
+  schoolYearField,
+  subjectField,
+} from '../../../validation/fields';
 import { defineForm, type PaperOwner } from '../../form';
 import type { Block, Signer } from '../../paper';
 import {
@@ -95,6 +101,7 @@ export const groupReport = defineForm({
     subject: subjectField.optional(),
     grade: gradeField.optional(),
     classId: idField.optional(),
+    academicYear: schoolYearField.optional(),
   }),
   // With no class named, a parents' meeting may still list the students of her only one.
   classes: ({ meetingType, classId }) => {
