@@ -76,6 +76,9 @@ function textOf(cell: PageCell): string {
   return linesOf(cell.runs).map(lineText).join(' ');
 }
 
+/** Negative where they overlap. */
+const gapBetween = (a: Span, b: Span) => Math.max(a.left, b.left) - Math.min(a.right, b.right);
+
 /** Where each column lies, going by the rows that fill the most of them. */
 function columnsOf(rows: readonly PageCell[][]): Span[] {
   return rows.reduce<Span[]>((columns, cells) => {
@@ -93,16 +96,24 @@ function placed(cells: readonly PageCell[], columns: readonly Span[]): string[] 
   cells.forEach((cell, index) => {
     const distances = columns
       .slice(row.length, columns.length - cells.length + index + 1)
-      .map(({ left, right }) => Math.max(left, cell.left) - Math.min(right, cell.right));
+      .map((column) => gapBetween(column, cell));
     const skipped = distances.indexOf(Math.min(...distances));
     row.push(...Array<string>(skipped).fill(''), textOf(cell));
   });
   return row;
 }
 
-/** Rebuilds the rows and columns of the table that a page shows. */
-export function pageRows(runs: readonly TextRun[]): string[][] {
-  const rows = withWrapsJoined(linesOf(runs)).map(cellsOf);
-  const columns = columnsOf(rows);
-  return rows.map((cells) => placed(cells, columns));
+/** Rebuilds the rows and columns of the tables that pages show. */
+export function rowsOfPages(pages: readonly TextRun[][]): string[][] {
+  let columns: Span[] = [];
+  return pages.flatMap((runs) => {
+    const rows = withWrapsJoined(linesOf(runs)).map(cellsOf);
+    const own = columnsOf(rows);
+    // A table that goes on with no headings keeps its columns, even one that is empty on this page.
+    const goesOn =
+      own.length < columns.length &&
+      own.every((span) => columns.some((column) => gapBetween(span, column) < 0));
+    if (!goesOn) columns = own;
+    return rows.map((cells) => placed(cells, columns));
+  });
 }

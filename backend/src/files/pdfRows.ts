@@ -1,6 +1,6 @@
 import { getDocumentProxy } from 'unpdf';
 import { badFile, oversizedFile } from './fileRefusal';
-import { pageRows, type TextRun } from './pageRows';
+import { rowsOfPages, type TextRun } from './pageRows';
 import { MAX_PDF_PAGES } from './tableLimits';
 
 type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
@@ -25,14 +25,14 @@ export async function pdfRows(bytes: Uint8Array): Promise<string[][]> {
     if (pdf.numPages > MAX_PDF_PAGES) {
       throw oversizedFile('too_many_pages', { limit: MAX_PDF_PAGES });
     }
-    const pages: string[][][] = [];
+    const pages: TextRun[][] = [];
     for (let number = 1; number <= pdf.numPages; number++) {
-      pages.push(pageRows(await runsOn(await pdf.getPage(number))));
+      pages.push(await runsOn(await pdf.getPage(number)));
     }
     // A scanner app's stamp is the only line of text on its pages.
-    const isScan = pages.every((rows) => rows.length <= 1 && !/\d/.test(rows.join()));
+    const isScan = pages.every(([first, second]) => !second && !/\d/.test(first?.text ?? ''));
     if (isScan) throw badFile('scanned_pdf');
-    return pages.flat();
+    return rowsOfPages(pages);
   } finally {
     await pdf.loadingTask.destroy();
   }

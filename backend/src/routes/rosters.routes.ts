@@ -1,3 +1,11 @@
-import type { ApiRoute } from './route';
+import { showRosterPreview } from '../controllers/rosters.controller';
+import { teacherRoute } from './route';
 
-export const rosterRoutes: ApiRoute[] = [];
+export const rosterRoutes = [
+  teacherRoute(
+    'post',
+    '/rosters/preview',
+    'Read the class lists in a file, storing nothing',
+    showRosterPreview,
+  ),
+];

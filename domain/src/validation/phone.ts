@@ -15,3 +15,10 @@ export const phoneField = z
   .max(60)
   .overwrite(phoneDigits)
   .refine((digits) => /^(\d{10,11})?$/.test(digits), because(validationStrings.phrase('phone')));
+
+/** With the leading 0 that is often left off in typing, and that a spreadsheet drops. */
+export const dialledPhone = (digits: string): string => digits.replace(/^(?=[1-9]\d{9}$)/, '0');
+
+/** 0500 000 00 01 */
+export const spacedPhone = (digits: string): string =>
+  dialledPhone(digits).replace(/^(\d{4})(\d{3})(\d\d)(\d\d)$/, '$1 $2 $3 $4');

@@ -1,1 +1,4 @@
-export const rosterForms = {};
+import { classList } from './classList';
+import { parentPhones } from './parentPhones';
+
+export const rosterForms = { classList, parentPhones };

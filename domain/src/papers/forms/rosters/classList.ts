@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { countFrom } from '../../../lists';
+import { rosterOf } from '../../../records/kinds/students';
+import { capitals } from '../../../text/text';
+import { idField } from '../../../validation/fields';
+import { defineForm } from '../../form';
+import { classTitle, rosterCells, rosterColumns, sheetHead } from '../../parts';
+import { rosterPaperStrings } from './strings';
+
+/** For whatever she is collecting or ticking off that day. */
+const SPARE_COLUMNS = countFrom(1, 5).map(() => ({ heading: '', width: 44 }));
+
+export const classList = defineForm({
+  params: z.object({ classId: idField }),
+  build(source, { classId }) {
+    const { records, language } = source;
+    const t = rosterPaperStrings.in(language);
+    const schoolClass = records.need('classes', classId);
+    const roster = rosterOf(records, classId);
+    const title = `${classTitle(schoolClass, language)} ${capitals(t('classList'), language)}`;
+    return {
+      name: `${schoolClass.name} ${t('classList')}`,
+      language,
+      sheets: [
+        {
+          orientation: 'portrait',
+          ...sheetHead(source, schoolClass.academicYear, title),
+          blocks: [
+            {
+              type: 'table',
+              columns: [...rosterColumns(language), ...SPARE_COLUMNS],
+              rows: roster.map((pupil, index) => [
+                ...rosterCells(pupil, index),
+                ...SPARE_COLUMNS.map(() => ''),
+              ]),
+            },
+            { type: 'text', text: t('count', { count: roster.length }), bold: true },
+          ],
+        },
+      ],
+    };
+  },
+});
