@@ -36,14 +36,15 @@ export function byDateHeld(a: Assessment, b: Assessment): number {
 /** Its term, and which of its kind it is in that term. */
 export function placeInYear({ records, content }: Source, { id, classId, kind, date }: Planned) {
   const { academicYear } = records.need('classes', classId);
-  const secondTerm = termHalves(content.calendar, academicYear)[2];
-  const termOf = (day: Day) => (day < secondTerm.from ? 1 : 2);
+  const halves = termHalves(content.calendar, academicYear);
+  const termOf = (day: Day) => (day < halves[2].from ? 1 : 2);
+  const term = termOf(date);
   const upToItsDay = records
     .under('assessments', classId)
-    .filter((one) => one.kind === kind && one.date <= date && termOf(one.date) === termOf(date))
+    .filter((one) => one.kind === kind && one.date <= date && termOf(one.date) === term)
     .sort(byDateHeld);
   const at = upToItsDay.findIndex((one) => one.id === id);
-  return { term: termOf(date), number: 1 + (at < 0 ? upToItsDay.length : at) };
+  return { term, termSpan: halves[term], number: 1 + (at < 0 ? upToItsDay.length : at) };
 }
 
 /** Up to grade 8 the regulation knows no performance task, only taking part in class. */
@@ -54,5 +55,6 @@ function officialKind(kind: AssessmentKind, grade: number) {
 /** 1. Dönem 2. Performans Çalışması: how papers name it, and the title suggested for a new one. */
 export function officialName(source: Source, planned: Planned, language: Language): string {
   const { grade } = source.records.need('classes', planned.classId);
-  return strings.in(language)(officialKind(planned.kind, grade), placeInYear(source, planned));
+  const { term, number } = placeInYear(source, planned);
+  return strings.in(language)(officialKind(planned.kind, grade), { term, number });
 }

@@ -19,7 +19,13 @@ export type AssessmentKind = (typeof ASSESSMENT_KINDS)[number];
 /** In an exam each criterion is a question, and names the outcome that it tests. */
 export type ScoredCriterion = Criterion & { outcome?: string };
 
-export const questionSchema = newCriterionSchema.extend({ outcome: lineField(1000).optional() });
+export const LONGEST_OUTCOME = 1000;
+export const LONGEST_MEASURES = 3000;
+
+export const measuresField = proseField(LONGEST_MEASURES);
+export const questionSchema = newCriterionSchema.extend({
+  outcome: lineField(LONGEST_OUTCOME).optional(),
+});
 export const participantSchema = z.object({
   studentId: idField,
   topic: lineField(200).default(''),
@@ -46,7 +52,7 @@ export const assessmentFields = z.object({
   /** The chosen students of a project, or null for the whole class. */
   participants: z.array(participantSchema).max(1000).nullable().default(null),
   /** What she will do about an exam's results, one measure to a line. */
-  measures: proseField(3000).default(''),
+  measures: measuresField.default(''),
 });
 export type Assessment = Stamped<
   Omit<z.output<typeof assessmentFields>, 'kind' | 'criteriaSnapshot'> & {

@@ -5,6 +5,8 @@ import { because, idField, nameField, wholeField } from '../../validation/fields
 import type { KindDefinition, Stamped } from '../definition';
 
 export const FULL_SCORE = 100;
+/** Each is worth at least a point. */
+export const MOST_CRITERIA = FULL_SCORE;
 export const CRITERIA_KINDS = ['performance', 'project'] as const;
 
 const strings = defineStrings('criteriaRules', {
@@ -39,7 +41,7 @@ export function criteriaField<Item extends z.ZodType<{ id?: string; maxScore: nu
   return z
     .array(item)
     .min(1)
-    .max(FULL_SCORE)
+    .max(MOST_CRITERIA)
     .refine(
       (criteria) => sumOf(criteria.map(({ maxScore }) => maxScore)) === FULL_SCORE,
       because(strings.phrase('sum')),

@@ -1,7 +1,7 @@
 import { showDay } from '../../../dates/dayNames';
-import { questionName } from '../../../exams/wording';
 import type { ScoredCriterion } from '../../../records/kinds/assessments';
 import { FULL_SCORE } from '../../../records/kinds/criteriaSets';
+import { criterionName } from '../../../scoring/criterionNames';
 import { pointsOf, scoreMarkName, showScore, type PupilResult } from '../../../scoring/results';
 import { idField } from '../../../validation/fields';
 import { missingRecord } from '../../../validation/refusal';
@@ -19,9 +19,9 @@ function formMaker(owner: PaperOwner, { assessment, schoolClass, head }: ScoredW
   const heading = head(t(isExam ? 'examSheet' : 'scale'));
   const signatures = { signers: [teacherSigner(owner)] };
   const describe = (criterion: ScoredCriterion) =>
-    isExam
-      ? [questionName(criterion, language), criterion.outcome].filter(Boolean).join(': ')
-      : criterion.label;
+    [criterionName(assessment.kind, criterion, language), criterion.outcome]
+      .filter(Boolean)
+      .join(': ');
   const criteria = assessment.criteriaSnapshot.map((one) => ({ ...one, label: describe(one) }));
   const columns: PaperColumn[] = [
     { heading: t(isExam ? 'question' : 'criterion') },

@@ -2,6 +2,7 @@ import type { Language } from '../../../i18n/language';
 import { countFrom } from '../../../lists';
 import type { Assessment } from '../../../records/kinds/assessments';
 import { FULL_SCORE, type Criterion } from '../../../records/kinds/criteriaSets';
+import { LONGEST_QUESTION_NUMBER } from '../../../scoring/criterionNames';
 import { pointsOf, scoreMarkName, showScore, type PupilResult } from '../../../scoring/results';
 import { capitals } from '../../../text/text';
 import type { Block, PaperCell, PaperColumn, TableBlock } from '../../paper';
@@ -17,7 +18,6 @@ const WIDEST_CRITERION = 48;
 const WIDEST_QUESTION = 26;
 /** How much of a rotated heading fits in each point of its column's width. */
 const LETTERS_PER_POINT = 1.6;
-const LETTERS_OF_A_QUESTION_NUMBER = 3;
 
 type Headed = Criterion & { heading: string };
 
@@ -33,7 +33,7 @@ function columnPlan({ kind, criteriaSnapshot: criteria }: Assessment, withTopics
   const room = CRITERIA_ROOM[withTopics ? 'withTopics' : 'plain'];
   const share = Math.floor(room / Math.min(criteria.length, COLUMNS_PER_TABLE));
   const width = Math.min(share, isExam ? WIDEST_QUESTION : WIDEST_CRITERION);
-  const longest = isExam ? LETTERS_OF_A_QUESTION_NUMBER : width * LETTERS_PER_POINT;
+  const longest = isExam ? LONGEST_QUESTION_NUMBER : width * LETTERS_PER_POINT;
   const coded = criteria.some(({ label }) => label.length > longest);
   return { width, coded, rotated: !coded && !isExam };
 }

@@ -1,0 +1,1 @@
+export { AdminSetScreen as default } from '../../../../src/features/criteria/AdminSetScreen';

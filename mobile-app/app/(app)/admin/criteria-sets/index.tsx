@@ -1,0 +1,1 @@
+export { AdminSetsScreen as default } from '../../../../src/features/criteria/AdminSetsScreen';

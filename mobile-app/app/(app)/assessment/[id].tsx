@@ -1,0 +1,1 @@
+export { ScoringScreen as default } from '../../../src/features/scoring/ScoringScreen';

@@ -1,0 +1,1 @@
+export { ExamFindingsScreen as default } from '../../../src/features/examAnalysis/ExamFindingsScreen';

@@ -1,0 +1,1 @@
+export { CriteriaSetScreen as default } from '../../../src/features/criteria/CriteriaSetScreen';

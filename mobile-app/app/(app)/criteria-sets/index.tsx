@@ -1,0 +1,1 @@
+export { CriteriaSetsScreen as default } from '../../../src/features/criteria/CriteriaSetsScreen';

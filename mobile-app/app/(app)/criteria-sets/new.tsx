@@ -1,0 +1,1 @@
+export { NewCriteriaSetScreen as default } from '../../../src/features/criteria/NewCriteriaSetScreen';

@@ -1,0 +1,88 @@
+import type { Assessment } from '@divit/domain/records/kinds/assessments';
+import type { Score } from '@divit/domain/records/kinds/scores';
+import { criterionCaption, criterionName } from '@divit/domain/scoring/criterionNames';
+import { pointsOf } from '@divit/domain/scoring/results';
+import { useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { Row } from '../../components/Layout';
+import { Tappable } from '../../components/Tappable';
+import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { RADIUS, themedStyles, TOUCH } from '../../theme/theme';
+import { criteriaStrings } from '../criteria/strings';
+import { ScoreCell } from './ScoreCell';
+import { scoringStrings } from './strings';
+
+const GAP = 4;
+const CELLS_KEPT_BEHIND = 3;
+
+type Props = {
+  assessment: Assessment;
+  score: Score | undefined;
+  at: number;
+  onChoose: (at: number) => void;
+};
+
+/** One student's points. Tapping one goes to its criterion. */
+export function CriteriaStrip({
+  assessment: { kind, criteriaSnapshot },
+  score,
+  at,
+  onChoose,
+}: Props) {
+  const blank = useStrings(scoringStrings)('blank');
+  const label = useStrings(criteriaStrings)('criteria');
+  const language = useLanguage();
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scroller.current?.scrollTo({
+      x: Math.max(0, at - CELLS_KEPT_BEHIND) * (TOUCH + GAP),
+      animated: false,
+    });
+  }, [at]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.fills}
+    >
+      <Row gap={GAP} role="radiogroup" aria-label={label} style={styles.fills}>
+        {criteriaSnapshot.map((criterion, index) => {
+          const points = pointsOf(score, criterion.id);
+          return (
+            <Tappable
+              key={criterion.id}
+              role="radio"
+              aria-checked={index === at}
+              label={`${criterionName(kind, criterion, language)}: ${points ?? blank}`}
+              onPress={() => onChoose(index)}
+              style={[styles.cell, styles.fills, index === at && styles.active]}
+            >
+              <ScoreCell
+                caption={criterionCaption(kind, criterion, index)}
+                points={points}
+                active={index === at}
+              />
+            </Tappable>
+          );
+        })}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fills: { flexGrow: 1 },
+  cell: {
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: palette.inset,
+    backgroundColor: palette.inset,
+  },
+  active: { borderColor: palette.action, backgroundColor: palette.actionTint },
+}));
