@@ -4,7 +4,7 @@ import { markOf } from '@divit/domain/homework/marks';
 import { CHECKED_STATUSES } from '@divit/domain/homework/tally';
 import type { Language } from '@divit/domain/i18n/language';
 import type { StringKey } from '@divit/domain/i18n/strings';
-import { oldestFirst } from '@divit/domain/pupils/byDate';
+import { byWeek, oldestFirst } from '@divit/domain/pupils/byDate';
 import { cellKey, type RowOf } from '@divit/domain/records/catalogue';
 import type { Assessment } from '@divit/domain/records/kinds/assessments';
 import { bySchoolNumber, type Pupil } from '@divit/domain/records/kinds/students';
@@ -66,7 +66,7 @@ export function classSheets(
     return [[date, title], ...table, []];
   }
 
-  const items = assignmentsIn(records, classId);
+  const items = assignmentsIn(records, classId).sort(byWeek);
   const markNames = new Map<string, string>(
     CHECKED_STATUSES.map((status) => [status, markName(status, language)]),
   );

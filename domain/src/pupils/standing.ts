@@ -5,7 +5,7 @@ import { participationTotals } from '../participation/totals';
 import { cellKey } from '../records/catalogue';
 import type { Pupil } from '../records/kinds/students';
 import type { RecordReader } from '../records/recordSet';
-import { oldestFirst } from './byDate';
+import { byWeek, oldestFirst } from './byDate';
 
 /** How one student is doing, to show her family. It holds nothing of any other student. */
 export function standingOf(records: RecordReader, pupil: Pupil) {
@@ -15,7 +15,9 @@ export function standingOf(records: RecordReader, pupil: Pupil) {
   );
   return {
     homework: countMarks(records, assignments, [pupil]),
-    missed: assignments.filter(({ id }) => markOf(records, id, pupil.id) === 'missing'),
+    missed: assignments
+      .filter(({ id }) => markOf(records, id, pupil.id) === 'missing')
+      .sort(byWeek),
     results: assessments.map(({ id, title, date }) => ({
       id,
       title,

@@ -1,0 +1,119 @@
+import { TEST_MONDAY, TEST_TODAY } from '../support/defaults';
+import { classWith, create, put, update } from '../support/edits';
+import { expect, test } from './support/fixtures';
+
+async function classOfThree(server) {
+  const [teacher, made] = [
+    await server.teacher(),
+    classWith(['Ali Kurgu', 'Ece Taslak', 'Can Örnek']),
+  ];
+  await teacher.save([
+    ...made.edits,
+    update('students', {
+      id: made.studentIds[1],
+      parentName: 'Derya Taslak',
+      parentRelation: 'Annesi',
+    }),
+  ]);
+  return { teacher, ...made };
+}
+const paperOf = (phone) => phone.page.frameLocator('iframe[title]').locator('body');
+
+test('acceptance check 8: 150 cm and 45 kg give a BMI of 20.0, and 300 cm is rejected', async ({
+  open,
+  server,
+}) => {
+  const { teacher, classId } = await classOfThree(server);
+  const phone = await open(teacher, { path: `/class/${classId}?section=health` });
+  await phone.tap(/Ali Kurgu/);
+  await phone.tap('Add measurement');
+  await phone.fill('Height (cm)', '300');
+  await phone.fill('Weight (kg)', '45');
+  await phone.tap('Save');
+  await expect(phone.text('Enter 220 or less.')).toBeVisible();
+
+  await phone.fill('Height (cm)', '150');
+  await phone.tap('Save');
+  await expect(phone.text('150 cm · 45 kg')).toBeVisible();
+  await expect(phone.text('20.0')).toBeVisible();
+  await expect
+    .poll(() => teacher.get('/measurements'))
+    .toMatchObject([{ date: TEST_TODAY, heightCm: 150, weightKg: 45 }]);
+});
+
+test('a class is measured in one pass with no signal, and 45,5 is 45.5', async ({
+  open,
+  server,
+}) => {
+  const { teacher, classId } = await classOfThree(server);
+  const phone = await open(teacher, { path: `/class/${classId}?section=health` });
+  await phone.tap('Measure class');
+  phone.goOffline();
+  for (const [at, weight] of ['45,5', '45.5'].entries()) {
+    await expect(phone.byRole('textbox', 'Height (cm)')).toBeFocused();
+    await expect(phone.byRole('textbox', 'Height (cm)')).toHaveValue('');
+    await phone.page.keyboard.type('150\n');
+    await expect(phone.byRole('textbox', 'Weight (kg)')).toBeFocused();
+    await phone.page.keyboard.type(weight);
+    await expect(phone.text('20.2')).toBeVisible();
+    await phone.tap('Save and next');
+    await expect(phone.text(`${at + 1} of 3 measured`)).toBeVisible();
+  }
+  await phone.tap('Back');
+  await phone.tap('Print');
+  await expect(paperOf(phone)).toContainText(/Ece Taslak\s*04.03.2026\s*150\s*45,5\s*20,2/);
+
+  phone.goOnline();
+  await expect
+    .poll(() => teacher.get('/measurements'))
+    .toMatchObject([{ weightKg: 45.5 }, { weightKg: 45.5 }]);
+});
+
+test('an interview takes the parent from the roster, and can be edited, printed and deleted', async ({
+  open,
+  server,
+}) => {
+  const { teacher, classId } = await classOfThree(server);
+  const phone = await open(teacher, { path: `/class/${classId}?section=interviews` });
+  await phone.tap('New interview');
+  await phone.tap('Student: Choose');
+  await phone.tap('12 Ece Taslak', 'radio');
+  await expect(phone.byRole('textbox', 'Parent')).toHaveValue('Derya Taslak');
+  await phone.fill('Topic', 'Devamsızlık');
+  await phone.tap('Save');
+
+  await phone.tap(/^Open interview/);
+  await phone.fill('Agreed actions', '<b>Ö&Ç</b>');
+  await phone.tap('Save');
+  await phone.tap(/^Print interview/);
+  await expect(paperOf(phone)).toContainText(/Annesi.*Devamsızlık.*<b>Ö&Ç<\/b>.*Derya TASLAK/s);
+
+  await phone.tap('Back');
+  await phone.tap(/^Open interview/);
+  await phone.tap('Delete');
+  await expect(phone.text('Delete this interview?')).toBeVisible();
+  await phone.tap('Delete');
+  await expect(phone.text('No interviews yet')).toBeVisible();
+});
+
+test('a student’s summary shows her homework, and no other student on screen or on paper', async ({
+  open,
+  server,
+}) => {
+  const {
+    teacher,
+    classId,
+    studentIds: [studentId],
+  } = await classOfThree(server);
+  const item = create('homework-items', { classId, weekStart: TEST_MONDAY, title: 'Kesirler' });
+  await teacher.save([
+    item,
+    put('marks', { homeworkId: item.data.id, studentId, status: 'missing' }),
+  ]);
+  const phone = await open(teacher, { path: `/student-summary?studentId=${studentId}` });
+  await expect(phone.labelled('Missing: 1')).toBeVisible();
+  await expect(phone.page.locator('body')).not.toContainText('Ece');
+  await phone.tap('Print');
+  await expect(paperOf(phone)).toContainText(/Ali Kurgu.*Kesirler/s);
+  await expect(paperOf(phone)).not.toContainText('Ece');
+});
