@@ -15,7 +15,7 @@ export function Row({ gap = 8, grow, wrap, spread, top, style, ...rest }: RowPro
     spread && styles.spread,
     top && styles.top,
   ];
-  return <View {...rest} style={[styles.row, { gap }, options, style]} />;
+  return <View {...rest} style={[styles.row, { rowGap: gap, columnGap: gap }, options, style]} />;
 }
 
 const styles = StyleSheet.create({

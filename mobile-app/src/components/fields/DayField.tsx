@@ -14,9 +14,11 @@ export type DayFieldProps = FieldProps & {
   /** Makes the date optional. */
   onClear?: () => void;
   latest?: Day;
+  /** Where the picker opens while there is no value. Today, unless given. */
+  opensAt?: Day;
 };
 
-export function DayField({ value, onChange, onClear, latest, ...field }: DayFieldProps) {
+export function DayField({ value, onChange, onClear, latest, opensAt, ...field }: DayFieldProps) {
   const t = useStrings(commonStrings);
   const { DayPicker } = useServices();
   const today = useToday();
@@ -43,7 +45,7 @@ export function DayField({ value, onChange, onClear, latest, ...field }: DayFiel
       {open && (
         <DayPicker
           title={field.label}
-          value={value ?? today}
+          value={value ?? opensAt ?? today}
           latest={latest}
           onDismiss={() => setOpen(false)}
           onPick={(day) => {

@@ -30,6 +30,8 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const styles = useInputStyles();
+  // As the rules count: an emoji is one character.
+  const { length } = limit === undefined ? value : [...value];
   const tall = lines !== undefined && { minHeight: (lines + 1) * TYPE_SCALE.input.lineHeight };
   return (
     <Field label={label} hint={hint} error={error} bare={bare} grow={grow}>
@@ -47,10 +49,10 @@ export function TextField({
       {limit !== undefined && (
         <Words
           type="caption"
-          ink={value.length > limit ? 'danger' : 'muted'}
+          ink={length > limit ? 'danger' : 'muted'}
           style={{ alignSelf: 'flex-end' }}
         >
-          {`${value.length}/${limit}`}
+          {`${length}/${limit}`}
         </Words>
       )}
     </Field>
