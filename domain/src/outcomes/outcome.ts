@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineStrings } from '../i18n/strings';
+import { searchFor } from '../text/text';
 import {
   because,
   courseSchema,
@@ -17,6 +18,7 @@ const strings = defineStrings('outcomeRules', {
 export const LAST_PLAN_WEEK = 40;
 export const OUTCOMES_PER_COURSE = 2000;
 export const planWeekField = wholeField(1, LAST_PLAN_WEEK);
+export const unitHoursField = wholeField(1, 1000);
 
 /** An outcome as a file gives it, within one subject and grade. */
 export const outcomeFieldsSchema = z.object({
@@ -26,7 +28,7 @@ export const outcomeFieldsSchema = z.object({
   /** The last week of an outcome that spans several. */
   weekEnd: planWeekField.nullable().default(null),
   /** The lesson hours of the whole unit. */
-  hours: wholeField(1, 1000).nullable().default(null),
+  hours: unitHoursField.nullable().default(null),
   code: lineField(100).default(''),
   text: proseField(10_000).min(1),
   processComponents: proseField(10_000).default(''),
@@ -55,4 +57,10 @@ export function outcomeLine({ code, text }: Pick<OutcomeFields, 'code' | 'text'>
   if (!code) return text;
   const carriesCode = text.startsWith(code) && /^\.?\s/.test(text.slice(code.length));
   return carriesCode ? text : `${code} ${text}`;
+}
+
+export function outcomeSearch(query: string): (outcome: OutcomeFields) => boolean {
+  const matches = searchFor(query);
+  return ({ code, text, unit, topic, processComponents }) =>
+    matches([code, text, unit, topic, processComponents].join(' '));
 }
