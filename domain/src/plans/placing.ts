@@ -33,6 +33,16 @@ function outcomeKeys(): (outcome: OutcomeFields) => string {
   };
 }
 
+/** The outcomes with the one that has `key` replaced by others, or by none. */
+export function swapOutcome(
+  outcomes: readonly OutcomeFields[],
+  key: string,
+  replacement: readonly OutcomeFields[],
+): OutcomeFields[] {
+  const keyOf = outcomeKeys();
+  return outcomes.flatMap((outcome) => (keyOf(outcome) === key ? replacement : outcome));
+}
+
 /** A unit's hours are shared by its outcomes. Where a unit gives none, they weigh the average. */
 function weightsOf(outcomes: readonly OutcomeFields[]): number[] {
   const shares = new Map<string, number>();

@@ -1,6 +1,6 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import { mondayOf, type Day, type DaySpan } from '../dates/days';
-import { schoolWeeks, type SchoolWeek } from '../dates/schoolWeeks';
+import { schoolWeeks, termHalves, type SchoolWeek } from '../dates/schoolWeeks';
 import type { SchoolYear } from '../dates/schoolYear';
 import { countFrom, distinct, groupInto } from '../lists';
 import type { OutcomeFields, WordedField } from '../outcomes/outcome';
@@ -13,6 +13,7 @@ export type PlanWeek = {
   number: number;
   /** Above `number` only in the last week, when outcomes of later weeks have joined it. */
   through: number;
+  term: 1 | 2;
   /** Null when the calendar does not have the year. */
   dates: DaySpan | null;
   starting: PlacedOutcome[];
@@ -63,15 +64,18 @@ export function scheduleYear(
   const inOrder = [...outcomes].sort((a, b) => a.first - b.first);
   const startingIn = groupInto(inOrder, ({ first }) => Math.min(first, weekCount));
   const finalWeek = Math.max(weekCount, ...outcomes.map(({ last }) => last));
+  const secondTerm = termHalves(calendar, year)[2];
 
   let lastTaught: PlacedOutcome[] = [];
-  const weeks = countFrom(1, weekCount).map((number): PlanWeek => {
+  const weeks = countFrom(1, weekCount).map((number) => {
     const starting = startingIn.get(number) ?? [];
     const spanning = inOrder.filter(({ first, last }) => first < number && number <= last);
     const days = teaching[number - 1];
-    const week = {
+    const inSecondTerm = days ? days.to >= secondTerm.from : number > weekCount / 2;
+    const week: PlanWeek = {
       number,
       through: number === weekCount ? finalWeek : number,
+      term: inSecondTerm ? 2 : 1,
       dates: days ? { from: days.from, to: days.to } : null,
       starting,
       continuing: starting.length + spanning.length > 0 ? spanning : lastTaught,
@@ -86,4 +90,14 @@ export function scheduleYear(
 export function planWeekOn({ weeks }: Schedule, day: Day): PlanWeek | undefined {
   const monday = mondayOf(day);
   return weeks.find(({ dates }) => dates?.from === monday);
+}
+
+/** The week to prepare for: today's, from Saturday on the next one, and after the year the last. */
+export function comingWeek({ weeks }: Schedule, today: Day): PlanWeek | undefined {
+  return weeks.find(({ dates }) => !dates || today <= dates.to) ?? weeks.at(-1);
+}
+
+/** The week whose row holds a week number, which may lie past the last teaching week. */
+export function weekNumbered({ weeks }: Schedule, wanted: number): PlanWeek | undefined {
+  return weeks.find(({ number, through }) => number <= wanted && wanted <= through);
 }

@@ -22,16 +22,18 @@ const strings = defineStrings('coursePlanRules', {
 });
 
 export const MOST_WEEKLY_HOURS = 40;
+export const LONGEST_HABIT = 2000;
 /** They live on the phone, whose storage is small. */
 export const OWN_OUTCOME_CHARACTERS = 300_000;
 
 export const weeklyHoursField = wholeField(1, MOST_WEEKLY_HOURS);
+export const habitField = proseField(LONGEST_HABIT);
 
 /** A teacher's own way of teaching one subject and grade. */
 export const coursePlanFields = courseSchema.extend({
   weeklyHours: weeklyHoursField.nullable().default(null),
-  methods: proseField(2000).default(''),
-  materials: proseField(2000).default(''),
+  methods: habitField.default(''),
+  materials: habitField.default(''),
   /** Merged per outcome; null puts one back. */
   moves: z.record(z.string().regex(OUTCOME_KEY), planWeekField.nullable()).default({}),
 });

@@ -1,3 +1,4 @@
+import { templateText } from '../../../content/templateText';
 import { groupInto } from '../../../lists';
 import { foldText } from '../../../text/text';
 import { defineForm, type PaperOwner } from '../../form';
@@ -54,6 +55,8 @@ export const annualPlan = defineForm({
     const t = strings.in(language);
     const plan = courseYearOf(source, params);
     const { subject, grade, year } = plan;
+    const note = templateText(source, 'planNote', { subject, grade, year });
+    const closing: Block[] = note ? [{ type: 'text', text: note, size: 'small' }] : [];
 
     return {
       name: t('name', { year, subject, grade: gradeName(grade, language) }),
@@ -62,7 +65,7 @@ export const annualPlan = defineForm({
         {
           orientation: 'landscape',
           ...sheetHead(source, year, t('title', { course: courseTitle(source, plan) })),
-          blocks: [headerFacts(source, plan), annualTable(source, plan)],
+          blocks: [headerFacts(source, plan), annualTable(source, plan), ...closing],
           signatures: {
             caption: t('caption', { school: orDots(profile.schoolName), year }),
             signers: subjectGroup(source, subject),

@@ -1,3 +1,4 @@
 import { annualPlan } from './annualPlan';
+import { lessonPlan } from './lessonPlan';
 
-export const planForms = { annualPlan };
+export const planForms = { annualPlan, lessonPlan };

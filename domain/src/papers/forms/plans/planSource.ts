@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { schoolYearOf, type SchoolYear } from '../../../dates/schoolYear';
 import { defineStrings } from '../../../i18n/strings';
-import { coursePlanOf, ownOutcomesOf } from '../../../plans/ownPlan';
+import { coursePlanOf, ownOutcomesOf, plannedHours } from '../../../plans/ownPlan';
 import { scheduleYear, type Schedule } from '../../../plans/schedule';
 import { weeklyHoursField } from '../../../records/kinds/coursePlans';
 import { capitals } from '../../../text/text';
@@ -44,12 +44,12 @@ export function courseYearOf(source: PaperSource, params: z.output<typeof planPa
     );
   }
   const year = params.academicYear ?? schoolYearOf(today);
-  const { moves, weeklyHours } = coursePlanOf(records, course);
+  const { moves } = coursePlanOf(records, course);
   return {
     ...course,
     ...scheduleYear(outcomes, content.calendar, year, moves),
     year,
-    weeklyHours: params.weeklyHours ?? weeklyHours,
+    weeklyHours: params.weeklyHours ?? plannedHours(records, course, year),
   };
 }
 
