@@ -1,5 +1,6 @@
 import type { Day } from '@divit/domain/dates/days';
 import { schoolYearOf, type SchoolYear } from '@divit/domain/dates/schoolYear';
+import type { ListedCourse } from '@divit/domain/outcomes/courses';
 import type { Outcome, OutcomeFields } from '@divit/domain/outcomes/outcome';
 import { coursePlanOf, ownOutcomesOf } from '@divit/domain/plans/ownPlan';
 import { planWeekOn, scheduleYear, taughtIn } from '@divit/domain/plans/schedule';
@@ -9,23 +10,24 @@ import { useRecords, useSharedContent } from '../../hooks/useRecords';
 import { useServerQuery } from '../../hooks/useServerQuery';
 
 /** The server's outcomes for a course. Once read, they are there with no connection. */
-export function useSharedOutcomes({ subject, grade }: Course, enabled = true) {
-  return useServerQuery<Outcome[]>('/outcomes', { query: { subject, grade }, keep: true, enabled });
+export function useSharedOutcomes(course: Course | undefined) {
+  const query = { subject: course?.subject, grade: course?.grade };
+  return useServerQuery<Outcome[]>('/outcomes', { query, keep: true, enabled: !!course });
 }
 
 /** Her own outcomes for a course, or else the server's. Undefined until those have been read. */
-export function useCourseOutcomes(course: Course) {
-  const own = useRecords((records) => ownOutcomesOf(records, course));
-  const { data, error, refetch } = useSharedOutcomes(course, !own);
+export function useCourseOutcomes(course: Course | undefined) {
+  const own = useRecords((records) => course && ownOutcomesOf(records, course));
+  const { data, error, refetch } = useSharedOutcomes(own ? undefined : course);
   const outcomes: OutcomeFields[] | undefined = own ?? data;
   return { outcomes, isOwn: own !== undefined, error, refetch };
 }
 
 /** The course's outcomes laid over a year's weeks, with her moves. */
-export function useCourseSchedule(course: Course, year: SchoolYear) {
+export function useCourseSchedule(course: Course | undefined, year: SchoolYear) {
   const { outcomes, ...read } = useCourseOutcomes(course);
   const { calendar } = useSharedContent();
-  const moves = useRecords((records) => coursePlanOf(records, course).moves);
+  const moves = useRecords((records) => course && coursePlanOf(records, course).moves);
   const data = useMemo(
     () => outcomes && scheduleYear(outcomes, calendar, year, moves),
     [outcomes, calendar, year, moves],
@@ -40,4 +42,9 @@ export function useWeekOutcomes(course: Course, day: Day): OutcomeFields[] {
     const week = schedule && planWeekOn(schedule, day);
     return week ? taughtIn(week) : [];
   }, [schedule, day]);
+}
+
+/** The courses that the server has outcomes for. */
+export function useListedCourses() {
+  return useServerQuery<ListedCourse[]>('/outcomes/courses', { keep: true });
 }

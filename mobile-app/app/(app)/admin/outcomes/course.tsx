@@ -1,0 +1,1 @@
+export { CourseOutcomesScreen as default } from '../../../../src/features/outcomesAdmin/CourseOutcomesScreen';

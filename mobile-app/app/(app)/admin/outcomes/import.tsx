@@ -1,0 +1,1 @@
+export { OutcomeImportScreen as default } from '../../../../src/features/outcomesAdmin/OutcomeImportScreen';

@@ -1,0 +1,1 @@
+export { OutcomeCoursesScreen as default } from '../../../../src/features/outcomesAdmin/OutcomeCoursesScreen';

@@ -1,0 +1,1 @@
+export { AnnualPlanScreen as default } from '../../src/features/plans/AnnualPlanScreen';

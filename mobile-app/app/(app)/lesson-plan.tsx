@@ -1,0 +1,1 @@
+export { LessonPlanScreen as default } from '../../src/features/lessonPlans/LessonPlanScreen';

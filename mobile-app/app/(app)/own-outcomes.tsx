@@ -1,0 +1,1 @@
+export { OwnOutcomesScreen as default } from '../../src/features/plans/OwnOutcomesScreen';

@@ -1,0 +1,36 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const lessonPlanStrings = defineStrings('lessonPlans', {
+  en: {
+    title: 'Weekly lesson plan',
+    subtitle: 'Follows your annual plan for {{year}}.',
+    period: 'Period',
+    oneWeek: 'One week',
+    term: 'Term {{term}}',
+    termPlans: '{{count}} lesson plans, one for each week',
+    termPlans_one: '1 lesson plan',
+    continues: 'Continues',
+    moreInPlan: 'The plan holds {{count}} more outcomes for this week.',
+    moreInPlan_one: 'The plan holds one more outcome for this week.',
+    habits: 'How you teach',
+    habitsHint: 'Remembered for this course, and written into each of its lesson plans.',
+    methods: 'Methods and techniques',
+    materials: 'Materials and resources',
+    blankHint: 'Leave it empty to use the usual ones.',
+  },
+  tr: {
+    title: 'Haftalık ders planı',
+    subtitle: '{{year}} yıllık planınıza göre hazırlanır.',
+    period: 'Kapsam',
+    oneWeek: 'Bir hafta',
+    term: '{{term}}. Dönem',
+    termPlans: 'Her hafta için ayrı, toplam {{count}} ders planı',
+    continues: 'Devam ediyor',
+    moreInPlan: 'Planda bu hafta için {{count}} kazanım daha var.',
+    habits: 'Dersi nasıl işliyorsunuz?',
+    habitsHint: 'Bu ders için hatırlanır ve her ders planına yazılır.',
+    methods: 'Yöntem ve teknikler',
+    materials: 'Araç-gereç ve kaynaklar',
+    blankHint: 'Boş bırakırsanız en yaygın olanlar yazılır.',
+  },
+});

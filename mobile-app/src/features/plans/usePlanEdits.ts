@@ -1,0 +1,48 @@
+import type { OutcomeFields } from '@divit/domain/outcomes/outcome';
+import {
+  coursePlanOf,
+  ownOutcomesEdit,
+  ownOutcomesOf,
+  planSettingsEdit,
+  type PlanSettings,
+} from '@divit/domain/plans/ownPlan';
+import type { PlacedOutcome } from '@divit/domain/plans/placing';
+import type { Course } from '@divit/domain/validation/fields';
+import { useQuickSave } from '../../hooks/useAction';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { useOverlays } from '../../providers/overlays';
+import { useDesk } from '../../providers/session';
+import { planStrings } from './strings';
+
+/** The changes that make a course's plan her own. Moves and outcomes can be undone from the toast. */
+export function usePlanEdits(course: Course) {
+  const t = useStrings(planStrings);
+  const { ledger, save } = useDesk();
+  const { records } = ledger;
+  const { toast } = useOverlays();
+  const quickSave = useQuickSave();
+
+  const set = (settings: PlanSettings) => quickSave(planSettingsEdit(records, course, settings));
+
+  async function setMoves(keys: string[], week: number | null, text: string) {
+    const before = coursePlanOf(records, course).moves;
+    const moveTo = (weekOf: (key: string) => number | null) =>
+      set({ moves: Object.fromEntries(keys.map((key) => [key, weekOf(key)])) });
+    if (await moveTo(() => week))
+      toast({ text, onUndo: () => moveTo((key) => before[key] ?? null) });
+  }
+
+  return {
+    set,
+    move: ({ key, usualWeek }: PlacedOutcome, week: number) =>
+      setMoves([key], week === usualWeek ? null : week, t('movedTo', { week })),
+    resetMoves: () =>
+      setMoves(Object.keys(coursePlanOf(records, course).moves), null, t('movesReset')),
+    /** Rejects when the outcomes are refused, so that a form can keep what was typed. */
+    async changeOwn(change: (own: OutcomeFields[]) => OutcomeFields[], text: string) {
+      const before = ownOutcomesOf(records, course) ?? [];
+      await save(ownOutcomesEdit(records, course, change(before)));
+      toast({ text, onUndo: () => quickSave(ownOutcomesEdit(records, course, before)) });
+    },
+  };
+}
