@@ -3,7 +3,7 @@ import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { Button, GlyphButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ClassTermPills, useClassTerm } from '../../components/ClassTermPills';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { PupilLine } from '../../components/PupilLine';
@@ -21,7 +21,7 @@ function MissedMost({ standings }: { standings: HomeworkStanding[] }) {
   const behind = missedMost(standings);
   if (behind.length === 0) return <Notice tone="success" text={t('nobodyMissed')} />;
   return (
-    <>
+    <Column gap={8} role="group" aria-label={t('missedMost')}>
       <SectionHead title={t('missedMost')} />
       <Card>
         {behind.map(({ pupil, tally }) => (
@@ -30,7 +30,7 @@ function MissedMost({ standings }: { standings: HomeworkStanding[] }) {
           </PupilLine>
         ))}
       </Card>
-    </>
+    </Column>
   );
 }
 

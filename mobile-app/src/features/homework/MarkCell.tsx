@@ -28,7 +28,7 @@ export function MarkCell({ item, pupil }: { item: HomeworkItem; pupil: Pupil }) 
     <Tappable
       label={`${pupilLabel(pupil)}, ${item.title}: ${name}`}
       onPress={() => marking.cycle(item.id, pupil.id)}
-      onLongPress={() => void marking.markMissing(item.id, pupil.id)}
+      onLongPress={() => void marking.markMissing(item.id, pupil)}
       style={[styles.cell, { width: widths.column }]}
     >
       <View style={[styles.mark, widths.roomy && styles.inOneLine, checked && toned]}>

@@ -16,6 +16,7 @@ export const homeworkStrings = defineStrings('homework', {
     deleteMessage: '“{{title}}” will be deleted with all its marks.',
     restDone: 'Mark the rest done',
     restDoneFor: 'Mark the rest done: {{title}}',
+    markedMissing: '{{name}}: Missing',
     markedDone: '{{count}} students marked done',
     markedDone_one: '1 student marked done',
     howTo:
@@ -53,6 +54,7 @@ export const homeworkStrings = defineStrings('homework', {
     deleteMessage: '“{{title}}” ödevi, bütün işaretleriyle birlikte silinecek.',
     restDone: 'Kalanların hepsi yaptı',
     restDoneFor: 'Kalanların hepsi yaptı: {{title}}',
+    markedMissing: '{{name}}: Yapmadı',
     markedDone: '{{count}} öğrenci “Yaptı” olarak işaretlendi',
     howTo:
       'Hücreye her dokunuşta sırayla Yaptı, Kısmen, Yapmadı işaretlenir. Doğrudan Yapmadı için basılı tutun.',

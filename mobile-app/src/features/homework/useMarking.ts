@@ -1,5 +1,6 @@
 import { markOf, restDone, restUndone, statusAfterTap } from '@divit/domain/homework/marks';
 import type { HomeworkItem, HomeworkMark } from '@divit/domain/records/kinds/homework';
+import type { Pupil } from '@divit/domain/records/kinds/students';
 import { useMemo } from 'react';
 import { useQuickSave } from '../../hooks/useAction';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -22,8 +23,16 @@ export function useMarking() {
         const status = statusAfterTap(markOf(records, homeworkId, studentId));
         return put([{ homeworkId, studentId, status }]);
       },
-      markMissing: (homeworkId: string, studentId: string) =>
-        put([{ homeworkId, studentId, status: 'missing' }]),
+      async markMissing(homeworkId: string, { id: studentId, fullName }: Pupil) {
+        const before = { homeworkId, studentId, status: markOf(records, homeworkId, studentId) };
+        // A thumb that only rested on the cell gets here too, so this is announced.
+        if (await put([{ ...before, status: 'missing' }]))
+          toast({
+            text: t('markedMissing', { name: fullName }),
+            tone: 'info',
+            onUndo: () => void put([before]),
+          });
+      },
       async finishColumn(item: HomeworkItem) {
         const given = restDone(records, item);
         if (given.length === 0 || !(await put(given))) return;

@@ -64,10 +64,12 @@ export function ParticipationSection({ schoolClass }: { schoolClass: SchoolClass
             <ClassTermPills {...chosen} />
             <ClassTotals roster={roster} today={today} chosen={chosen} />
             <RandomPick classId={schoolClass.id} roster={roster} />
-            <Words type="small" ink="muted">
-              {t('howTo')}
-            </Words>
           </>
+        }
+        ListFooterComponent={
+          <Words type="small" ink="muted">
+            {t('howTo')}
+          </Words>
         }
       />
       {corrected && (

@@ -8,15 +8,16 @@ import { RoomFront } from './RoomFront';
 import { Seat } from './Seat';
 import type { Seating } from './useSeating';
 
-const AISLE = 7;
+const AISLE = { shareOfScreen: 0.023, widest: 24 };
 const BETWEEN_SEATS = 1;
 
 /** The room from above, with the board at the top. A room wider than the phone scrolls sideways. */
 export function RoomMap({ room, held, tapSeat }: Seating) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const aisle = Math.min(AISLE.widest, Math.round(width * AISLE.shareOfScreen));
   const { blocks, deskSize, doorSide } = room.desks;
   const narrowestDesk = deskSize * (TOUCH * Math.max(1, fontScale) + BETWEEN_SEATS) - BETWEEN_SEATS;
-  const narrowestRoom = blocks * (narrowestDesk + AISLE) - AISLE;
+  const narrowestRoom = blocks * (narrowestDesk + aisle) - aisle;
 
   return (
     <Card style={[styles.walls, useNarrowMargins()]}>
@@ -24,7 +25,7 @@ export function RoomMap({ room, held, tapSeat }: Seating) {
         <Column gap={8} style={[styles.furniture, { width: narrowestRoom }]}>
           <RoomFront doorSide={doorSide} />
           {seatRows(room.desks).map((desks, row) => (
-            <Row key={row} gap={AISLE} style={styles.even}>
+            <Row key={row} gap={aisle} style={styles.even}>
               {desks.map((desk, block) => (
                 <Row key={block} gap={BETWEEN_SEATS} grow style={styles.even}>
                   {desk.map((seat, side) => (

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
 import { Pills } from '../../components/Choices';
 import { SummaryBand } from '../../components/Figures';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyCard } from '../../components/States';
 import { Words } from '../../components/Words';
@@ -75,7 +76,7 @@ export function TimetableScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={t('subtitle', { year: academicYear })}
+      subtitle={academicYear}
       actions={
         <GlyphButton
           icon="printer"
@@ -84,13 +85,18 @@ export function TimetableScreen() {
         />
       }
       footer={
-        <Pills
-          scroll
-          label={t('chooseClass')}
-          choices={choices}
-          value={chosen.id}
-          onChange={choose}
-        />
+        <Column gap={0}>
+          <Words type="small" ink="muted">
+            {t('howTo')}
+          </Words>
+          <Pills
+            scroll
+            label={t('chooseClass')}
+            choices={choices}
+            value={chosen.id}
+            onChange={choose}
+          />
+        </Column>
       }
     >
       <SummaryBand

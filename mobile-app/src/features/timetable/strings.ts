@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const timetableStrings = defineStrings('timetable', {
   en: {
     title: 'Timetable',
-    subtitle: '{{year}} · Pick a class, then tap its lessons.',
+    howTo: 'Pick a class, then tap its lessons.',
     print: 'Print timetable',
     hours: 'Hours a week',
     classes: 'Classes',
@@ -20,7 +20,7 @@ export const timetableStrings = defineStrings('timetable', {
   },
   tr: {
     title: 'Ders programı',
-    subtitle: '{{year}} · Sınıfı seçin, derslerine dokunun.',
+    howTo: 'Sınıfı seçin, derslerine dokunun.',
     print: 'Ders programını yazdır',
     hours: 'Haftalık saat',
     classes: 'Sınıf',

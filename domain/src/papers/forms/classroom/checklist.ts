@@ -20,6 +20,8 @@ const COLUMNS_PER_SHEET = 10;
 const COLUMNS_OF_AN_EMPTY_WEEK = 5;
 // What the headings of one sheet can hold between them in three lines.
 const HEADING_CHARACTERS = 240;
+// The names' width, against that of all the assignments.
+const NAME_SHARE = 0.4;
 const DENSE_FROM = 16;
 
 const strings = defineStrings('checklistForm', {
@@ -62,7 +64,7 @@ function gridBlocks(source: PaperSource, roster: Pupil[], slots: Slot[], blank: 
   };
 
   const columns: PaperColumn[] = [
-    ...rosterColumns(language, slots.length / 2.5),
+    ...rosterColumns(language, Math.max(1, slots.length * NAME_SHARE)),
     ...headings.map(({ heading }) => ({ heading, align: 'center' as const })),
     ...CHECKED_STATUSES.map((status) => ({
       heading: capitals(markName(status, language), language),
@@ -72,7 +74,7 @@ function gridBlocks(source: PaperSource, roster: Pupil[], slots: Slot[], blank: 
   ];
   const rows = roster.map((pupil, index) => [
     ...rosterCells(pupil, index),
-    ...slots.map(({ item }) => (item && !blank ? SIGNS[markOf(records, item.id, pupil.id)] : '')),
+    ...slots.map(({ item }) => ({ text: item && !blank ? SIGNS[markOf(records, item.id, pupil.id)] : '', bold: true })),
     ...totalsOf([pupil]),
   ]);
   const totalRow = [

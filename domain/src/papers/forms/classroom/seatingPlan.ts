@@ -12,8 +12,8 @@ import { classTitle, formTeacherSigner, sheetHead } from '../../parts';
 const FLOOR: StyledCell = { text: '', open: true };
 const AISLE_WIDTH = 12;
 // The desks share this height, so that the largest room still takes one page.
-const DESKS_HEIGHT = 420;
-const TALLEST_DESK = 64;
+const DESKS_HEIGHT = 470;
+const TALLEST_DESK = 76;
 const MOST_ROOMY_SEATS = 6;
 const MOST_ROOMY_ROWS = 7;
 const LONGEST_WHOLE_NAME = 28;
