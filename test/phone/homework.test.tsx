@@ -18,7 +18,7 @@ async function openGrid(names, titles) {
   const { edits, gridPath, classId } = homeworkClass(names, titles);
   const { teacher } = await openApp({ edits });
   await visit(gridPath);
-  return { storedMarks: () => teacher.get(`/marks?classId=${classId}`) };
+  return { storedMarks: () => teacher.get('/marks', { classId }) };
 }
 
 test('acceptance check 3: two taps, even within one frame, give 1 partial and 5 not checked', async () => {
