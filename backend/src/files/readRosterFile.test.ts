@@ -9,6 +9,7 @@ import { paperSource } from '../../../test/support/paperSource';
 import { madeUpSchool, schoolReport, workbookFile } from '../../../test/support/rosterFiles';
 import { renderPdf } from '../papers/pdf/renderPdf';
 import { readRosterFile } from './readRosterFile';
+import { readTables } from './readTables';
 
 const read = async (name, contents) =>
   (await readRosterFile({ file: { name, bytes: Buffer.from(await contents) }, language: 'en' }))
@@ -118,6 +119,14 @@ test.each([
   ],
 ])('%s is refused as %s', async (_, code, name, make) => {
   expect(await refusalOf(name, make())).toMatchObject({ code });
+});
+
+test('a cell that is merged downwards fills its rows only when asked', async () => {
+  const html = '<table><tr><td rowspan="2">Ünite</td><td>a</td></tr><tr><td>b</td></tr></table>';
+  const lastRow = async (options) =>
+    (await readTables({ name: 'plan.xls', bytes: Buffer.from(html) }, options))[0].rows[1];
+  expect(await lastRow()).toEqual(['', 'b']);
+  expect(await lastRow({ fillMerged: true })).toEqual(['Ünite', 'b']);
 });
 
 test('a sheet that only claims to be huge is read', async () => {

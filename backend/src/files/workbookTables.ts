@@ -4,6 +4,8 @@ import { unzipSync, zipSync } from 'fflate';
 import { oversizedFile } from './fileRefusal';
 import { checkExtent, MAX_UNPACKED_MB } from './tableLimits';
 
+export type TableOptions = { fillMerged?: boolean };
+
 const VALUES_ONLY = {
   raw: true,
   cellDates: true,
@@ -33,6 +35,11 @@ function cellText({ t: type, v: value }: CellObject): string {
   return type === 'e' ? '' : String(value ?? '').trim();
 }
 
+function setCell(row: string[], column: number, text: string): void {
+  while (row.length < column) row.push('');
+  row[column] = text;
+}
+
 /** Walks the filled cells and not the sheet's range, which can claim billions of empty ones. */
 function rowsOf(sheet: WorkSheet, used: { rows: number; cells: number }): string[][] {
   const rows: string[][] = [];
@@ -46,15 +53,29 @@ function rowsOf(sheet: WorkSheet, used: { rows: number; cells: number }): string
     checkExtent({ ...used, columns: column + 1 });
 
     while (rows.length < rowIndex) rows.push([]);
-    while (row.length < column) row.push('');
-    row[column] = text;
+    setCell(row, column, text);
     rows[rowIndex] = row;
   }
   return rows;
 }
 
+/** Copies a cell that is merged downwards into the rows that it covers, where they hold anything. */
+function withMergedFilled(rows: string[][], sheet: WorkSheet): string[][] {
+  for (const { s: first, e: last } of sheet['!merges'] ?? []) {
+    const text = rows[first.r]?.[first.c];
+    if (!text) continue;
+    for (const row of rows.slice(first.r + 1, last.r + 1).filter(({ length }) => length > 0)) {
+      setCell(row, first.c, text);
+    }
+  }
+  return rows;
+}
+
 /** The visible sheets of a workbook, or the tables of a web page that was saved as one. */
-export function workbookTables(content: Uint8Array | string): NamedTable[] {
+export function workbookTables(
+  content: Uint8Array | string,
+  { fillMerged }: TableOptions,
+): NamedTable[] {
   const book =
     typeof content === 'string'
       ? read(content, { ...VALUES_ONLY, type: 'string' })
@@ -62,7 +83,8 @@ export function workbookTables(content: Uint8Array | string): NamedTable[] {
   const used = { rows: 0, cells: 0 };
   return book.SheetNames.flatMap((name, index) => {
     const sheet = book.Sheets[name];
-    const hidden = book.Workbook?.Sheets?.[index]?.Hidden;
-    return sheet && !hidden ? [{ name, rows: rowsOf(sheet, used) }] : [];
+    if (!sheet || book.Workbook?.Sheets?.[index]?.Hidden) return [];
+    const rows = rowsOf(sheet, used);
+    return [{ name, rows: fillMerged ? withMergedFilled(rows, sheet) : rows }];
   });
 }

@@ -125,6 +125,15 @@ test('a row counter or a mark is never taken for a missing school number', () =>
   ]);
 });
 
+test('a parent’s name is never taken for a missing student’s', () => {
+  for (const text of [
+    'Okul No;Adı;Veli Adı\n12;;Deniz Örnek',
+    'Okul No;Veli Adı\n12;Deniz Örnek',
+  ]) {
+    expect(read(text)).toMatchObject([{ students: [], problems: [{ row: 2, code: 'no_name' }] }]);
+  }
+});
+
 test('a national ID is never echoed, wherever it stands', () => {
   const classes = read(
     'Okul No;Adı Soyadı;Veli;Telefon;Not\n99999999901;Can Taslak\n12;Ali Kurgu (99999999902);99999999903;99999999904\n;Ece Taslak;;;9999-9999-905',

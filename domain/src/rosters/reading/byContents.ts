@@ -54,7 +54,7 @@ function numberOf({ names, numbers, source }: Parts, rule: ReturnType<typeof sch
   const isShort = numbers.filter(({ place }) => place < 0).length < rule.numbersBefore;
   if (inPlace) return isShort ? null : String(inPlace.value);
   if (numbers.length === 0 || !rule.isOnlyNumber) return '';
-  return only && !YEAR.test(only) ? only : null;
+  return only && !YEAR.test(only) && !isOneWord(names.join(' ')) ? only : null;
 }
 
 /** Reads a list that has no headings, going by what its cells hold. */

@@ -54,7 +54,7 @@ export function readByHeadings(headings: Headings, rows: readonly ListRow[]): En
     return {
       source,
       number: source.cells[numberAt] ?? '',
-      fullName: nameOf('student'),
+      fullName: cell('student.name') && nameOf('student'),
       className: classMentionIn(written)?.name ?? (isWords(written) ? written : ''),
       relation: cell('relation'),
       contacts: GUARDIANS.map((who) => ({

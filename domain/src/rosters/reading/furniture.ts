@@ -1,6 +1,6 @@
 import { classMentionIn } from '../../classes/className';
 import { foldText } from '../../text/text';
-import { isNumber, startsWithDigit } from './cellKinds';
+import { isNumber, shareOf, startsWithDigit } from './cellKinds';
 import { filledCells, type ListRow } from './listRow';
 
 /** Vocational schools have a 9/A in each `programme`, such as AMP and ATP. */
@@ -54,5 +54,5 @@ export function isFurniture(row: ListRow): boolean {
     const folded = foldText(text);
     return PRINTED_MATTER.test(folded) || (mayBeLabel && LABELS.test(folded));
   }
-  return isPrinted(texts[0] ?? '') && (!row.cells.some(isNumber) || texts.every(isPrinted));
+  return row.cells.some(isNumber) ? shareOf(texts, isPrinted) > 0.5 : isPrinted(texts[0] ?? '');
 }

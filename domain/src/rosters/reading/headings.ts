@@ -1,6 +1,6 @@
 import { foldText } from '../../text/text';
 import { startsWithDigit } from './cellKinds';
-import type { Guardian, ListRow } from './listRow';
+import { filledCells, type Guardian, type ListRow } from './listRow';
 
 type Detail = 'name' | 'surname' | 'phone';
 export type Role =
@@ -70,6 +70,9 @@ export const rolesIn = (row: ListRow): Headings['roles'] =>
 /** A row of headings names the student and at least one more thing. */
 export function headingsIn(row: ListRow): Headings | undefined {
   const roles = rolesIn(row);
-  const isHeading = roles.includes('student.name') && roles.filter(Boolean).length > 1;
+  const known = roles.filter(Boolean).length;
+  // Without this, a list that names only parents would be read as one of students.
+  const isOfParents = roles.includes('number') && known === filledCells(row).length;
+  const isHeading = known > 1 && (roles.includes('student.name') || isOfParents);
   return isHeading ? { roles, cells: row.cells } : undefined;
 }

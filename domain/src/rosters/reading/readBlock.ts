@@ -13,8 +13,8 @@ export function readBlock({ headings, rows }: Block): { entries: Entry[]; mayBeC
   const entries = readByHeadings(headings, rows);
   // Where the headings promise no school number, a counter or a mark must not be taken for one.
   const promisesNumbers = headings.roles.some((role) => role === 'number' || role === 'someNumber');
-  const fits = entries.filter(
-    ({ number, fullName }) => isWords(fullName) && !isWords(number ?? ''),
+  const fits = entries.filter(({ number, fullName }) =>
+    fullName === '' ? isNumber(number ?? '') : isWords(fullName) && !isWords(number ?? ''),
   );
   if (!promisesNumbers || fits.length * 2 > rows.length) return { entries };
 
