@@ -44,6 +44,7 @@ export function placeholderValues(
   { profile, language, today }: PaperOwner,
   { subject, grade, className = '', year = schoolYearOf(today) }: PaperTopic = {},
 ): PlaceholderValues {
+  const [taught = '', ...alsoTaught] = distinct(profile.subjects.map((course) => course.subject));
   return {
     schoolName: profile.schoolName,
     principalName: profile.principalName,
@@ -51,7 +52,7 @@ export function placeholderValues(
     academicYear: year,
     province: profile.province,
     district: profile.district,
-    subject: subject ?? profile.subjects[0]?.subject ?? '',
+    subject: subject ?? (alsoTaught.length === 0 ? taught : ''),
     grade: grade === undefined ? '' : gradeName(grade, language),
     className,
     today: showDay(today),

@@ -1,5 +1,7 @@
 import { placeholderValues, type PlaceholderValues } from '../content/placeholders';
 import { meetingKey, templatesFor } from '../content/templates';
+import { monthOf } from '../dates/dayNames';
+import type { Day } from '../dates/days';
 import { schoolYearOf, type SchoolYear } from '../dates/schoolYear';
 import { distinct } from '../lists';
 import type { HeldSource } from '../papers/form';
@@ -27,6 +29,15 @@ export type Meeting = {
   agenda: AgendaItem[];
   values: PlaceholderValues;
 };
+
+const [MAY, AUGUST] = [5, 8];
+
+/** The meeting whose minutes a teacher most likely wants on a day. */
+export function nearestMeetingTerm(day: Day): MeetingKind['term'] {
+  const month = monthOf(day);
+  if (month >= AUGUST) return 'first';
+  return month >= MAY ? 'yearEnd' : 'second';
+}
 
 /** A term with no draft yet starts from the hour, room and people of the meeting before it. */
 function draftFor(records: RecordReader, { meetingType, term }: MeetingKind): MeetingDraft {

@@ -59,16 +59,19 @@ function factBlocks({ language }: PaperOwner, { draft, chair, members }: Meeting
   ];
 }
 
+const numbered = (items: string[]): Block => ({
+  type: 'list',
+  numbered: true,
+  items: items.length > 0 ? items : [DOTTED_LINE],
+});
+
+export const agendaList = (agenda: Meeting['agenda']) => numbered(agenda.map(({ title }) => title));
+
 function agendaBlocks({ language }: PaperOwner, { agenda }: Meeting): Block[] {
   const t = strings.in(language);
-  const numbered = (items: string[]): Block => ({
-    type: 'list',
-    numbered: true,
-    items: items.length > 0 ? items : [DOTTED_LINE],
-  });
   return [
     { type: 'heading', text: t('agenda') },
-    numbered(agenda.map(({ title }) => title)),
+    agendaList(agenda),
     { type: 'heading', text: t('discussion') },
     ...agenda.flatMap(({ title, text }, index): Block[] => [
       { type: 'heading', text: `${index + 1}. ${title}` },

@@ -1,0 +1,65 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+import { countFrom } from '@divit/domain/lists';
+import { examAnalysis } from '@divit/domain/papers/forms/scoring/examAnalysis';
+import type { Block } from '@divit/domain/papers/paper';
+import {
+  anyLesson,
+  approved,
+  asSubjectTeacher,
+  headed,
+  heading,
+  numberedRows,
+  SHORT_DOTS,
+  tableToFill,
+} from '../formParts';
+import { STAND_IN_ID, standInClass, standInSource, withoutFacts } from '../standIns';
+import { starterForm } from '../starterForm';
+
+const strings = defineStrings('starter.blankExamAnalysis', {
+  en: {
+    title: 'Exam Analysis Sheet',
+    description:
+      'A blank analysis of a ten-question exam: outcomes, scores, success rates and measures.',
+    tags: 'exam|analysis|assessment',
+    heading: 'Exam Analysis and Evaluation Sheet',
+  },
+  tr: {
+    title: 'Sınav Analiz Çizelgesi',
+    description:
+      'On soruluk bir sınav için kazanım, puan, başarı yüzdesi ve tedbir bölümleriyle boş çizelge.',
+    tags: 'sınav|analiz|ölçme',
+    heading: 'Sınav Analiz ve Değerlendirme Çizelgesi',
+  },
+});
+
+export const blankExamAnalysis = starterForm(strings, (source, t) => {
+  const [classId, assessmentId] = [STAND_IN_ID, STAND_IN_ID];
+  const criteriaSnapshot = countFrom(1, 10).map((question) => ({
+    label: String(question),
+    maxScore: 10,
+  }));
+  const exam = {
+    id: assessmentId,
+    classId,
+    kind: 'exam',
+    title: SHORT_DOTS,
+    date: source.today,
+    criteriaSnapshot,
+  };
+  const held = standInSource(source, [
+    standInClass(source),
+    { kind: 'assessments', op: 'create', data: exam },
+  ]);
+  // The one dense table is the grid of students, of whom a stand-in class has none.
+  const forThePen = (block: Block): Block =>
+    block.type === 'table' && block.dense
+      ? { ...block, rows: [...block.rows, ...tableToFill(block.columns, numberedRows(36)).rows] }
+      : withoutFacts(block);
+
+  return examAnalysis.build(held, { classId, assessmentId, blank: true }).sheets.map((sheet) => ({
+    ...sheet,
+    ...headed(source, t('heading'), anyLesson(source)),
+    blocks: sheet.blocks.map(forThePen),
+    signatures: approved(source, [asSubjectTeacher(source)]),
+  }));
+});
