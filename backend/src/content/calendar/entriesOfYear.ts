@@ -1,6 +1,7 @@
 import { yearOfDates, type YearDates } from '@divit/domain/calendar/yearDates';
+import { officialEntrySchema } from '@divit/domain/content/officialCalendar';
 import { firstYearOf } from '@divit/domain/dates/schoolYear';
-import type { Starters } from '../starters';
+import { starterId, type Starters } from '../starters';
 import { commemorations } from './commemorations';
 import { termsAndHolidays } from './termsAndHolidays';
 
@@ -18,4 +19,11 @@ export function entriesOfYear(dates: YearDates): Starters<'calendar'> {
     entries[`${year}/${name}`] = { ...entry, date: span.from, endDate };
   }
   return entries;
+}
+
+/** The same under the ids that they have as starters. */
+export function storableYear(dates: YearDates) {
+  return Object.entries(entriesOfYear(dates)).map(([key, entry]) =>
+    officialEntrySchema.parse({ ...entry, id: starterId('calendar', key) }),
+  );
 }

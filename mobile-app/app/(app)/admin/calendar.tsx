@@ -1,0 +1,1 @@
+export { OfficialCalendarScreen as default } from '../../../src/features/calendar/admin/OfficialCalendarScreen';

@@ -1,0 +1,1 @@
+export { DutyWeekScreen as default } from '../../src/features/duty/DutyWeekScreen';

@@ -1,0 +1,1 @@
+export { DutyListsScreen as default } from '../../src/features/duty/DutyListsScreen';
