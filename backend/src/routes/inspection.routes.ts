@@ -1,3 +1,11 @@
-import type { ApiRoute } from './route';
+import { listInspectionItems } from '../controllers/inspection.controller';
+import { teacherRoute } from './route';
 
-export const inspectionRoutes: ApiRoute[] = [];
+export const inspectionRoutes = [
+  teacherRoute(
+    'get',
+    '/inspection-items',
+    'List the checklist with a year’s ticks',
+    listInspectionItems,
+  ),
+];

@@ -26,7 +26,7 @@ const schoolWeekFrom = (calendar: readonly OfficialEntry[], day: Day): Day =>
  * Everyone moves on to the next location that is staffed that day, so one that stood empty stays
  * empty. Someone alone, as when she notes only her own duty, goes round them all.
  */
-function rotated(list: DutyList): Duty[] {
+function rotated(list: DutyDraft): Duty[] {
   const all = locationsOf(list);
   return [...groupInto(list.entries, ({ day }) => day).values()].flatMap((ofDay) => {
     const staffed = new Set(ofDay.map(({ location }) => location));
@@ -39,10 +39,12 @@ function rotated(list: DutyList): Duty[] {
 }
 
 /** The list for the next week in which the school opens. */
-export function nextWeekOf(calendar: readonly OfficialEntry[], list: DutyList): DutyDraft {
-  const { id, createdAt, ...kept } = list;
+export function nextWeekOf(calendar: readonly OfficialEntry[], list: DutyDraft): DutyDraft {
+  const { shift, administrators, vicePrincipal } = list;
   return {
-    ...kept,
+    shift,
+    administrators,
+    vicePrincipal,
     weekStart: schoolWeekFrom(calendar, shiftDay(list.weekStart, 7)),
     locations: locationsOf(list),
     entries: rotated(list),

@@ -16,6 +16,7 @@ import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import type { Ink } from '../../theme/ink';
 import { TOUCH, useGutter } from '../../theme/theme';
 import { DayCell, GRID_TEXT_SCALE } from './DayCell';
+import { ENTRY_SIGNS } from './entrySigns';
 import { calendarStrings } from './strings';
 
 const WEEK_COLUMN = 26;

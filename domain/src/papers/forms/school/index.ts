@@ -1,3 +1,4 @@
 import { dutyList } from './dutyList';
+import { teacherFile } from './teacherFile';
 
-export const schoolForms = { dutyList };
+export const schoolForms = { dutyList, teacherFile };

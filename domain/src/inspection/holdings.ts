@@ -1,0 +1,97 @@
+import { shiftDay } from '../dates/days';
+import { officialTerms, termHalves } from '../dates/schoolWeeks';
+import { firstYearOf, schoolYearOf, type SchoolYear } from '../dates/schoolYear';
+import { latestWeekFirst, spanOfDutyWeek } from '../duty/dutyWeek';
+import { compareCourses, distinctCourses } from '../outcomes/courses';
+import type { HeldSource } from '../papers/form';
+import { interviewsOfClass } from '../pupils/interviews';
+import { cellKey } from '../records/catalogue';
+import { classesOfYear } from '../records/classesOfYear';
+import type { Assessment, AssessmentKind } from '../records/kinds/assessments';
+import type { DutyList } from '../records/kinds/dutyLists';
+import { MEETING_TERMS, type MeetingKind } from '../records/kinds/meetingDrafts';
+import { rosterOf } from '../records/kinds/students';
+import type { RecordReader } from '../records/recordSet';
+import { byDateHeld } from '../scoring/naming';
+import { roomOf, seatedCount } from '../seating/room';
+import type { Course } from '../validation/fields';
+import type { FilePart } from './targets';
+
+/** The year-end meeting is held in the last weeks of teaching or just after. */
+const DAYS_BEFORE_YEAR_END = 21;
+
+export function scoredAssessments(
+  records: RecordReader,
+  classId: string,
+  kind: AssessmentKind,
+): Assessment[] {
+  const isScored = (id: string) =>
+    records.under('scores', id).some(({ total, mark }) => total !== null || mark);
+  return records
+    .under('assessments', classId)
+    .filter((assessment) => assessment.kind === kind && isScored(assessment.id))
+    .sort(byDateHeld);
+}
+
+type ClassCount = (records: RecordReader, classId: string) => number;
+
+/** How much a class has of each thing that is kept class by class. */
+export const CLASS_HOLDINGS = {
+  students: (records, id) => rosterOf(records, id).length,
+  homework: (records, id) => records.under('homework-items', id).length,
+  performance: (records, id) => scoredAssessments(records, id, 'performance').length,
+  project: (records, id) => scoredAssessments(records, id, 'project').length,
+  examAnalysis: (records, id) => scoredAssessments(records, id, 'exam').length,
+  parents: (records, id) => rosterOf(records, id).filter(({ parentPhone }) => parentPhone).length,
+  interviews: (records, id) => interviewsOfClass(records, id).length,
+  health: (records, id) =>
+    rosterOf(records, id).filter((pupil) => records.under('measurements', pupil.id).length).length,
+  seating: (records, id) => Number(seatedCount(roomOf(records, id)) > 0),
+} satisfies Partial<Record<FilePart, ClassCount>>;
+export type ClassPart = keyof typeof CLASS_HOLDINGS;
+
+export const isClassPart = (target: string): target is ClassPart =>
+  Object.hasOwn(CLASS_HOLDINGS, target);
+
+/** Those of the year's classes. Her profile adds its own, but speaks only for the current year. */
+export function coursesOfYear({ records, profile, today }: HeldSource, year: SchoolYear): Course[] {
+  const named = year === schoolYearOf(today) ? profile.subjects : [];
+  return distinctCourses([...classesOfYear(records, year), ...named]).sort(compareCourses);
+}
+
+/** Oldest first, without those that have no names yet. */
+export function dutyListsOfYear(records: RecordReader, year: SchoolYear): DutyList[] {
+  return latestWeekFirst(records.all('duty-lists'))
+    .filter((list) => list.entries.length > 0 && schoolYearOf(spanOfDutyWeek(list).to) === year)
+    .reverse();
+}
+
+export const MEETING_OF_PART = {
+  groupReport: 'subjectGroup',
+  classBoard: 'classBoard',
+  parentsMeeting: 'parents',
+} as const;
+
+/** The terms whose minutes she has worked on. A draft dated in another year is that year's. */
+export function draftedTerms(
+  records: RecordReader,
+  meetingType: MeetingKind['meetingType'],
+  year: SchoolYear,
+): MeetingKind['term'][] {
+  return MEETING_TERMS.filter((term) => {
+    const draft = records.get('meeting-drafts', cellKey(meetingType, term));
+    return draft && (!draft.date || schoolYearOf(draft.date) === year);
+  });
+}
+
+/** The subject group meets at the start of each term and at the year's end. */
+export function groupMeetingsDue({ content, today }: HeldSource, year: SchoolYear) {
+  const lastDay =
+    officialTerms(content.calendar, year).at(-1)?.to ?? `${firstYearOf(year) + 1}-06-30`;
+  const dueFrom = {
+    first: today,
+    second: termHalves(content.calendar, year)[2].from,
+    yearEnd: shiftDay(lastDay, -DAYS_BEFORE_YEAR_END),
+  };
+  return MEETING_TERMS.filter((term) => dueFrom[term] <= today);
+}

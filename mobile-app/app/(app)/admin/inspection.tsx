@@ -1,0 +1,1 @@
+export { ChecklistAdminScreen as default } from '../../../src/features/inspection/admin/ChecklistAdminScreen';

@@ -1,0 +1,1 @@
+export { TeacherFileScreen as default } from '../../src/features/teacherFile/TeacherFileScreen';

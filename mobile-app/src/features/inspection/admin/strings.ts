@@ -1,0 +1,32 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const checklistAdminStrings = defineStrings('inspectionAdmin', {
+  en: {
+    subtitle: 'Every teacher ticks these items, in this order.',
+    offline: 'You are offline. Changing the checklist needs a connection.',
+    add: 'Add item',
+    edit: 'Edit item',
+    editNamed: 'Edit {{item}}',
+    empty: 'The checklist is empty',
+    label: 'Item',
+    target: 'Links to',
+    targetHint: 'Teachers also see what Divit knows of it.',
+    linksTo: 'Links to: {{target}}',
+    moveUp: 'Move up: {{item}}',
+    moveDown: 'Move down: {{item}}',
+  },
+  tr: {
+    subtitle: 'Her öğretmen bu maddeleri bu sırayla görür.',
+    offline: 'Çevrim dışısınız. Listeyi değiştirmek için bağlantı gerekir.',
+    add: 'Madde ekle',
+    edit: 'Maddeyi düzenle',
+    editNamed: 'Düzenle: {{item}}',
+    empty: 'Denetim listesi boş',
+    label: 'Madde',
+    target: 'Bağlantı',
+    targetHint: 'Öğretmenler Divit’in bu konuda bildiklerini de görür.',
+    linksTo: 'Bağlantı: {{target}}',
+    moveUp: 'Yukarı taşı: {{item}}',
+    moveDown: 'Aşağı taşı: {{item}}',
+  },
+});

@@ -1,0 +1,38 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const inspectionStrings = defineStrings('inspection', {
+  en: {
+    title: 'Inspection prep',
+    subtitle: 'What an inspector usually asks for in {{year}}.',
+    readiness: 'Ready for inspection',
+    done: 'Ready',
+    left: 'To prepare',
+    notApplicable: 'Does not apply',
+    applies: 'Applies to me',
+    open: 'Open',
+    about: '{{action}}: {{item}}',
+    outside: 'Kept outside Divit',
+    whichClass: 'Which class?',
+    nothingYet: 'Nothing yet',
+    emptyTitle: 'The checklist is empty',
+    emptyMessage: 'An administrator adds its items. You can still make your teacher’s file.',
+    makeFile: 'Make the teacher’s file',
+  },
+  tr: {
+    title: 'Denetim hazırlığı',
+    subtitle: '{{year}} yılı için denetimde genellikle istenenler.',
+    readiness: 'Denetime hazırlık',
+    done: 'Hazır',
+    left: 'Kalan',
+    notApplicable: 'Gerekmiyor',
+    applies: 'Listeye geri al',
+    open: 'Aç',
+    about: '{{action}}: {{item}}',
+    outside: 'Divit dışında tutulur',
+    whichClass: 'Hangi sınıf?',
+    nothingYet: 'Henüz kayıt yok',
+    emptyTitle: 'Denetim listesi boş',
+    emptyMessage: 'Maddeleri yönetici ekler. Öğretmen dosyanızı yine de hazırlayabilirsiniz.',
+    makeFile: 'Öğretmen dosyasını hazırla',
+  },
+});

@@ -1,0 +1,35 @@
+import type { SchoolYear } from '@divit/domain/dates/schoolYear';
+import { findingsOf, type ItemFinding } from '@divit/domain/inspection/findings';
+import type { Sending } from '@divit/domain/inspection/sendings';
+import { INSPECTION_TARGETS } from '@divit/domain/inspection/targets';
+import { useIsFocused } from 'expo-router';
+import { useOwnProfile, useRecords, useSharedContent } from '../../hooks/useRecords';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { useToday } from '../../hooks/useToday';
+import { useLanguage } from '../../lib/i18n/useStrings';
+import { useListedCourses } from '../plans/useCourseOutcomes';
+
+/** What Divit knows of each target. What only the server knows is as it was last read. */
+export function useFindings(year: SchoolYear): Partial<Record<string, ItemFinding[]>> {
+  // Read afresh each time she comes back, as she may just have sent a plan.
+  const sendings = useServerQuery<Sending[]>('/inspection-sendings', {
+    query: { academicYear: year },
+    keep: true,
+    staleTime: 0,
+    enabled: useIsFocused(),
+  });
+  const known = {
+    year,
+    profile: useOwnProfile(),
+    language: useLanguage(),
+    today: useToday(),
+    content: useSharedContent(),
+    sendings: sendings.data,
+    coursesWithOutcomes: useListedCourses().data,
+  };
+  return useRecords((records) =>
+    Object.fromEntries(
+      INSPECTION_TARGETS.map((target) => [target, findingsOf({ ...known, records }, target)]),
+    ),
+  );
+}

@@ -1,0 +1,34 @@
+import { defineStrings } from '@divit/domain/i18n/strings';
+
+export const teacherFileStrings = defineStrings('teacherFile', {
+  en: {
+    title: 'Teacher’s file',
+    subtitle: 'Your {{year}} papers as one PDF, with a cover, contents and page numbers.',
+    classes: 'Classes',
+    parts: 'Sections',
+    withGaps: 'With gaps',
+    gapsHint: 'What has no records yet is left out. The rest goes in as it stands today.',
+    chosen: 'What goes in',
+    sensitive: 'Family and health details',
+    sensitiveHint: 'These stay out unless you tick them.',
+    meetingClass: 'Class of your board and parents’ meetings',
+    meetingClassHint: 'Those minutes carry its name.',
+    preview: 'Preview',
+    send: 'Send by e-mail',
+  },
+  tr: {
+    title: 'Öğretmen dosyası',
+    subtitle: '{{year}} belgeleriniz; kapağı, içindekileri ve sayfa numaralarıyla tek PDF.',
+    classes: 'Sınıflar',
+    parts: 'Bölümler',
+    withGaps: 'Eksiği olan',
+    gapsHint: 'Henüz kaydı olmayanlar atlanır. Kalanı bugünkü hâliyle dosyaya girer.',
+    chosen: 'Dosyaya girecekler',
+    sensitive: 'Aile ve sağlık bilgileri',
+    sensitiveHint: 'Siz işaretlemedikçe dosyaya girmez.',
+    meetingClass: 'ŞÖK ve veli toplantılarınızın sınıfı',
+    meetingClassHint: 'O tutanaklara bu sınıfın adı yazılır.',
+    preview: 'Önizle',
+    send: 'E-postayla gönder',
+  },
+});
