@@ -23,9 +23,10 @@ export const reachStrings = defineStrings('messageReach', {
 });
 
 export type Correspondent = Pick<Profile, 'id' | 'blocked' | 'acceptsMessages'>;
+export type Barrier = 'youBlocked' | 'yoursAreOff';
 
 /** Which of her own settings stands between a teacher and another, if any. */
-export function ownBarrier(own: Correspondent, otherId: string) {
+export function ownBarrier(own: Correspondent, otherId: string): Barrier | undefined {
   if (own.blocked.includes(otherId)) return 'youBlocked';
   return own.acceptsMessages ? undefined : 'yoursAreOff';
 }

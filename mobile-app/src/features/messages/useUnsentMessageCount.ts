@@ -1,1 +1,5 @@
-export const useUnsentMessageCount = (): number => 0;
+import { useUnsentMessages } from './MessagingHost';
+
+/** How many messages signing out now would lose. */
+export const useUnsentMessageCount = (): number =>
+  useUnsentMessages().filter(({ status }) => status === 'pending').length;

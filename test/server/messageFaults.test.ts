@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { countFrom } from '@divit/domain/lists';
+import { threadPath } from '@divit/mobile-app/src/features/messages/conversationReads';
+import { startMessaging } from '@divit/mobile-app/src/features/messages/startMessaging';
+import { socketIoOpener } from '@divit/mobile-app/src/lib/socket/socketIo';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { callerAt } from '../support/caller';
+import { listenAs, pairOn, textsIn } from '../support/community';
+import { headlessPhone } from '../support/headlessPhone';
+import { startTestServer } from '../support/server';
+import { startServerProcess } from '../support/serverProcess';
+
+let server;
+beforeAll(async () => {
+  // The real processes below run on the real clock, and must accept this server's tokens.
+  server = await startTestServer({
+    now: new Date().toISOString(),
+    settings: { PROCESS_ROLE: 'api' },
+  });
+});
+afterAll(() => server.stop());
+
+/** The app's own session, socket and message queue, with one thread open. */
+async function chattingPhone(user, { id: conversationId }, { url } = server) {
+  const phone = await headlessPhone({ url, clock: server.clock }, user.token);
+  phone.services.openSocket = socketIoOpener(url);
+  let messaging, thread;
+
+  async function restart() {
+    messaging?.stop();
+    await phone.restart();
+    const [{ desk }, path] = [phone, threadPath(conversationId)];
+    messaging = startMessaging(desk, server.clock);
+    thread = new InfiniteQueryObserver(desk.reads, {
+      queryKey: [path, {}],
+      queryFn: () => desk.server.page(path),
+      getNextPageParam: () => null,
+    });
+    onTestFinished(thread.subscribe(() => undefined));
+  }
+  await restart();
+  await expect.poll(() => phone.desk.connections$.peek()).toBe(1);
+  onTestFinished(() => void [messaging.stop(), phone.stop()]);
+
+  return {
+    restart,
+    storage: phone.storage,
+    write: (text) => messaging.queue.add({ id: randomUUID(), conversationId, text }),
+    unsent: () => messaging.queue.unsent.get().map(({ text, status }) => [text, status]),
+    shown: () =>
+      thread
+        .getCurrentResult()
+        .data?.pages[0].data.map(({ text }) => text)
+        .reverse(),
+  };
+}
+
+test('a message whose acknowledgement is lost three times is in each thread once, and unread once', async () => {
+  const { ayse, bora, conversation, his } = await pairOn(server);
+  let drops = 0;
+  const dropBeforeAcknowledging = (socket) =>
+    socket.use((packet, next) => {
+      if (drops < 3)
+        packet.splice(-1, 1, () => void [drops++, socket.conn.close({ discard: true })]);
+      next();
+    });
+  server.backend.sockets.on('connection', dropBeforeAcknowledging);
+
+  const phone = await chattingPhone(ayse, conversation);
+  await phone.write('Bir kez');
+  await expect.poll(phone.unsent).toEqual([]);
+
+  expect(drops).toBe(3);
+  await expect.poll(phone.shown).toEqual(['Bir kez']);
+  expect(await textsIn(bora, conversation)).toEqual(['Bir kez']);
+  expect(his.heard('message:new')).toHaveLength(1);
+  expect(await bora.get('/conversations/unread')).toEqual({ total: 1 });
+});
+
+test('the server and her phone restart in mid-conversation, and each message appears once, in order', async () => {
+  const { ayse, bora, conversation, his } = await pairOn(server);
+  const phones = [await chattingPhone(ayse, conversation), await chattingPhone(bora, conversation)];
+  const texts = countFrom(1, 20).map(String);
+
+  const firstArrival = new Promise((resolve) => his.socket.once('message:new', resolve));
+  for (const text of texts.slice(0, 10)) await phones[0].write(text);
+  await firstArrival;
+  await server.restart(async () => {
+    for (const text of texts.slice(10, 15)) await phones[0].write(text);
+    await phones[0].restart();
+    for (const text of texts.slice(15)) await phones[0].write(text);
+  });
+
+  for (const phone of phones) await expect.poll(phone.shown).toEqual(texts);
+  await expect.poll(phones[0].unsent).toEqual([]);
+  expect(await bora.get('/conversations/unread')).toEqual({ total: 20 });
+});
+
+test('a message that meets the rate limit waits, and one that is not delivered holds up no other', async () => {
+  const { ayse, bora, conversation } = await pairOn(server);
+  const phone = await chattingPhone(ayse, conversation);
+  await bora.put(`/me/blocked/${ayse.id}`);
+  await phone.write('Engelliyken');
+  await expect.poll(phone.unsent).toEqual([['Engelliyken', 'notDelivered']]);
+  await bora.delete(`/me/blocked/${ayse.id}`);
+
+  const key = [`messages:${ayse.id}`];
+  await server.query('update rate_limits set points = 1000 where key = $1', key);
+  await phone.write('Sınırdayken');
+  await expect
+    .poll(() =>
+      server.query('delete from rate_limits where key = $1 and points > 1000 returning key', key),
+    )
+    .toHaveLength(1);
+
+  await expect.poll(phone.shown).toEqual(['Sınırdayken']);
+  await phone.restart();
+  await expect.poll(phone.unsent).toEqual([['Engelliyken', 'notDelivered']]);
+});
+
+test('a full phone refuses a message rather than show it as pending', async () => {
+  const { ayse, conversation } = await pairOn(server);
+  const phone = await chattingPhone(ayse, conversation);
+  phone.storage.full = true;
+  await expect(phone.write('Sığmaz')).rejects.toMatchObject({ code: 'storage_full' });
+  expect(phone.unsent()).toEqual([]);
+});
+
+describe('with two server processes', () => {
+  let first, second;
+  beforeAll(async () => {
+    [first, second] = await Promise.all([1, 2].map(() => startServerProcess(server.environment)));
+  });
+  afterAll(() => Promise.all([first.stop(), second.stop()]));
+
+  const listenOn = ({ url }, { token }) => listenAs(callerAt(url, token));
+  const cutListeners = () =>
+    server.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and query like 'LISTEN%'`);
+
+  test('messages cross in order, the longest too, and a sign-out on one closes the socket on the other', async () => {
+    const { ayse, bora, conversation } = await pairOn(server);
+    const [hers, his] = [await listenOn(first, ayse), await listenOn(second, bora)];
+    const texts = [...countFrom(1, 30).map(String), '😀'.repeat(2000)];
+    await Promise.all(texts.map((text) => hers.say(conversation, text)));
+    await expect.poll(() => his.heard('message:new').map(({ text }) => text)).toEqual(texts);
+    await expect
+      .poll(() => his.heard('unread:update').map(({ unread }) => unread))
+      .toEqual(countFrom(1, 31));
+
+    await callerAt(first.url, bora.token).post('/auth/signout');
+    await expect.poll(() => his.socket.connected).toBe(false);
+  });
+
+  test('a process that stopped hearing the other makes up for the messages and sign-outs it missed', async () => {
+    const { ayse, bora, conversation, his } = await pairOn(server);
+    const [hers, phone] = [
+      await listenOn(first, ayse),
+      await chattingPhone(bora, conversation, second),
+    ];
+    const leaver = await server.teacher();
+    const { socket } = await listenOn(second, leaver);
+
+    expect(await cutListeners()).toHaveLength(3);
+    await Promise.all([hers.say(conversation, 'Arada'), leaver.post('/auth/signout')]);
+
+    await expect.poll(phone.shown).toEqual(['Arada']);
+    await expect.poll(() => socket.connected).toBe(false);
+
+    // Only the new listener is out of the pool: the dead one was given back.
+    await expect.poll(() => his.heard('messages:missed')).not.toEqual([]);
+    const pool = server.backend.db.$client;
+    await expect.poll(() => pool.totalCount - pool.idleCount).toBe(1);
+  });
+});
