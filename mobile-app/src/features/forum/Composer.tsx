@@ -13,7 +13,8 @@ import { useLanguage } from '../../lib/i18n/useStrings';
 import { useDraft } from './useDraft';
 
 const draftSchema = z.string();
-const SHORT_TEXT = /^.{0,50}$/;
+// Past one line of a small phone, the box grows and shows its counter.
+const ONE_LINE = /^.{0,22}$/;
 
 type Props = {
   /** Names the draft. Give the composer a new `key` with a new name. */
@@ -58,8 +59,7 @@ export function Composer({ draftName, label, sendLabel, limit, onSend }: Props) 
           grow
           label={label}
           placeholder={label}
-          lines={SHORT_TEXT.test(text) ? 1 : 4}
-          limit={text ? limit : undefined}
+          {...(ONE_LINE.test(text) ? { lines: 1, numberOfLines: 1 } : { lines: 3, limit })}
           value={text}
           onChange={write}
           style={styles.box}
@@ -77,4 +77,4 @@ export function Composer({ draftName, label, sendLabel, limit, onSend }: Props) 
   );
 }
 
-const styles = StyleSheet.create({ box: { maxHeight: 132 }, send: { width: 48 } });
+const styles = StyleSheet.create({ box: { maxHeight: 132 }, send: { width: 48, height: 46 } });

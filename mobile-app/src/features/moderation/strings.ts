@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const moderationStrings = defineStrings('moderation', {
   en: {
     title: 'Reports',
-    subtitle: '{{count}} open reports hide a post until you review it.',
+    subtitle: 'A post reported {{count}} times stays hidden until you review it.',
     offline: 'You are offline. Reviewing needs a connection.',
     open: 'Open',
     hidden: 'Hidden',
@@ -37,7 +37,7 @@ export const moderationStrings = defineStrings('moderation', {
   },
   tr: {
     title: 'Bildirimler',
-    subtitle: '{{count}} açık bildirim, siz inceleyene kadar gönderiyi gizler.',
+    subtitle: '{{count}} kez bildirilen gönderi, siz inceleyene kadar gizli kalır.',
     offline: 'Çevrimdışısınız. İnceleme için bağlantı gerekir.',
     open: 'Açık',
     hidden: 'Gizli',
