@@ -19,6 +19,7 @@ export type Backend = {
   clock: Clock;
   /** Today in `TIME_ZONE`. */
   today: () => Day;
+  dayAt: (instant: Date) => Day;
   secret: KeyObject;
   rates: RateLimits;
   /** Codes have a lane of their own, so they never wait behind documents. */

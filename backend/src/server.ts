@@ -50,6 +50,7 @@ async function openBackend({ settings, clock, log, launchWorker }: ServerParts):
     db,
     clock,
     today: () => days.format(clock()),
+    dayAt: (instant) => days.format(instant),
     secret: createSecretKey(settings.TOKEN_SECRET, 'utf8'),
     rates: openRateLimits(db.$client),
     mail: {

@@ -65,6 +65,7 @@ export class Courier {
       this.fault.set(error);
       this.syncSoon(Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS));
     }
+    this.running = undefined;
   }
 
   /** Resolves when the outbox is empty or an attempt has failed. It never rejects: see `fault`. */
@@ -72,7 +73,8 @@ export class Courier {
     clearTimeout(this.timer);
     this.timer = undefined;
     this.wantedAgain = true;
-    return (this.running ??= this.drain().finally(() => (this.running = undefined)));
+    // Begun a moment later, so that a call made from within it finds it already running.
+    return (this.running ??= Promise.resolve().then(() => this.drain()));
   }
 
   syncSoon(delayMs = AFTER_EDIT_MS): void {
