@@ -7,7 +7,6 @@ export default defineConfig({
   sourcemap: true,
   // domain has no build of its own, so it comes along with the libraries that only it uses.
   deps: {
-    neverBundle: [/^pdfmake/],
     alwaysBundle: [/^@divit\/domain/],
     onlyBundle: ['date-fns', 'i18next'],
   },

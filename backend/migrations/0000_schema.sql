@@ -370,6 +370,29 @@ CREATE TABLE "students" (
 	CONSTRAINT "students_key" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "doc_requests" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"delivery_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"title" text NOT NULL,
+	"to_email" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"error" jsonb,
+	"day" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"letter" jsonb,
+	"contents" text,
+	CONSTRAINT "doc_requests_key" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "doc_requests_delivery" UNIQUE("delivery_id")
+);
+--> statement-breakpoint
+CREATE TABLE "runner_pulses" (
+	"runner_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now(),
@@ -425,6 +448,7 @@ ALTER TABLE "scores" ADD CONSTRAINT "scores_assessment" FOREIGN KEY ("owner_id",
 ALTER TABLE "scores" ADD CONSTRAINT "scores_student" FOREIGN KEY ("owner_id","student_id") REFERENCES "public"."students"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seating_plans" ADD CONSTRAINT "seating_plans_class" FOREIGN KEY ("owner_id","class_id") REFERENCES "public"."classes"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_class" FOREIGN KEY ("owner_id","class_id") REFERENCES "public"."classes"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doc_requests" ADD CONSTRAINT "doc_requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "batches" ADD CONSTRAINT "batches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buckets" ADD CONSTRAINT "buckets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -466,4 +490,6 @@ CREATE INDEX "scores_by_student" ON "scores" USING btree ("student_id","owner_id
 CREATE INDEX "seating_plans_bucket" ON "seating_plans" USING btree ("bucket","owner_id");--> statement-breakpoint
 CREATE INDEX "students_bucket" ON "students" USING btree ("bucket","owner_id");--> statement-breakpoint
 CREATE INDEX "students_by_class" ON "students" USING btree ("class_id","owner_id");--> statement-breakpoint
+CREATE INDEX "doc_requests_history" ON "doc_requests" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "doc_requests_day" ON "doc_requests" USING btree ("day","owner_id");--> statement-breakpoint
 CREATE INDEX "batches_launch" ON "batches" USING btree ("launch_id","last_seq");

@@ -1,8 +1,16 @@
+import type { PaperFormat } from '@divit/domain/requests/letter';
 import { renderDocx } from '../papers/docx/renderDocx';
+import { coursesOfUnparsed, packUnparsed } from '../papers/packPaper';
 import { renderPdf } from '../papers/pdf/renderPdf';
+import { warmUp } from '../papers/warmUp';
 import { serveTasks } from './serveTasks';
 
-const tasks = { renderDocx, renderPdf };
+const RENDERERS = { docx: renderDocx, pdf: renderPdf };
+
+const renderPacked = ({ contents, format }: { contents: string; format: PaperFormat }) =>
+  RENDERERS[format](JSON.parse(contents));
+
+const tasks = { renderDocx, renderPdf, renderPacked, coursesOfUnparsed, packUnparsed, warmUp };
 
 export type PaperTasks = typeof tasks;
 export default serveTasks(tasks);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { groupInto } from '../lists';
+import { courseKey, distinctCourses } from '../outcomes/courses';
 import type { Outcome } from '../outcomes/outcome';
 import { REQUEST_TYPES, type NewRequest } from '../requests/request';
-import { foldText } from '../text/text';
 import type { Course } from '../validation/fields';
 import { parseOrRefuse } from '../validation/refusal';
 import type { HeldSource, PaperForm } from './form';
@@ -55,15 +55,9 @@ export function classesOfOrder({ form, params }: PaperOrder): readonly string[] 
   return form.classes?.(params) ?? (typeof params.classId === 'string' ? [params.classId] : []);
 }
 
-const keyOfCourse = ({ subject, grade }: Course) => `${grade} ${foldText(subject)}`;
-
 /** The courses whose shared outcomes `buildPaper` must be given, each once. */
 export function coursesOfOrder({ form, params }: PaperOrder, source: HeldSource): Course[] {
-  const courses = (form.courses?.(source, params) ?? []).map(({ subject, grade }) => ({
-    subject,
-    grade,
-  }));
-  return [...new Map(courses.map((course) => [keyOfCourse(course), course])).values()];
+  return distinctCourses(form.courses?.(source, params) ?? []);
 }
 
 export function buildPaper(
@@ -71,7 +65,7 @@ export function buildPaper(
   source: HeldSource,
   outcomes: readonly Outcome[],
 ): Paper {
-  const byCourse = groupInto(outcomes, keyOfCourse);
-  const sharedOutcomes = (course: Course) => byCourse.get(keyOfCourse(course)) ?? [];
+  const byCourse = groupInto(outcomes, courseKey);
+  const sharedOutcomes = (course: Course) => byCourse.get(courseKey(course)) ?? [];
   return form.build({ ...source, sharedOutcomes }, params);
 }

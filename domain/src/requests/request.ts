@@ -52,6 +52,13 @@ export const docRequestSchema = newRequestSchema.extend({
 });
 export type DocRequest = z.output<typeof docRequestSchema>;
 
+export const allowanceSchema = z.object({ limit: z.int(), left: z.int() });
+export type Allowance = z.output<typeof allowanceSchema>;
+
+export function allowanceAfter(madeToday: number): Allowance {
+  return { limit: REQUESTS_PER_DAY, left: Math.max(0, REQUESTS_PER_DAY - madeToday) };
+}
+
 export function canRequest({ schoolName, principalName }: Profile): boolean {
   return schoolName !== '' && principalName !== '';
 }

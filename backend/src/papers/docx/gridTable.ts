@@ -13,6 +13,7 @@ const allRound = (line: IBorderOptions) => ({ top: line, bottom: line, left: lin
 export function gridTable({ kind, widths, head, rows }: Grid, whole: ReadonlySet<GridRow>): Table {
   const ruledThroughout = rows.every(({ cells }) => cells.every(({ style }) => style.framed));
   const line = ruledThroughout ? RULED : UNRULED;
+  const padding = Math.max(0, (rows[0]?.air ?? 0) - RULE_WIDTH);
 
   function tableCell(cell: GridCell, { fromTop, keepWithNext }: GridRow): TableCell {
     const { span = 1, merge, shaded, framed, rotated } = cell.style;
@@ -31,15 +32,14 @@ export function gridTable({ kind, widths, head, rows }: Grid, whole: ReadonlySet
   const tableRow = (row: GridRow, heads: boolean) =>
     new TableRow({
       children: row.cells.map((cell) => tableCell(cell, row)),
-      height: { value: twips(row.height - Math.max(row.air, RULE_WIDTH)), rule: 'atLeast' },
+      ...(row.minHeight > padding && {
+        height: { value: twips(row.minHeight - padding), rule: 'atLeast' },
+      }),
       cantSplit: heads || (kind === 'table' && whole.has(row)),
       ...(heads && { tableHeader: true }),
     });
 
-  const [beside, above] = [
-    CELL_PADDING - RULE_WIDTH,
-    Math.max(0, (rows[0]?.air ?? 0) - RULE_WIDTH) / 2,
-  ].map(twips);
+  const [beside, above] = [CELL_PADDING - RULE_WIDTH, padding / 2].map(twips);
   return new Table({
     layout: 'fixed',
     alignment: 'center',

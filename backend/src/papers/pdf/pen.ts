@@ -1,14 +1,32 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { sumOf } from '@divit/domain/lists';
 import type { CellStyle } from '@divit/domain/papers/layout/grid';
 import { leadingOf } from '@divit/domain/papers/layout/metrics';
+import { create as parseFont } from 'fontkit';
 
-const { resolve } = createRequire(import.meta.url);
-const REGULAR_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+function loadFont(name: string) {
+  const path = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+  // PDFKit takes a parsed font, though its published types do not say so yet.
+  return parseFont(readFileSync(path)) as unknown as Buffer;
+}
+
+// Parsed once for all documents.
+const FONTS = {
+  regular: loadFont('DejaVuSansCondensed'),
+  bold: loadFont('DejaVuSansCondensed-Bold'),
+};
 
 /** How far the baseline lies below the middle of its line, in ems. */
 const BASELINE_DROP = 0.35;
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
+
+/** Hebrew or Arabic words in a row, without the digits, which run from the left. */
+const RIGHT_TO_LEFT =
+  /((?:[\u0590-\u065f]|[\u066e-\u06ef])(?: *(?:[\u0590-\u065f]|[\u066e-\u06ef]))*)/;
+const WORD_BY_WORD: PDFKit.Mixins.TextOptions = { lineBreak: false, baseline: 'alphabetic' };
+// Naming features makes PDFKit shape a run whole, which puts right-to-left words in their order.
+const AS_ONE_RUN: PDFKit.Mixins.TextOptions = { ...WORD_BY_WORD, features: [] };
 
 export type Pen = {
   pdf: PDFKit.PDFDocument;
@@ -16,18 +34,27 @@ export type Pen = {
   write: (line: string, style: CellStyle, left: number, top: number, room: number) => void;
 };
 
+function runsIn(line: string) {
+  return line
+    .split(RIGHT_TO_LEFT)
+    .map((text, at) => ({ text, options: at % 2 === 1 ? AS_ONE_RUN : WORD_BY_WORD }))
+    .filter(({ text }) => text !== '');
+}
+
 export function penFor(pdf: PDFKit.PDFDocument): Pen {
+  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
+
   return {
     pdf,
     write(line, { size, bold, align = 'left' }, left, top, room) {
-      const text = line.trimEnd();
-      if (text === '') return;
-      pdf.font(bold ? BOLD_FONT : REGULAR_FONT, size);
-      const spare = align === 'left' ? 0 : room - pdf.widthOfString(text);
+      const runs = runsIn(line.trimEnd());
+      pdf.font(bold ? 'bold' : 'regular', size);
+      const widths = runs.map(({ text, options }) => pdf.widthOfString(text, options));
       const baseline = top + leadingOf(size) / 2 + size * BASELINE_DROP;
-      pdf.text(text, left + spare * SHARE_BEFORE[align], baseline, {
-        lineBreak: false,
-        baseline: 'alphabetic',
+      let x = left + (room - sumOf(widths)) * SHARE_BEFORE[align];
+      runs.forEach(({ text, options }, at) => {
+        pdf.text(text, x, baseline, options);
+        x += widths[at] ?? 0;
       });
     },
   };

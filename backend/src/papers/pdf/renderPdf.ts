@@ -1,46 +1,36 @@
+import { buffer } from 'node:stream/consumers';
 import { layOutPaper } from '@divit/domain/papers/layout/layOutPaper';
 import { FOOTER_DROP, FOOTER_SIZE, PAGE_FRAMES } from '@divit/domain/papers/layout/metrics';
 import { sheetAnchor } from '@divit/domain/papers/layout/sheetGrids';
 import type { Paper } from '@divit/domain/papers/paper';
-import pdfmake from 'pdfmake';
+import PDFDocument from 'pdfkit';
 import { drawGrids } from './drawGrids';
 import { penFor } from './pen';
 
-// A paper names no file and no address.
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(() => false);
+const FOOTER_STYLE = { size: FOOTER_SIZE, align: 'center' } as const;
 
-/** The pages are already laid out, so they are drawn straight onto pdfmake's document. */
-export async function renderPdf(paper: Paper): Promise<Buffer> {
+export function renderPdf(paper: Paper): Promise<Buffer> {
   const { sheets, footerOf } = layOutPaper(paper);
-  const { width, height } = PAGE_FRAMES[sheets[0]?.orientation ?? 'portrait'];
-  const output = pdfmake.createPdf({
-    content: [],
-    pageSize: { width, height },
-    language: paper.language,
-    info: { title: paper.name, creator: 'Divit' },
+  const pdf = new PDFDocument({
+    autoFirstPage: false,
+    lang: paper.language,
+    info: { Title: paper.name, Creator: 'Divit' },
   });
-  const pdf = await output.getStream();
   const pen = penFor(pdf);
 
   sheets.forEach(({ orientation, contentsEntry, pages, firstPage }, sheet) => {
     const frame = PAGE_FRAMES[orientation];
     pages.forEach((grids, at) => {
-      if (firstPage + at > 1) pdf.addPage({ size: [frame.width, frame.height], margin: 0 });
+      pdf.addPage({ size: [frame.width, frame.height], margin: 0 });
       if (at === 0 && contentsEntry) {
         pdf.addNamedDestination(sheetAnchor(sheet));
         pdf.outline.addItem(contentsEntry);
       }
       drawGrids(pen, grids, frame);
       const footerTop = frame.height - frame.bottom + FOOTER_DROP;
-      pen.write(
-        footerOf(firstPage + at),
-        { size: FOOTER_SIZE, align: 'center' },
-        0,
-        footerTop,
-        frame.width,
-      );
+      pen.write(footerOf(firstPage + at), FOOTER_STYLE, 0, footerTop, frame.width);
     });
   });
-  return output.getBuffer();
+  pdf.end();
+  return buffer(pdf);
 }

@@ -1,17 +1,14 @@
 import { sumOf } from '../../lists';
+import { escapeHtml } from '../../text/escapeHtml';
 import { textOfCell, type CellStyle, type Grid, type GridCell, type GridRow } from '../layout/grid';
 import { CELL_PADDING, leadingOf, PIXEL } from '../layout/metrics';
 
-const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const PROSE_TAGS: Partial<Record<Grid['kind'], string>> = {
   letterhead: 'p',
   title: 'h1',
   heading: 'h2',
   text: 'p',
 };
-
-export const asHtmlText = (text: string): string =>
-  text.replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
 
 const points = (length: number) => `${Math.round(length * 100) / 100}pt`;
 const typeOf = (size: number) => `font-size:${size}pt;line-height:${leadingOf(size)}pt`;
@@ -22,7 +19,7 @@ function classesOf({ bold, align = 'left', padded, framed, shaded }: CellStyle):
 
 function contentOf(cell: GridCell, height: number): string {
   const { bar, rotated, leader } = cell.style;
-  const text = asHtmlText(textOfCell(cell));
+  const text = escapeHtml(textOfCell(cell));
   if (bar !== undefined)
     return `<div class="bar"><div style="width:${points(bar * cell.width)}"></div></div>`;
   if (rotated)

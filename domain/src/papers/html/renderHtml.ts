@@ -1,7 +1,8 @@
+import { escapeHtml } from '../../text/escapeHtml';
 import { layOutPaper } from '../layout/layOutPaper';
 import { PAGE_FRAMES, PIXEL, type Orientation } from '../layout/metrics';
 import type { Paper } from '../paper';
-import { asHtmlText, gridHtml } from './gridHtml';
+import { gridHtml } from './gridHtml';
 import { DESK_MARGIN, STYLE_SHEET } from './styleSheet';
 
 const hasSheetIn = ({ sheets }: Paper, wanted: Orientation) =>
@@ -39,7 +40,7 @@ export function renderHtml(paper: Paper, { oneFeed = false } = {}): string {
 <html lang="${paper.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=${previewWidthOf(paper)}">
-<title>${asHtmlText(paper.name)}</title>
+<title>${escapeHtml(paper.name)}</title>
 <style>@page{size:${width}pt ${height}pt;margin:0}${STYLE_SHEET}</style></head>
 <body${oneFeed && feed === 'portrait' ? ' class="upright"' : ''}>${sections.join('\n')}</body></html>`;
 }

@@ -27,6 +27,8 @@ export type GridCell = { style: CellStyle; width: number; lines: string[] };
 export type GridRow = {
   cells: GridCell[];
   height: number;
+  /** The height that it keeps however little its cells hold. */
+  minHeight: number;
   air: number;
   /** Text starts at the top instead of being centred in the row's height. */
   fromTop: boolean;
@@ -62,7 +64,7 @@ export const linesIn = (cells: readonly GridCell[]): number =>
 export const textHeight = ({ lines, style }: GridCell): number =>
   lines.length * leadingOf(style.size);
 
-export type RowOptions = Partial<Omit<GridRow, 'cells' | 'height'>> & { minHeight?: number };
+export type RowOptions = Partial<Omit<GridRow, 'cells' | 'height'>>;
 
 export function gridRow(cells: GridCell[], options: RowOptions = {}): GridRow {
   const { air = 0, minHeight = 0, keepWithNext = false } = options;
@@ -73,7 +75,7 @@ export function gridRow(cells: GridCell[], options: RowOptions = {}): GridRow {
   );
   const height = Math.max(wholePixels(minHeight), tallest + air);
   const fromTop = options.fromTop ?? linesIn(cells) > CENTRED_LINES;
-  return { cells, height, air, fromTop, keepWithNext };
+  return { cells, height, minHeight, air, fromTop, keepWithNext };
 }
 
 export function headlessGrid(kind: Grid['kind'], rows: GridRow[], gapAbove: number): Grid {

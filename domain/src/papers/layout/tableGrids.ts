@@ -7,6 +7,7 @@ import { CELL_PADDING, type Scale } from './metrics';
 import { tableHead } from './tableHead';
 
 const LABEL_SHARE = 0.45;
+const TALLEST_EMPTY_ROW = 300;
 const LEAST_FACT_AIR = 2.25;
 
 function widthToHold(texts: readonly string[], lettering: Lettering): number {
@@ -43,13 +44,14 @@ function bodyCells(
 }
 
 export function tableGrid(table: TableBlock, width: number, scale: Scale): Grid {
-  const { columns, minRowHeight } = table;
+  const { columns, minRowHeight = 0 } = table;
+  const minHeight = Math.min(minRowHeight, TALLEST_EMPTY_ROW);
   const { air, table: size } = scale;
   const widths = columnWidths(table, width, size);
 
   function bodyRow(row: PaperRow, at: number) {
     if (Array.isArray(row)) {
-      return gridRow(bodyCells(row, widths, columns, size), { air, minHeight: minRowHeight });
+      return gridRow(bodyCells(row, widths, columns, size), { air, minHeight });
     }
     const band: PaperCell = {
       text: row.band,

@@ -23,9 +23,6 @@ export const requestStrings = defineStrings('requestScreens', {
     emptyTitle: 'No requests yet',
     emptyMessage: 'Plans, reports and files that you send by e-mail are listed here.',
     emptyAction: 'Choose a document',
-    someDocument: 'Document',
-    libraryFiles: '{{count}} library files',
-    libraryFiles_one: '1 library file',
   },
   tr: {
     title: 'İstekler',
@@ -44,12 +41,10 @@ export const requestStrings = defineStrings('requestScreens', {
     openProfile: 'Profili aç',
     sendAgain: 'Yeniden gönder',
     queuedAgain: 'Yeniden sıraya alındı',
-    leftToday: 'Bugün {{limit}} istekten {{left}} hakkınız kaldı',
+    leftToday: 'Bugün kalan istek hakkı: {{left}}/{{limit}}',
     goesTo: 'Belgeler {{address}} adresine gider',
     emptyTitle: 'Henüz istek yok',
     emptyMessage: 'E-postayla gönderdiğiniz plan, tutanak ve dosyalar burada listelenir.',
     emptyAction: 'Belge seç',
-    someDocument: 'Belge',
-    libraryFiles: '{{count}} kitaplık dosyası',
   },
 });
