@@ -24,6 +24,7 @@ await runOrExplain(async () => {
       stopping ??= server.stop().then(() => process.exit(0));
     });
   }
+  if (settings.PROCESS_ROLE !== 'api') await server.backend.workers.paper.run('warmUp', undefined);
   log.info({ role: settings.PROCESS_ROLE, host: settings.HOST, port: server.port }, 'ready');
   // PM2 waits for this before it stops the process that this one replaces.
   process.send?.('ready');

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '@divit/domain/dates/days';
-import { PAGE_LENGTH } from '@divit/domain/paging';
 import { orderOfRequest, requestForOrder } from '@divit/domain/papers/catalogue';
 import { libraryLetter, paperLetter } from '@divit/domain/requests/letter';
 import {
@@ -13,6 +12,7 @@ import {
   type NewRequest,
 } from '@divit/domain/requests/request';
 import { missingRecord, parseOrRefuse } from '@divit/domain/validation/refusal';
+import { pageAfter } from './communityState';
 import { libraryTitles } from './library';
 import { sharedOutcomesOf } from './outcomes';
 import { editContext } from './records';
@@ -92,11 +92,7 @@ export function acceptRequest(call: MemoryCall, request: NewRequest): DocRequest
 
 export const requestRoutes: MemoryRoutes = {
   'POST /requests': (call) => acceptRequest(call, parseOrRefuse(newRequestSchema, call.body)),
-  'GET /requests'({ account, query }) {
-    const [all, start] = [requestsOf(account), Number(query.cursor ?? 0)];
-    const end = start + PAGE_LENGTH;
-    return { data: all.slice(start, end), nextCursor: end < all.length ? String(end) : null };
-  },
+  'GET /requests': (call) => pageAfter(call, requestsOf(call.account)),
   'GET /requests/allowance': (call) => allowanceAfter(madeToday(call)),
   'GET /requests/:id'({ account, ids }) {
     const found = requestsOf(account).find(({ id }) => id === ids[0]);

@@ -15,6 +15,8 @@ export async function startInbox(port = 0) {
     mails: [],
     /** Runs before a mail is accepted. Wait in it to be slow, or throw an error with a `responseCode`. */
     beforeAccepting: async (_mail) => undefined,
+    /** The same, before its recipient is. */
+    beforeRecipient: async () => undefined,
     /** Waits for the next mail to an address that no earlier call has taken. */
     async next(address) {
       const signal = AbortSignal.timeout(WAIT_MS);
@@ -36,6 +38,7 @@ export async function startInbox(port = 0) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo: (_address, _session, done) => inbox.beforeRecipient().then(() => done(), done),
     onData(stream, { envelope }, done) {
       simpleParser(stream)
         .then(async (parsed) => {

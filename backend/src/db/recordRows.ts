@@ -55,6 +55,16 @@ export async function selectBuckets(db: Database, ownerId: string, names: readon
   return rows[0] ?? {};
 }
 
+/** As `selectBuckets`, with each kind's rows left as JSON text for a worker thread to parse. */
+export async function selectBucketsAsJson(db: Database, ownerId: string, names: readonly string[]) {
+  const { rows } = await db.$client.query<Partial<Record<RecordKind, string>>>({
+    text: SELECT_BUCKETS,
+    values: [ownerId, names],
+    types: { getTypeParser: () => String },
+  });
+  return rows[0] ?? {};
+}
+
 export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind) {
   return (await db.$client.query<StoredRow>(sqlOf[kind].selectOwn, [ownerId])).rows;
 }

@@ -1,0 +1,1 @@
+export { RequestHistoryScreen as default } from '../../src/features/requests/RequestHistoryScreen';
