@@ -67,7 +67,8 @@ export const sampleScoring: Sampler = ({ today, records, content, random, newId 
     { maxScore, outcome }: ScoredCriterion,
   ) {
     const ease = (kind === 'exam' ? 0 : 15) - (outcome === HARDEST_OUTCOME ? 35 : 0);
-    const percent = (abilities.get(studentId) ?? 0) + ease + random.between(-20, 20);
+    const spread = kind === 'exam' ? 45 : 20;
+    const percent = (abilities.get(studentId) ?? 0) + ease + random.between(-spread, spread);
     return Math.round((maxScore * Math.min(100, Math.max(0, percent))) / 100);
   }
 

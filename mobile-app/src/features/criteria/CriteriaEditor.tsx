@@ -2,7 +2,7 @@ import type { Bilingual } from '@divit/domain/i18n/language';
 import { MOST_CRITERIA } from '@divit/domain/records/kinds/criteriaSets';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHead } from '../../components/SectionHead';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -12,6 +12,8 @@ import { CriterionRow } from './CriterionRow';
 import { DragList } from './DragList';
 import { criteriaStrings } from './strings';
 import type { TypedCriteria } from './types';
+
+const ROOM_FOR_ONE_LINE = 350;
 
 type Props = {
   blankLabel: string | Bilingual;
@@ -26,6 +28,8 @@ export function CriteriaEditor({ blankLabel, labelField }: Props) {
   const { toast } = useOverlays();
   const { control, getValues } = useFormContext<TypedCriteria>();
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'criteria' });
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = typeof blankLabel !== 'string' || width / fontScale < ROOM_FOR_ONE_LINE;
 
   function moveAndTell(from: number, to: number) {
     move(from, to);
@@ -41,6 +45,7 @@ export function CriteriaEditor({ blankLabel, labelField }: Props) {
   const row = (index: number) => (
     <CriterionRow
       index={index}
+      stacked={stacked}
       actions={[
         index > 0 && {
           label: t('moveUp'),

@@ -16,8 +16,8 @@ export function PercentBars({ bars }: { bars: readonly PercentBar[] }) {
   return (
     <Card style={styles.card}>
       {bars.map(({ label, note, percent, weak }, index) => (
-        <Column key={index} gap={0}>
-          <Row gap={0} spread wrap style={styles.labels}>
+        <Column key={index} gap={2}>
+          <Row gap={4} spread wrap>
             <Words>{label}</Words>
             {!!note && (
               <Words type="small" ink="muted">
@@ -42,6 +42,5 @@ export function PercentBars({ bars }: { bars: readonly PercentBar[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  labels: { columnGap: 8 },
   percent: { minWidth: 44, textAlign: 'right' },
 });

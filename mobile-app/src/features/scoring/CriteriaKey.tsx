@@ -20,7 +20,7 @@ export function CriteriaKey({ criteria }: { criteria: readonly Criterion[] }) {
 }
 
 const styles = StyleSheet.create({
-  key: { columnGap: 12, paddingHorizontal: 4 },
-  entry: { maxWidth: '100%' },
+  key: { paddingHorizontal: 4 },
+  entry: { maxWidth: '100%', paddingRight: 10 },
   number: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ScoreSpot } from '@divit/domain/scoring/entry';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useInputStyles } from '../../components/fields/Field';
 import { TextField } from '../../components/fields/TextField';
@@ -16,6 +16,11 @@ export function ScoreBox({ label, spot, entry: { text, untouched, fault, type },
   const { atFault } = useInputStyles();
   const input = useRef<TextInput>(null);
   useEffect(() => input.current?.focus(), [spot, text]);
+  // Renewed for each spot, and by nothing else that redraws the screen while she types.
+  const { selection } = useMemo(
+    () => ({ spot, selection: { start: untouched ? 0 : text.length, end: text.length } }),
+    [spot, text, untouched],
+  );
 
   return (
     <TextField
@@ -24,7 +29,7 @@ export function ScoreBox({ label, spot, entry: { text, untouched, fault, type },
       label={label}
       value={text}
       onChange={type}
-      selection={{ start: untouched ? 0 : text.length, end: text.length }}
+      selection={selection}
       inputMode="none"
       autoComplete="off"
       autoCorrect={false}

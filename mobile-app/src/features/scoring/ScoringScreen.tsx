@@ -79,8 +79,8 @@ function Scoring({ assessment, schoolClass }: ClassAssessment) {
 
   return (
     <Screen
-      title={assessment.title}
-      subtitle={`${schoolClass.name} · ${showDay(assessment.date)}`}
+      title={schoolClass.name}
+      subtitle={`${assessment.title} · ${showDay(assessment.date)}`}
       scroll={false}
       actions={<ScoringMenu assessment={assessment} pupil={result?.pupil} />}
       footer={

@@ -42,18 +42,9 @@ export function summaryBlocks(findings: ExamFindings, language: Language): Block
   ];
 }
 
-export function successBlocks({ byQuestion, byOutcome }: ExamFindings, language: Language) {
+export function keyBlocks({ byQuestion }: ExamFindings, language: Language): Block[] {
   const t = strings.in(language);
-  const rule = examStrings.in(language);
-  const chart = (heading: string, note: string, bars: Bar[]): Block[] =>
-    bars.length === 0
-      ? []
-      : [
-          { type: 'heading', text: heading },
-          { type: 'bars', bars },
-          { type: 'text', size: 'small', text: note },
-        ];
-  const key: Block[] = [
+  return [
     { type: 'heading', text: t('key') },
     {
       type: 'table',
@@ -73,8 +64,20 @@ export function successBlocks({ byQuestion, byOutcome }: ExamFindings, language:
       ),
     },
   ];
+}
+
+export function successBlocks({ byQuestion, byOutcome }: ExamFindings, language: Language) {
+  const t = strings.in(language);
+  const rule = examStrings.in(language);
+  const chart = (heading: string, note: string, bars: Bar[]): Block[] =>
+    bars.length === 0
+      ? []
+      : [
+          { type: 'heading', text: heading },
+          { type: 'bars', bars },
+          { type: 'text', size: 'small', text: note },
+        ];
   return [
-    ...key,
     ...chart(
       t('byQuestion'),
       rule('questionRule'),

@@ -4,7 +4,7 @@ import { placeInYear } from '../../../scoring/naming';
 import { missingRecord } from '../../../validation/refusal';
 import { defineForm } from '../../form';
 import { principalApproval, teacherSigner } from '../../parts';
-import { measureBlocks, successBlocks, summaryBlocks } from './analysisBlocks';
+import { keyBlocks, measureBlocks, successBlocks, summaryBlocks } from './analysisBlocks';
 import { readScoredWork, scoredWorkParams } from './scoredWork';
 import { scoreGrid } from './scoreGrid';
 import { analysisPaperStrings } from './strings';
@@ -38,9 +38,10 @@ export const examAnalysis = defineForm({
           ...work.head(t('title')),
           blocks: [
             { type: 'facts', perRow: 3, facts },
-            ...successBlocks(findings, language),
+            ...keyBlocks(findings, language),
             { type: 'heading', text: t('scores') },
             ...scoreGrid(work, language),
+            ...successBlocks(findings, language),
             ...summaryBlocks(findings, language),
             ...measureBlocks(params.blank ? '' : exam.measures, findings, language),
           ],

@@ -14,10 +14,12 @@ import { scorePaperStrings } from './strings';
 const COLUMNS_PER_TABLE = 20;
 /** The points of a landscape page that criteria may share, without and with a topic column. */
 const CRITERIA_ROOM = { plain: 520, withTopics: 400 };
-const WIDEST_CRITERION = 48;
+const WIDEST_CRITERION = 130;
+/** In a column narrower than this, words are turned on their side. */
+const NARROWEST_UPRIGHT = 80;
 const WIDEST_QUESTION = 26;
-/** How much of a rotated heading fits in each point of its column's width. */
-const LETTERS_PER_POINT = 1.6;
+/** How much of a heading fits in each point of its column's width. */
+const LETTERS_PER_POINT = 2.5;
 
 type Headed = Criterion & { heading: string };
 
@@ -29,13 +31,13 @@ function inEvenRuns<Item>(items: Item[]): Item[][] {
 
 /** Labels too long for their columns give way to codes, which a key explains. */
 function columnPlan({ kind, criteriaSnapshot: criteria }: Assessment, withTopics: boolean) {
-  const isExam = kind === 'exam';
+  const numbered =
+    kind === 'exam' && criteria.every(({ label }) => label.length <= LONGEST_QUESTION_NUMBER);
   const room = CRITERIA_ROOM[withTopics ? 'withTopics' : 'plain'];
   const share = Math.floor(room / Math.min(criteria.length, COLUMNS_PER_TABLE));
-  const width = Math.min(share, isExam ? WIDEST_QUESTION : WIDEST_CRITERION);
-  const longest = isExam ? LONGEST_QUESTION_NUMBER : width * LETTERS_PER_POINT;
-  const coded = criteria.some(({ label }) => label.length > longest);
-  return { width, coded, rotated: !coded && !isExam };
+  const width = Math.min(share, kind === 'exam' ? WIDEST_QUESTION : WIDEST_CRITERION);
+  const coded = criteria.some(({ label }) => label.length > width * LETTERS_PER_POINT);
+  return { width, coded, rotated: !coded && !numbered && width < NARROWEST_UPRIGHT };
 }
 
 /** Every student against every criterion, under a row of the maxima. */
@@ -87,7 +89,7 @@ export function scoreGrid({ assessment, results }: ScoredWork, language: Languag
   const keyOf = (run: Headed[]): Block => ({
     type: 'text',
     size: 'small',
-    text: run.map(({ heading, label }) => `${heading}: ${label}`).join(' · '),
+    text: run.map(({ heading, label }) => `${heading}: ${label}`).join('\n'),
   });
 
   return inEvenRuns(criteria).flatMap((run) => [...(coded ? [keyOf(run)] : []), tableOf(run)]);
