@@ -1,6 +1,7 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
+import { foldText } from '../text/text';
 import { taughtIn, wordingsOf, type PlanWeek, type Schedule } from './schedule';
 import { entriesWithin } from './weekWords';
 
@@ -8,6 +9,9 @@ const strings = defineStrings('weekAssessments', {
   en: { unitReview: 'End-of-unit assessment' },
   tr: { unitReview: 'Ünite/tema sonu değerlendirmesi' },
 });
+
+// Plans list these in the unit column, but they have no outcomes to assess.
+const NOT_A_UNIT = /^(okul temelli planlama|school.based planning|sosyal etkinlik)/;
 
 /** How each week is assessed: as its outcomes say, at the end of a unit, and by official exams. */
 export function assessmentsByWeek(
@@ -18,7 +22,11 @@ export function assessmentsByWeek(
   const lastWeekOfUnit = new Map(
     weeks.flatMap((week) => wordingsOf(taughtIn(week), 'unit').map((unit) => [unit, week])),
   );
-  const closingWeeks = new Set(lastWeekOfUnit.values());
+  const closingWeeks = new Set(
+    [...lastWeekOfUnit]
+      .filter(([unit]) => !NOT_A_UNIT.test(foldText(unit)))
+      .map(([, week]) => week),
+  );
 
   return (week) => [
     ...wordingsOf(week.starting, 'assessment'),

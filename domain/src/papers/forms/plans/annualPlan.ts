@@ -23,6 +23,8 @@ import {
 
 function headerFacts({ profile, language }: PaperOwner, plan: CourseYear): Block {
   const t = strings.in(language);
+  const [hours, weeks] = [plan.weeklyHours, plan.weeks.length];
+  const total = hours ? t('total', { hours, weeks, total: hours * weeks }) : '';
   return {
     type: 'facts',
     perRow: 3,
@@ -31,7 +33,7 @@ function headerFacts({ profile, language }: PaperOwner, plan: CourseYear): Block
       { label: t('course'), value: `${plan.subject} / ${gradeName(plan.grade, language)}` },
       { label: t('teacher'), value: orDots(profile.displayName) },
       { label: t('year'), value: plan.year },
-      { label: t('weeklyHours'), value: orDots(String(plan.weeklyHours ?? '')) },
+      { label: t('weeklyHours'), value: orDots(total) },
       { label: t('principal'), value: orDots(profile.principalName) },
     ],
   };

@@ -24,7 +24,7 @@ export const annualPlanStrings = defineStrings('annualPlanForm', {
     literacy: 'LITERACY SKILLS',
     assessment: 'ASSESSMENT',
     occasions: 'SPECIAL DAYS AND WEEKS',
-    total: 'TOTAL: {{weeks}} WEEKS × {{hours}} = {{total}} LESSON HOURS',
+    total: '{{hours}} ({{total}} hours in {{weeks}} weeks)',
   },
   tr: {
     name: '{{year}} {{grade}} {{subject}} Yıllık Planı',
@@ -49,6 +49,6 @@ export const annualPlanStrings = defineStrings('annualPlanForm', {
     literacy: 'OKURYAZARLIK BECERİLERİ',
     assessment: 'ÖLÇME VE DEĞERLENDİRME',
     occasions: 'BELİRLİ GÜN VE HAFTALAR',
-    total: 'TOPLAM: {{weeks}} HAFTA × {{hours}} = {{total}} DERS SAATİ',
+    total: '{{hours}} ({{weeks}} haftada toplam {{total}} saat)',
   },
 });

@@ -23,6 +23,13 @@ type PlanColumn = {
   lines: (week: PlanWeek) => string[];
 };
 
+/** Several entries in a cell get bullets, or their wrapped lines would run together. */
+function cellOf(lines: readonly string[], { align }: PaperColumn): string {
+  const entries = lines.filter(Boolean);
+  const isList = entries.length > 1 && align !== 'center';
+  return entries.map((entry) => (isList ? `• ${entry}` : entry)).join('\n');
+}
+
 function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanColumn[] {
   const centred = (width: number): PaperColumn => ({ width, align: 'center' });
   const whereItStarts = (name: WordedField & PlanColumn['name'], shape: PaperColumn) => ({
@@ -40,17 +47,17 @@ function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanCol
   ];
 
   return [
-    { name: 'month', shape: centred(language === 'tr' ? 46 : 56), lines: months },
-    { name: 'week', shape: centred(62), lines: weekAndDates },
-    { name: 'hours', shape: centred(38), lines: () => [String(plan.weeklyHours ?? '')] },
-    { name: 'unit', shape: { weight: 3 }, lines: (week) => wordingsOf(taughtIn(week), 'unit') },
-    { name: 'topic', shape: { weight: 3 }, lines: (week) => wordingsOf(taughtIn(week), 'topic') },
+    { name: 'month', shape: centred(42), lines: months },
+    { name: 'week', shape: centred(56), lines: weekAndDates },
+    { name: 'hours', shape: centred(30), lines: () => [String(plan.weeklyHours ?? '')] },
+    { name: 'unit', shape: { weight: 3.5 }, lines: (week) => wordingsOf(taughtIn(week), 'unit') },
+    { name: 'topic', shape: { weight: 3.5 }, lines: (week) => wordingsOf(taughtIn(week), 'topic') },
     {
       name: followsOlderCurriculum(plan.outcomes) ? 'attainments' : 'outcomes',
-      shape: { weight: 8 },
+      shape: { weight: 9 },
       lines: (week) => [continuationNote(week, language), ...week.starting.map(outcomeLine)],
     },
-    whereItStarts('processComponents', { weight: 6 }),
+    whereItStarts('processComponents', { weight: 7 }),
     whereItStarts('socialEmotional', { weight: 2.5, rotated: true }),
     whereItStarts('values', { weight: 2.5, rotated: true }),
     whereItStarts('literacy', { weight: 2.5, rotated: true }),
@@ -61,7 +68,7 @@ function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanCol
     },
     {
       name: 'occasions',
-      shape: { weight: 3.5 },
+      shape: { width: 96 },
       lines: occasionsByWeek(plan.weeks, content.calendar, language),
     },
   ];
@@ -70,12 +77,12 @@ function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanCol
 /** A row for each teaching week and a band for each holiday. A column with nothing in it is left out. */
 export function annualTable(source: HeldSource, plan: CourseYear): TableBlock {
   const { language } = source;
-  const { weeks, breaks, weeklyHours: hours } = plan;
+  const { weeks, breaks } = plan;
   const t = strings.in(language);
   const columns = columnsOf(source, plan)
     .map(({ lines, ...column }) => ({
       ...column,
-      cells: weeks.map((week) => lines(week).filter(Boolean).join('\n')),
+      cells: weeks.map((week) => cellOf(lines(week), column.shape)),
     }))
     .filter(({ cells }) => cells.some(Boolean));
 
@@ -89,14 +96,11 @@ export function annualTable(source: HeldSource, plan: CourseYear): TableBlock {
     columns.map(({ cells }) => cells[at] ?? ''),
     ...bandsAfter(number),
   ]);
-  const total = hours
-    ? [{ band: t('total', { weeks: weeks.length, hours, total: weeks.length * hours }) }]
-    : [];
 
   return {
     type: 'table',
     dense: true,
     columns: columns.map(({ name, shape }) => ({ ...shape, heading: t(name) })),
-    rows: [...bandsAfter(0), ...rows, ...total],
+    rows: [...bandsAfter(0), ...rows],
   };
 }

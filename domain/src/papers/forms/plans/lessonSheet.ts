@@ -71,7 +71,7 @@ export function lessonSheets(source: HeldSource, plan: CourseYear): (week: PlanW
     const sections: Section[] = [
       ...aimSections(source, week),
       ['materials', [materials]],
-      ['activities', activities],
+      ['activities', [activities.join('\n\n')]],
       ['assessment', [say('checking'), ...assessmentsIn(week)]],
       ['differentiation', differentiationFor(week, language)],
     ];
