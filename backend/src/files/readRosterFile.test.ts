@@ -31,7 +31,7 @@ test('a sheet per class takes its name from the tab, and numerals give whole pho
       ['No', 'Adı Soyadı', 'Telefon'],
       [12, 'Ali Kurgu', 5_000_000_001],
     ],
-    Notlar: [['Kitaplar dağıtılacak']],
+    Notlar: [['Dağıtılan kitap', 64]],
     '7b': [[], [null, 31, 'Can Taslak', 905_000_000_002]],
   });
   expect(await read('sınıflarım.xlsx', file)).toMatchObject([

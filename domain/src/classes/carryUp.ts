@@ -1,3 +1,4 @@
+import type { Day } from '../dates/days';
 import { shiftSchoolYear, type SchoolYear } from '../dates/schoolYear';
 import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
@@ -8,6 +9,7 @@ import type { Edit } from '../sync/protocol';
 import { LAST_GRADE } from '../validation/fields';
 import { isSameClass, type ClassDraft } from './classDraft';
 import { nameInGrade } from './className';
+import { yearToPrepare } from './classYears';
 
 const FIRST_HIGH_SCHOOL_GRADE = 9;
 const LAST_GRADES_OF_A_SCHOOL = [4, 8];
@@ -37,17 +39,28 @@ function aGradeUp({ name, grade, subject }: SchoolClass, academicYear: SchoolYea
   };
 }
 
-/** What each class of the year before `year` would become in it. Graduates become nothing. */
-export function carriesInto(records: RecordReader, year: SchoolYear): Carry[] {
+/** What each class of the year before `year` would become in it, unless she has `described` it otherwise. */
+export function carriesInto(
+  records: RecordReader,
+  year: SchoolYear,
+  described: Readonly<Record<string, ClassDraft>> = {},
+): Carry[] {
   const classes = classesOfYear(records, year);
   return classesOfYear(records, shiftSchoolYear(year, -1))
     .filter(({ grade }) => grade < LAST_GRADE)
     .map((from) => {
-      const to = aGradeUp(from, year);
+      const to = described[from.id] ?? aGradeUp(from, year);
       const waiting = LAST_GRADES_OF_A_SCHOOL.includes(from.grade) ? 'leaving' : 'ready';
       const state = classes.some((other) => isSameClass(other, to)) ? 'done' : waiting;
       return { from, to, state, students: rosterOf(records, from.id).length };
     });
+}
+
+/** A class to show as an example, for as long as the year that she is preparing has none of its own. */
+export function carryToOffer(records: RecordReader, today: Day): Carry | undefined {
+  const year = yearToPrepare(today);
+  if (classesOfYear(records, year).length > 0) return undefined;
+  return carriesInto(records, year).find(({ state }) => state === 'ready');
 }
 
 /** Copies the students with their parents and notes. Their marks stay with last year's class. */

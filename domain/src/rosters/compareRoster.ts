@@ -4,8 +4,7 @@ import { changedFields } from '../records/sameValue';
 import { foldText } from '../text/text';
 import { dialledPhone } from '../validation/phone';
 import type { ListedStudent } from './rosterPreview';
-
-const PARENT_FIELDS = ['parentName', 'parentRelation', 'parentPhone'] as const;
+import { PARENT_FIELDS, type ParentDraft } from './studentDraft';
 
 /** A student of the list, beside the one in the class who has her number. */
 export type Match = {
@@ -27,7 +26,7 @@ function matchOf(listed: ListedStudent, pupil: Pupil, replaceParents: boolean): 
     isOtherParent || disagree(dialledPhone(pupil.parentPhone), listed.parentPhone);
 
   // Details are never mixed, or a father's phone would end up under a mother's name.
-  function detail(field: (typeof PARENT_FIELDS)[number]): string {
+  function detail(field: keyof ParentDraft): string {
     if (!parentDiffers) return pupil[field] || (listed[field] ?? '');
     if (!replaceParents) return pupil[field];
     return listed[field] || (isOtherParent ? '' : pupil[field]);
@@ -59,8 +58,17 @@ export function compareRoster(
   return { matches, missing: missing.sort(bySchoolNumber) };
 }
 
-export function outcomeOf({ pupil, changes }: Match) {
+const OUTCOMES = ['added', 'returning', 'updated', 'unchanged'] as const;
+
+export function outcomeOf({ pupil, changes }: Match): (typeof OUTCOMES)[number] {
   if (!pupil) return 'added';
   if (changes.active) return 'returning';
   return Object.keys(changes).length > 0 ? 'updated' : 'unchanged';
+}
+
+export function outcomeCounts(matches: readonly Match[]) {
+  const groups = groupInto(matches, outcomeOf);
+  return OUTCOMES.map((outcome) => ({ outcome, count: groups.get(outcome)?.length ?? 0 })).filter(
+    ({ count }) => count > 0,
+  );
 }

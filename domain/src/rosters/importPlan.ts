@@ -3,7 +3,6 @@ import { classNameKey } from '../classes/className';
 import { guessCourse } from '../classes/guessCourse';
 import type { SchoolYear } from '../dates/schoolYear';
 import type { SchoolClass } from '../records/kinds/classes';
-import { rosterOf } from '../records/kinds/students';
 import type { RecordReader } from '../records/recordSet';
 import type { Course } from '../validation/fields';
 import { compareRoster, type RosterComparison } from './compareRoster';
@@ -72,18 +71,4 @@ export function placeLists(
       };
     });
   });
-}
-
-/** Another of her classes as a list to import. Her notes are about that subject, and stay there. */
-export function listOfClass(records: RecordReader, classId: string): ListedClass {
-  const students = rosterOf(records, classId).map(
-    ({ number, fullName, parentName, parentRelation, parentPhone }) => ({
-      number,
-      fullName,
-      parentName,
-      parentRelation,
-      parentPhone,
-    }),
-  );
-  return { name: null, students, problems: [] };
 }

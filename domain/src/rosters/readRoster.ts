@@ -4,13 +4,14 @@ import { groupInto, sumOf } from '../lists';
 import { splitTable } from '../tables/splitTable';
 import type { NamedTable } from '../tables/table';
 import { Refusal } from '../validation/refusal';
-import { blocksOf } from './reading/blocks';
+import { blocksOf, type Block } from './reading/blocks';
+import { startsWithDigit } from './reading/cellKinds';
 import { ClassTally } from './reading/classTally';
 import type { ClassTitle } from './reading/furniture';
 import { listRows } from './reading/listRow';
 import { readBlock, startsOver } from './reading/readBlock';
 import { unfold } from './reading/unfold';
-import { MAX_LISTED, type RosterPreview } from './rosterPreview';
+import { MAX_LISTED, MAX_PASTED_LENGTH, type RosterPreview } from './rosterPreview';
 import { rosterStrings as strings } from './strings';
 
 /** Each list that has no name is a class of its own, known by its title object alone. */
@@ -19,11 +20,22 @@ type Found = { title: Title; tally: ClassTally };
 
 const tooMany = () => new Refusal(413, 'too_many_students', strings.phrase('tooMany', MAX_LISTED));
 
-function readTable({ name, rows }: NamedTable, tallyOf: (title: Title) => ClassTally): void {
-  let title: Title = { name: classMentionIn(name)?.name };
+/** Each sheet's blocks. Beside a real list, a sheet with no sign of being one is a cover or notes. */
+function sheetsOf(tables: readonly NamedTable[]): Block[][] {
+  const sheets = tables.map(({ name, rows }) =>
+    blocksOf(unfold(listRows(rows)), classMentionIn(name)),
+  );
+  const lists = sheets.filter((blocks) =>
+    blocks.some(({ title, headings, rows }) => title || headings || rows.some(startsWithDigit)),
+  );
+  return lists.length > 0 ? lists : sheets;
+}
+
+function readSheet(blocks: readonly Block[], tallyOf: (title: Title) => ClassTally): void {
+  let title: Title = {};
   let isTitleUsed = false;
 
-  for (const block of blocksOf(unfold(listRows(rows)))) {
+  for (const block of blocks) {
     if (block.title || (isTitleUsed && startsOver(block))) {
       [title, isTitleUsed] = [block.title ?? {}, false];
     }
@@ -52,11 +64,11 @@ export function readRoster(tables: readonly NamedTable[], language: Language): R
     if (found.set(key, entry).size > MAX_LISTED.classes) throw tooMany();
     return entry.tally;
   }
-  for (const table of tables) readTable(table, tallyOf);
+  for (const blocks of sheetsOf(tables)) readSheet(blocks, tallyOf);
 
   const students = sumOf([...found.values()].map(({ tally }) => tally.students.size));
   if (students > MAX_LISTED.students) throw tooMany();
-  // Beside real classes, nameless text with no student in it is a cover or a sheet of notes.
+  // Beside real classes, nameless text with no student in it is not worth a report.
   const lists = [...found.values()].filter(({ title, tally }) =>
     title.name || students === 0 ? tally.rowsSeen > 0 : tally.students.size > 0,
   );
@@ -74,5 +86,12 @@ export function readRoster(tables: readonly NamedTable[], language: Language): R
 }
 
 export function readPastedRoster(text: string, language: Language): RosterPreview {
+  if (text.length > MAX_PASTED_LENGTH) {
+    throw new Refusal(
+      413,
+      'too_large',
+      strings.phrase('pasteTooLong', { limit: MAX_PASTED_LENGTH }),
+    );
+  }
   return readRoster([{ name: '', rows: splitTable(text) }], language);
 }

@@ -1,7 +1,9 @@
-import type { ClassDraft } from '../classes/classDraft';
+import { classDraftSchema, type ClassDraft } from '../classes/classDraft';
 import type { Pupil } from '../records/kinds/students';
 import type { Edit } from '../sync/protocol';
+import { parseOrRefuse } from '../validation/refusal';
 import { outcomeOf, type RosterComparison } from './compareRoster';
+import type { Placement } from './importPlan';
 import type { ListedStudent } from './rosterPreview';
 
 export const studentUpdate = (id: string, changes: Partial<Pupil>): Edit => ({
@@ -42,4 +44,17 @@ export function mergeEdits(
       .filter(({ id }) => leavers.has(id))
       .map(({ id }) => studentUpdate(id, { active: false })),
   ];
+}
+
+/** Updates the class that a list was placed in, or makes it if it is new. */
+export function placementEdits(
+  placement: Placement,
+  leavers: ReadonlySet<string>,
+  newId: () => string,
+) {
+  const { target, list } = placement;
+  if (target.id)
+    return { classId: target.id, edits: mergeEdits(target.id, placement, leavers, newId) };
+  const made = { ...parseOrRefuse(classDraftSchema, target), id: newId() };
+  return { classId: made.id, edits: newClassEdits(made, list.students, newId) };
 }

@@ -7,7 +7,7 @@ export const MAX_LISTED = { students: 20_000, classes: 1000 };
 export const MAX_PROBLEMS_PER_CLASS = 100;
 
 /** Parent details that the list does not give are left out. */
-const listedStudentSchema = z.object({
+export const listedStudentSchema = z.object({
   number: z.int(),
   fullName: z.string(),
   parentName: z.string().optional(),

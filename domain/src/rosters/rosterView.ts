@@ -1,6 +1,7 @@
 import { groupInto } from '../lists';
 import { bySchoolNumber, type Pupil } from '../records/kinds/students';
 import { compareText, searchFor } from '../text/text';
+import { spacedPhone } from '../validation/phone';
 
 const ORDERS = {
   number: bySchoolNumber,
@@ -29,4 +30,11 @@ export function parentLabel({ parentName = '', parentRelation = '' }: Partial<Pu
   return parentName && parentRelation
     ? `${parentName} (${parentRelation})`
     : parentName || parentRelation;
+}
+
+/** A parent's name and phone. The phone never breaks across two lines. */
+export function contactLine({ parentName, parentPhone = '' }: Partial<Pupil>): string {
+  return [parentName, spacedPhone(parentPhone).replaceAll(' ', '\u00a0')]
+    .filter(Boolean)
+    .join(' · ');
 }

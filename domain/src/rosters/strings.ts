@@ -22,6 +22,7 @@ export const rosterStrings = defineStrings('rosterReading', {
       'A list may hold at most {{students}} students and {{classes}} classes. Split it and try again.',
     fileTooLarge:
       'The file is larger than {{limit}} MB. Save only your own classes’ pages or sheets, and try again.',
+    pasteTooLong: 'This is more than {{limit}} characters. Import it as a file instead.',
     mother: 'Mother',
     father: 'Father',
   },
@@ -47,6 +48,7 @@ export const rosterStrings = defineStrings('rosterReading', {
       'Bir listede en fazla {{students}} öğrenci ve {{classes}} sınıf olabilir. Listeyi bölüp yeniden deneyin.',
     fileTooLarge:
       'Dosya {{limit}} MB’tan büyük. Yalnızca kendi sınıflarınızın sayfalarını kaydedip yeniden deneyin.',
+    pasteTooLong: 'Metin {{limit}} karakterden uzun. Dosya olarak aktarın.',
     mother: 'Annesi',
     father: 'Babası',
   },

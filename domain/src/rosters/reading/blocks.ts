@@ -23,8 +23,8 @@ function clearMargin(block: Block): void {
 }
 
 /** Headings hold until the next ones, so a list goes on under a class's title or on a new page. */
-export function blocksOf(rows: readonly ListRow[]): Block[] {
-  let block: Block = { rows: [] };
+export function blocksOf(rows: readonly ListRow[], tab?: ClassTitle): Block[] {
+  let block: Block = { title: tab, rows: [] };
   let openedBy: 'title' | 'headings' | 'total' = 'title';
   const blocks = [block];
 

@@ -4,6 +4,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { Screen } from '../../components/Screen';
 import { useRecords } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { ClassMenu } from './ClassMenu';
 import { CLASS_SECTIONS, sectionStrings } from './sections';
 
 export function ClassDetailScreen() {
@@ -17,6 +18,7 @@ export function ClassDetailScreen() {
     <Screen
       wide
       scroll={false}
+      actions={<ClassMenu schoolClass={schoolClass} />}
       title={schoolClass.name}
       subtitle={`${schoolClass.subject} · ${schoolClass.academicYear}`}
     >

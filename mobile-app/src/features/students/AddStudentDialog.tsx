@@ -1,0 +1,43 @@
+import { enrolment } from '@divit/domain/rosters/rosterEdits';
+import type { ListedStudent } from '@divit/domain/rosters/rosterPreview';
+import { checkNumberIsFree } from '@divit/domain/rosters/studentDraft';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { FormDialog } from '../../components/forms/FormDialog';
+import { Notice } from '../../components/Notice';
+import { pupilLabel } from '../../components/PupilLine';
+import { useSubmit } from '../../hooks/useSchemaForm';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { useDesk, useServices } from '../../providers/session';
+import { studentStrings } from './strings';
+import { StudentInputs } from './StudentInputs';
+import { useStudentForm } from './useStudentForm';
+
+/** The return key saves a student and starts on the next, so a class can be typed without a tap. */
+export function AddStudentDialog({ classId, onClose }: { classId: string; onClose: () => void }) {
+  const t = useStrings(studentStrings);
+  const { save, ledger } = useDesk();
+  const { newId } = useServices();
+  const form = useStudentForm();
+  const [lastAdded, setLastAdded] = useState('');
+
+  async function enrol(student: ListedStudent) {
+    checkNumberIsFree(ledger.records, classId, student.number);
+    await save(enrolment(student, classId, newId()));
+  }
+
+  const another = useSubmit(form, async (student) => {
+    await enrol(student);
+    setLastAdded(pupilLabel(student));
+    form.reset(undefined, { keepFieldsRef: true });
+    form.setFocus('number');
+  });
+
+  return (
+    <FormDialog title={t('add')} form={form} onSave={enrol} onClose={onClose}>
+      {!!lastAdded && <Notice tone="success" text={t('added', { name: lastAdded })} />}
+      <StudentInputs quick form={form} onSubmit={another.submit} />
+      <Button look="secondary" icon="user-plus" label={t('addAnother')} onPress={another.submit} />
+    </FormDialog>
+  );
+}
