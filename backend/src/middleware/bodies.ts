@@ -11,6 +11,7 @@ const MAX_NESTING = 16;
 const MEGABYTE = 1024 * 1024;
 
 const parseJson = promisify(express.json({ limit: MAX_BODY_BYTES }));
+const parseWebForm = promisify(express.text({ type: 'urlencoded', limit: '10kb' }));
 
 function nestsDeeper(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
@@ -52,4 +53,11 @@ async function readUpload(request: Request, response: Response, fileSize: number
 export async function readBody(contract: Contract, request: Request, response: Response) {
   if (contract.uploadBytes) return readUpload(request, response, contract.uploadBytes);
   return contract.body && readJson(request, response);
+}
+
+export async function readWebForm(request: Request, response: Response): Promise<URLSearchParams> {
+  await parseWebForm(request, response).catch(() => {
+    throw new Refusal(400, 'invalid', strings.phrase('unreadable'));
+  });
+  return new URLSearchParams(request.body as string | undefined);
 }
