@@ -42,6 +42,7 @@ export type RunningServer = {
 async function openBackend({ settings, clock, log, launchWorker }: ServerParts): Promise<Backend> {
   const db = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS, log);
   await prepareDatabase(db);
+  const secret = createSecretKey(settings.TOKEN_SECRET, 'utf8');
   // Swedish dates are written YYYY-MM-DD.
   const days = new Intl.DateTimeFormat('sv-SE', { timeZone: settings.TIME_ZONE });
   return {
@@ -51,8 +52,8 @@ async function openBackend({ settings, clock, log, launchWorker }: ServerParts):
     clock,
     today: () => days.format(clock()),
     dayAt: (instant) => days.format(instant),
-    secret: createSecretKey(settings.TOKEN_SECRET, 'utf8'),
-    rates: openRateLimits(db.$client),
+    secret,
+    rates: openRateLimits(db.$client, secret),
     mail: {
       codes: openMailer(settings, CODE_MAIL_TIMEOUT_MS),
       documents: openMailer(settings, DOCUMENT_MAIL_TIMEOUT_MS),

@@ -32,8 +32,8 @@ export async function issueCode(
   backend: Backend,
   { ip, language, ...order }: CodeOrder,
 ): Promise<string> {
-  await backend.rates.spend(CODES_PER_NETWORK, digest(backend, ip));
-  await backend.rates.spend(CODES_PER_ADDRESS, digest(backend, order.email));
+  await backend.rates.spend(CODES_PER_NETWORK, ip);
+  await backend.rates.spend(CODES_PER_ADDRESS, order.email);
 
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');

@@ -1,3 +1,4 @@
+import { createHmac, type KeyObject } from 'node:crypto';
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { Refusal } from '@divit/domain/validation/refusal';
 import type pg from 'pg';
@@ -20,11 +21,11 @@ export type Rate = {
 };
 
 export type RateLimits = {
-  /** Counts one use, or refuses with 429. Call it outside any transaction, with no personal data in `key`. */
+  /** Counts one use, or refuses with 429. Call it outside any transaction. */
   spend: (rate: Rate, key: string) => Promise<void>;
 };
 
-export function openRateLimits(pool: pg.Pool): RateLimits {
+export function openRateLimits(pool: pg.Pool, secret: KeyObject): RateLimits {
   const limiters = new Map<Rate, RateLimiterMemory | RateLimiterPostgres>();
 
   function limiterFor({ name, times, seconds, perProcess }: Rate) {
@@ -44,7 +45,11 @@ export function openRateLimits(pool: pg.Pool): RateLimits {
     async spend(rate, key) {
       const limiter = limiters.get(rate) ?? limiterFor(rate);
       limiters.set(rate, limiter);
-      await limiter.consume(key).catch((outcome: unknown) => {
+      // A stored counter outlives a deleted account, so it must not name one.
+      const counter = rate.perProcess
+        ? key
+        : createHmac('sha256', secret).update(`rate:${key}`).digest('hex');
+      await limiter.consume(counter).catch((outcome: unknown) => {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
         const count = Math.max(1, Math.ceil(outcome.msBeforeNext / 60_000));
         throw new Refusal(429, 'rate_limited', strings.phrase('tooOften', { count }));
