@@ -76,6 +76,7 @@ async function adminSamples(admin, { topic, partner }) {
     ['POST /admin/outcomes/preview', { body: outcomeFile }],
     ['POST /admin/outcomes/import', { body: outcomeFile }],
     ['DELETE /admin/outcomes', { body: course }],
+    ['GET /admin/library-files'],
     ['POST /admin/library-files', { body: upload }],
     ['PATCH /admin/library-files/:id', { ids: [file.id], body: { category: 'plan' } }],
     ['DELETE /admin/library-files/:id', { ids: [file.id] }],
@@ -87,7 +88,7 @@ async function adminSamples(admin, { topic, partner }) {
     ['DELETE /admin/suspensions/:userId', { ids: [partner.id] }],
   ];
   return [
-    ['GET /library-files/:id/download', 'teachers', { ids: [file.id] }],
+    ['GET /library-files/:id/file', 'teachers', { ids: [file.id] }],
     ...samples.map(([route, call]) => [route, 'admins', call]),
   ];
 }

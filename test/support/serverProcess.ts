@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('../../backend/dist/main.js', import.meta.url));
+export const SERVER_MAIN = fileURLToPath(new URL('../../backend/dist/main.js', import.meta.url));
 
 /** The built server as a process of its own, on the real clock. Give it a test server's `environment`. */
 export async function startServerProcess(environment) {
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(process.execPath, [SERVER_MAIN], {
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
