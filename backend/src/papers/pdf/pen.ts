@@ -19,7 +19,7 @@ const FONTS = {
 
 /** How far the baseline lies below the middle of its line, in ems. */
 const BASELINE_DROP = 0.35;
-const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
+const SHARE_BEFORE = { center: 0.5, right: 1 };
 
 /** Hebrew or Arabic words in a row, without the digits, which run from the left. */
 const RIGHT_TO_LEFT =
@@ -34,7 +34,9 @@ export type Pen = {
   write: (line: string, style: CellStyle, left: number, top: number, room: number) => void;
 };
 
-function runsIn(line: string) {
+type Run = { text: string; options: PDFKit.Mixins.TextOptions };
+
+function runsIn(line: string): Run[] {
   return line
     .split(RIGHT_TO_LEFT)
     .map((text, at) => ({ text, options: at % 2 === 1 ? AS_ONE_RUN : WORD_BY_WORD }))
@@ -43,18 +45,18 @@ function runsIn(line: string) {
 
 export function penFor(pdf: PDFKit.PDFDocument): Pen {
   for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
+  const widthOf = (runs: Run[]) =>
+    sumOf(runs.map(({ text, options }) => pdf.widthOfString(text, options)));
 
   return {
     pdf,
     write(line, { size, bold, align = 'left' }, left, top, room) {
       const runs = runsIn(line.trimEnd());
       pdf.font(bold ? 'bold' : 'regular', size);
-      const widths = runs.map(({ text, options }) => pdf.widthOfString(text, options));
+      const start = align === 'left' ? left : left + (room - widthOf(runs)) * SHARE_BEFORE[align];
       const baseline = top + leadingOf(size) / 2 + size * BASELINE_DROP;
-      let x = left + (room - sumOf(widths)) * SHARE_BEFORE[align];
       runs.forEach(({ text, options }, at) => {
-        pdf.text(text, x, baseline, options);
-        x += widths[at] ?? 0;
+        pdf.text(text, start + widthOf(runs.slice(0, at)), baseline, options);
       });
     },
   };

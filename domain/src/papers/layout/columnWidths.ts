@@ -1,5 +1,5 @@
 import { sumOf } from '../../lists';
-import type { PaperColumn, TableBlock } from '../paper';
+import type { PaperCell, PaperColumn, TableBlock } from '../paper';
 import { CELL_PADDING, leadingOf } from './metrics';
 import { widestWord } from './wrapText';
 
@@ -22,19 +22,27 @@ function askedWidths(columns: readonly PaperColumn[], total: number): number[] {
 
 /** What each column needs so that none of its words is cut. */
 function neededWidths({ columns, rows }: TableBlock, size: number): number[] {
-  const wholeRows = rows.flatMap((row) =>
-    Array.isArray(row) && row.length === columns.length ? [row] : [],
+  const [plain, bold] = [{ size }, { size, bold: true }];
+  const widest = columns.map(({ heading = '', rotated }) =>
+    rotated ? leadingOf(size) : widestWord(heading, bold),
   );
-  return columns.map(({ heading = '', rotated }, at) => {
-    const widest = wholeRows.reduce(
-      (most, { [at]: cell = '' }) => {
-        const { text, bold } = typeof cell === 'string' ? { text: cell, bold: false } : cell;
-        return Math.max(most, widestWord(text, { size, bold }));
-      },
-      rotated ? leadingOf(size) : widestWord(heading, { size, bold: true }),
+
+  function allowFor(cell: PaperCell, at: number) {
+    const text = typeof cell === 'string' ? cell : cell.text;
+    const soFar = widest[at] ?? 0;
+    // No letter is much wider than an em, so most cells need no measuring.
+    if (soFar >= Math.min(text.length * size, LONGEST_WHOLE_WORD)) return;
+    widest[at] = Math.max(
+      soFar,
+      widestWord(text, typeof cell !== 'string' && cell.bold ? bold : plain),
     );
-    return Math.min(widest, LONGEST_WHOLE_WORD) + 2 * CELL_PADDING + ROUNDING_ROOM;
-  });
+  }
+  for (const row of rows)
+    if (Array.isArray(row) && row.length === columns.length) row.forEach(allowFor);
+
+  return widest.map(
+    (width) => Math.min(width, LONGEST_WHOLE_WORD) + 2 * CELL_PADDING + ROUNDING_ROOM,
+  );
 }
 
 /** The widths that a form asks for, with room moved from columns that can spare it to any too narrow. */
