@@ -7,11 +7,14 @@ import {
   contentSchemas,
   type ContentKind,
 } from '@divit/domain/content/sharedContent';
+import { dayOf } from '@divit/domain/dates/days';
 import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { tickedItems } from '@divit/domain/inspection/readiness';
+import { lastSendings } from '@divit/domain/inspection/sendings';
 import { CONTENT_CHANGED } from '@divit/domain/sync/protocol';
 import { missingRecord, parseOrRefuse } from '@divit/domain/validation/refusal';
 import { editContext } from './records';
+import { requestsOf } from './requests';
 import type { MemoryCall, MemoryRoutes, MemoryState } from './state';
 
 type Item = { id: string };
@@ -69,6 +72,8 @@ const schoolRoutes: MemoryRoutes = {
     const items = editContext(call).content['inspection-items'];
     return tickedItems(items, call.account.records, yearAskedFor(call));
   },
+  'GET /inspection-sendings': (call) =>
+    lastSendings(requestsOf(call.account), yearAskedFor(call), dayOf),
   'POST /admin/calendar-years'(call) {
     const dates = parseOrRefuse(yearDatesSchema, call.body);
     checkYearIsNew(editContext(call).content.calendar, dates);

@@ -1,4 +1,4 @@
-import { listInspectionItems } from '../controllers/inspection.controller';
+import { listInspectionItems, listSendings } from '../controllers/inspection.controller';
 import { teacherRoute } from './route';
 
 export const inspectionRoutes = [
@@ -7,5 +7,11 @@ export const inspectionRoutes = [
     '/inspection-items',
     'List the checklist with a year’s ticks',
     listInspectionItems,
+  ),
+  teacherRoute(
+    'get',
+    '/inspection-sendings',
+    'Tell when each of a year’s plans and minutes was last sent',
+    listSendings,
   ),
 ];

@@ -1,14 +1,17 @@
 import type { OfficialEntry } from '../content/officialCalendar';
-import { spanHolds, type Day } from '../dates/days';
+import { spanHolds, type Day, type DaySpan } from '../dates/days';
 import { spanOfEntry } from '../dates/schoolWeeks';
 import type { PersonalEntry } from '../records/kinds/calendarEntries';
-import { entriesWithin, type ShownEntry } from './entries';
+import { entriesWithin, touches, type ShownEntry } from './entries';
+
+export const isOfficialTerm = ({ kind, own }: ShownEntry): boolean => kind === 'term' && !own;
 
 /** An entry shows on each of its days, but a term is news only on its first and last. */
-export function showsOn(entry: ShownEntry, day: Day): boolean {
-  const span = spanOfEntry(entry);
-  const isOfficialTerm = entry.kind === 'term' && !entry.own;
-  return isOfficialTerm ? day === span.from || day === span.to : spanHolds(span, day);
+export function showsIn(span: DaySpan, entry: ShownEntry): boolean {
+  const { from, to } = spanOfEntry(entry);
+  return isOfficialTerm(entry)
+    ? spanHolds(span, from) || spanHolds(span, to)
+    : touches(span, entry);
 }
 
 export function entriesOn(
@@ -16,7 +19,6 @@ export function entriesOn(
   personal: readonly PersonalEntry[],
   day: Day,
 ): ShownEntry[] {
-  return entriesWithin(official, personal, { from: day, to: day }).filter((entry) =>
-    showsOn(entry, day),
-  );
+  const span = { from: day, to: day };
+  return entriesWithin(official, personal, span).filter((entry) => showsIn(span, entry));
 }

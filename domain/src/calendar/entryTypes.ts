@@ -18,7 +18,7 @@ export const entryTypeNames = defineStrings<EntryType>('entryTypes', {
     term: 'Dönem',
     holiday: 'Tatil',
     halfDay: 'Yarım gün',
-    commemoration: 'Belirli gün ve hafta',
+    commemoration: 'Belirli gün',
     exam: 'Sınav',
     meeting: 'Toplantı',
     personal: 'Kişisel',

@@ -4,6 +4,7 @@ import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
 import type { ShownEntry } from './entries';
+import { isOfficialTerm } from './entriesOn';
 import { entryTypeNames, typeOfEntry } from './entryTypes';
 
 const strings = defineStrings('icsFile', {
@@ -48,7 +49,7 @@ function eventsOf(entry: ShownEntry, language: Language) {
   const { id, title } = entry;
   const { from, to } = spanOfEntry(entry);
   const type = typeOfEntry(entry);
-  if (type !== 'term' || entry.own) {
+  if (!isOfficialTerm(entry)) {
     return [{ id, type, from, to, title: type === 'halfDay' ? t(type, { title }) : title }];
   }
   return [

@@ -5,7 +5,7 @@ import { schoolYearOf } from '../dates/schoolYear';
 import { countFrom } from '../lists';
 import type { PersonalEntry } from '../records/kinds/calendarEntries';
 import { entriesWithin, type ShownEntry } from './entries';
-import { showsOn } from './entriesOn';
+import { showsIn } from './entriesOn';
 import { typeOfEntry, type EntryType } from './entryTypes';
 import { spanOfMonth, type YearMonth } from './months';
 
@@ -26,7 +26,7 @@ export type PageWeek = { monday: Day; number: number | null; days: (PageDay | nu
 export type MonthPage = { weeks: PageWeek[]; entries: ShownEntry[] };
 
 function pageDay(entries: readonly ShownEntry[], day: Day): PageDay {
-  const shown = entries.filter((entry) => showsOn(entry, day));
+  const shown = entries.filter((entry) => showsIn({ from: day, to: day }, entry));
   const types = new Set(shown.map((entry) => (entry.own ? 'personal' : typeOfEntry(entry))));
   // A feast's eve can fall in a break, and the school does not open for half of it.
   if (types.has('holiday')) types.delete('halfDay');

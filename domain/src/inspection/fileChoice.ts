@@ -36,19 +36,19 @@ export const fileChoiceSchema = z.object({
 });
 export type FileChoice = z.output<typeof fileChoiceSchema>;
 
-export type FileScope = FileChoice & {
+export type ClassChoice = Pick<FileChoice, 'academicYear' | 'classIds'>;
+export type FileScope = {
   year: SchoolYear;
   classes: SchoolClass[];
   courses: Course[];
 };
 
-export function scopeOfFile(source: HeldSource, choice: FileChoice): FileScope {
+export function scopeOfFile(source: HeldSource, choice: ClassChoice): FileScope {
   const { records, today } = source;
   const picked =
     choice.classIds && distinct(choice.classIds).map((id) => records.need('classes', id));
   const year = choice.academicYear ?? picked?.[0]?.academicYear ?? schoolYearOf(today);
   return {
-    ...choice,
     year,
     classes: picked?.sort(byClassName) ?? classesOfYear(records, year),
     courses: picked ? distinctCourses(picked).sort(compareCourses) : coursesOfYear(source, year),

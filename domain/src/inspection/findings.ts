@@ -1,20 +1,18 @@
 import { showDay } from '../dates/dayNames';
-import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { sumOf } from '../lists';
 import { meetingNames } from '../meetings/meetingNames';
 import { courseKey, findCourse } from '../outcomes/courses';
 import type { HeldSource } from '../papers/form';
 import { ownOutcomesOf } from '../plans/ownPlan';
-import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import { MEETING_TERMS } from '../records/kinds/meetingDrafts';
 import { lessonsOfWeek } from '../timetable/week';
 import type { Course } from '../validation/fields';
+import type { FileScope } from './fileChoice';
 import { findingStrings as strings } from './findingStrings';
 import {
   CLASS_HOLDINGS,
-  coursesOfYear,
   draftedTerms,
   dutyListsOfYear,
   groupMeetingsDue,
@@ -30,12 +28,12 @@ const NAMES_SPELLED_OUT = 6;
 /** One thing that Divit can tell of an item: what is there, or what is still lacking. */
 export type ItemFinding = { text: string; lacking: boolean };
 
-export type YearKnowledge = HeldSource & {
-  year: SchoolYear;
-  /** These two come from the server. Nothing is said of them until they have been read once. */
-  sendings?: readonly Sending[];
-  coursesWithOutcomes?: readonly Course[];
-};
+export type YearKnowledge = HeldSource &
+  FileScope & {
+    /** These two come from the server. Nothing is said of them until they have been read once. */
+    sendings?: readonly Sending[];
+    coursesWithOutcomes?: readonly Course[];
+  };
 
 const there = (text: string): ItemFinding => ({ text, lacking: false });
 const lacking = (text: string): ItemFinding => ({ text, lacking: true });
@@ -61,9 +59,8 @@ export function nameAmong(classes: readonly SchoolClass[], { id, name, subject }
   return isShared ? `${name} ${subject}` : name;
 }
 
-function ofClasses({ records, year, language }: YearKnowledge, part: ClassPart): ItemFinding[] {
+function ofClasses({ records, classes, language }: YearKnowledge, part: ClassPart): ItemFinding[] {
   const t = strings.in(language);
-  const classes = classesOfYear(records, year);
   if (classes.length === 0) return [lacking(t('noClasses'))];
 
   const counts = classes.map(({ id }) => CLASS_HOLDINGS[part](records, id));
@@ -79,7 +76,7 @@ function ofClasses({ records, year, language }: YearKnowledge, part: ClassPart):
 function ofPlans(known: YearKnowledge, target: InspectionTarget): ItemFinding[] {
   const { records, language, coursesWithOutcomes: listed } = known;
   const t = strings.in(language);
-  const courses = coursesOfYear(known, known.year).map((course) => ({
+  const courses = known.courses.map((course) => ({
     course: `${course.subject} ${course.grade}`,
     day: daySent(known, target, courseKey(course)),
     ready: !!ownOutcomesOf(records, course) || (listed && !!findCourse(listed, course)),

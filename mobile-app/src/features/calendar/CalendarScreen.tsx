@@ -1,13 +1,15 @@
 import { entriesWithin, touches } from '@divit/domain/calendar/entries';
+import { isOfficialTerm, showsIn } from '@divit/domain/calendar/entriesOn';
 import { icsFile } from '@divit/domain/calendar/icsFile';
 import { monthPage } from '@divit/domain/calendar/monthPage';
 import { spanOfMonth, yearMonthOf, type YearMonth } from '@divit/domain/calendar/months';
 import { showDayAndMonth } from '@divit/domain/dates/dayNames';
-import type { Day } from '@divit/domain/dates/days';
+import { spanHolds, type Day } from '@divit/domain/dates/days';
 import { officialTerms } from '@divit/domain/dates/schoolWeeks';
 import { schoolYearOf, schoolYearSpan } from '@divit/domain/dates/schoolYear';
 import { useMemo, useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -39,9 +41,10 @@ export function CalendarScreen() {
   const [opened, setOpened] = useState<OpenedEntry>();
 
   const page = useMemo(() => monthPage(calendar, personal, month), [calendar, personal, month]);
-  const listed = page.entries.filter((entry) => !day || touches({ from: day, to: day }, entry));
-  const { from: firstDay } = spanOfMonth(month);
-  const year = schoolYearOf(firstDay);
+  const span = day ? { from: day, to: day } : spanOfMonth(month);
+  const listed = page.entries.filter((entry) => showsIn(span, entry));
+  const term = page.entries.find((entry) => isOfficialTerm(entry) && touches(span, entry));
+  const year = schoolYearOf(span.from);
 
   const turnTo = (wanted: YearMonth) => setPlace({ month: wanted, day: null });
   const choose = (wanted: Day) => setPlace({ month: yearMonthOf(wanted), day: wanted });
@@ -51,7 +54,7 @@ export function CalendarScreen() {
   });
 
   function add() {
-    const date = day ?? (month === yearMonthOf(today) ? today : firstDay);
+    const date = spanHolds(span, today) ? today : span.from;
     setOpened({ id: newId(), title: '', kind: 'personal', date, endDate: null });
   }
   const edit = (id: string) => setOpened(personal.find((entry) => entry.id === id));
@@ -66,9 +69,13 @@ export function CalendarScreen() {
         onChoose={(tapped) => (tapped === day ? turnTo(month) : choose(tapped))}
       />
       {officialTerms(calendar, year).length === 0 && <Notice text={t('yearUnknown', { year })} />}
-      <SectionHead title={day ? showDayAndMonth(day, language) : t('ofMonth')}>
+      <Row spread wrap>
+        <SectionHead
+          title={day ? showDayAndMonth(day, language) : t('ofMonth')}
+          hint={term?.title}
+        />
         {listed.length > 0 && <Button icon="plus" label={t('add')} onPress={add} />}
-      </SectionHead>
+      </Row>
     </>
   );
 

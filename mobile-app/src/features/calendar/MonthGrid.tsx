@@ -13,7 +13,6 @@ import { Words } from '../../components/Words';
 import { useToday } from '../../hooks/useToday';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
-import type { Ink } from '../../theme/ink';
 import { TOUCH, useGutter } from '../../theme/theme';
 import { DayCell, GRID_TEXT_SCALE } from './DayCell';
 import { ENTRY_SIGNS } from './entrySigns';
@@ -29,9 +28,9 @@ function useReach() {
   return [{ marginHorizontal: Math.max(0, margin) - gutter }, margin < 0 && styles.edgeToEdge];
 }
 
-function Caption({ ink = 'muted', children }: { ink?: Ink; children: ReactNode }) {
+function Caption({ children }: { children: ReactNode }) {
   return (
-    <Words type="caption" ink={ink} center maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+    <Words type="caption" ink="muted" center maxFontSizeMultiplier={GRID_TEXT_SCALE}>
       {children}
     </Words>
   );
@@ -44,7 +43,9 @@ function WeekMark({ text, label }: { text: ReactNode; label?: string }) {
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
     >
       <View style={styles.weekText}>
-        <Caption ink="action">{text}</Caption>
+        <Words type="caption" ink="action" center numberOfLines={1} adjustsFontSizeToFit>
+          {text}
+        </Words>
       </View>
     </View>
   );
@@ -118,7 +119,7 @@ const styles = StyleSheet.create({
   weekdays: { paddingBottom: 2 },
   week: { width: WEEK_COLUMN, minWidth: 0, flexShrink: 1 },
   // Wider than a squeezed column, it reaches over the edge of Monday's cell.
-  weekText: { width: WEEK_COLUMN - 2 },
+  weekText: { minWidth: 16 },
   day: { flex: 1, minWidth: TOUCH },
   legend: { justifyContent: 'center', columnGap: 12, rowGap: 2, padding: 8 },
 });

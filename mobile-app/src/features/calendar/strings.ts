@@ -22,7 +22,7 @@ export const calendarStrings = defineStrings('calendar', {
     nextYearUnknown: 'Next year’s dates have not been entered yet.',
     yearUnknown:
       'The official dates of {{year}} have not been entered yet. Your own entries still show.',
-    ofMonth: 'This month',
+    ofMonth: 'In this month',
     wholeMonth: 'Show the whole month',
     add: 'Add entry',
     edit: 'Edit entry',

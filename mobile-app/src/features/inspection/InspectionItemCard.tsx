@@ -1,7 +1,6 @@
 import type { ItemFinding } from '@divit/domain/inspection/findings';
 import type { TickedItem } from '@divit/domain/inspection/readiness';
 import type { InspectionTarget } from '@divit/domain/inspection/targets';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/fields/CheckRow';
 import { Glyph, type GlyphName } from '../../components/Glyph';
@@ -9,20 +8,31 @@ import { Column, Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { RADIUS, themedStyles } from '../../theme/theme';
 import { FindingLines } from './FindingLines';
 import { inspectionStrings } from './strings';
 
-type ActionProps = { action: string; item: string; icon?: GlyphName; onPress: () => void };
+type ActionProps = {
+  action: string;
+  item: string;
+  icon: GlyphName;
+  main?: boolean;
+  onPress: () => void;
+};
 
 /** Every card has the same actions, so a screen reader hears which item each belongs to. */
-function ItemAction({ action, item, icon, onPress }: ActionProps) {
+function ItemAction({ action, item, icon, main, onPress }: ActionProps) {
+  const styles = useStyles();
   const t = useStrings(inspectionStrings);
+  const ink = main ? 'onActionTint' : 'muted';
   return (
-    <Tappable label={t('about', { action, item })} onPress={onPress} style={styles.action}>
-      <Words type="label" ink={icon ? 'action' : 'muted'}>
-        {action}
-      </Words>
-      {icon && <Glyph name={icon} ink="action" size={15} />}
+    <Tappable label={t('about', { action, item })} onPress={onPress} style={styles.target}>
+      <Row gap={6} style={[styles.action, main && styles.mainAction]}>
+        <Glyph name={icon} ink={ink} size={13} />
+        <Words type="label" ink={ink}>
+          {action}
+        </Words>
+      </Row>
     </Tappable>
   );
 }
@@ -37,6 +47,7 @@ type Props = {
 };
 
 export function InspectionItemCard({ item, findings, onTick, onOpen }: Props) {
+  const styles = useStyles();
   const t = useStrings(inspectionStrings);
   const { label, targetScreen } = item;
   const setAside = (notApplicable: boolean) => onTick({ done: false, notApplicable });
@@ -69,13 +80,19 @@ export function InspectionItemCard({ item, findings, onTick, onOpen }: Props) {
         onChange={(done) => onTick({ done, notApplicable: false })}
       />
       <FindingLines findings={findings} />
-      <Row spread wrap style={styles.actions}>
-        <ItemAction action={t('notApplicable')} item={label} onPress={() => setAside(true)} />
+      <Row wrap style={styles.actions}>
+        <ItemAction
+          action={t('notApplicable')}
+          item={label}
+          icon="minus-square"
+          onPress={() => setAside(true)}
+        />
         {targetScreen !== '' && (
           <ItemAction
             action={t('open')}
             item={label}
-            icon="chevron-right"
+            main
+            icon="arrow-right"
             onPress={() => onOpen(targetScreen)}
           />
         )}
@@ -84,9 +101,17 @@ export function InspectionItemCard({ item, findings, onTick, onOpen }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 4, paddingBottom: 0 },
+const useStyles = themedStyles((palette) => ({
+  card: { gap: 0, paddingVertical: 4 },
   setAside: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
-  actions: { paddingLeft: 34 },
-  action: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
-});
+  actions: { justifyContent: 'flex-end', rowGap: 0 },
+  target: { justifyContent: 'center', flexShrink: 1 },
+  action: {
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: palette.neutral.border,
+  },
+  mainAction: { borderColor: palette.actionTint, backgroundColor: palette.actionTint },
+}));

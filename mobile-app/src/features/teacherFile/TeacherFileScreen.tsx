@@ -41,7 +41,6 @@ export function TeacherFileScreen() {
   const thisYear = schoolYearOf(useToday());
   const year = schoolYearField.catch(thisYear).parse(useLocalSearchParams().academicYear);
   const classes = useRecords((records) => classesOfYear(records, year));
-  const findings = useFindings(year);
   const { send, busy, requestId } = useSendRequest();
   const [parts, togglePart] = useToggled(USUAL_FILE_PARTS);
   const [leftOut, toggleClass] = useToggled<string>([]);
@@ -54,6 +53,7 @@ export function TeacherFileScreen() {
     ...(leftOut.length > 0 && { classIds }),
     ...(meetingClassId && { meetingClassId }),
   };
+  const findings = useFindings(year, params.classIds);
   const withGaps = parts.filter((part) => findings[part]?.some(({ lacking }) => lacking));
   const ticks = { chosen: parts, findings, onToggle: togglePart };
 

@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const teacherFileStrings = defineStrings('teacherFile', {
   en: {
     title: 'Teacher’s file',
-    subtitle: 'Your {{year}} papers as one PDF, with a cover, contents and page numbers.',
+    subtitle: 'Your {{year}} papers as one PDF, with a cover and contents.',
     classes: 'Classes',
     parts: 'Sections',
     withGaps: 'With gaps',
@@ -18,7 +18,7 @@ export const teacherFileStrings = defineStrings('teacherFile', {
   },
   tr: {
     title: 'Öğretmen dosyası',
-    subtitle: '{{year}} belgeleriniz; kapağı, içindekileri ve sayfa numaralarıyla tek PDF.',
+    subtitle: '{{year}} belgeleriniz, kapak ve içindekilerle tek PDF’te.',
     classes: 'Sınıflar',
     parts: 'Bölümler',
     withGaps: 'Eksiği olan',

@@ -3,8 +3,10 @@ import { showMonth, spanOfMonth, yearMonthField } from '../../../calendar/months
 import type { OfficialEntry } from '../../../content/officialCalendar';
 import { showDay } from '../../../dates/dayNames';
 import { mondayOf, shiftDay, spanHolds, type DaySpan } from '../../../dates/days';
+import { isSchoolDay } from '../../../dates/schoolWeeks';
 import { schoolYearOf } from '../../../dates/schoolYear';
 import { dutyDays, monthsOfDutyWeek, spanOfDutyWeek, type DutyDay } from '../../../duty/dutyWeek';
+import type { DutyList } from '../../../records/kinds/dutyLists';
 import { capitals } from '../../../text/text';
 import { idField } from '../../../validation/fields';
 import { defineForm } from '../../form';
@@ -12,10 +14,17 @@ import { principalApproval, sheetHead, signedName } from '../../parts';
 import { dutyPaperStrings as strings } from './dutyStrings';
 import { dutyTables } from './dutyTables';
 
-function weekdaysOf(calendar: readonly OfficialEntry[], span: DaySpan): DutyDay[] {
+/** The summer's days in June and September are left out, unless she made a list for them. */
+function daysPrinted(
+  calendar: readonly OfficialEntry[],
+  span: DaySpan,
+  lists: DutyList[],
+): DutyDay[] {
   const days: DutyDay[] = [];
   for (let monday = mondayOf(span.from); monday <= span.to; monday = shiftDay(monday, 7)) {
-    days.push(...dutyDays(calendar, { weekStart: monday }));
+    const isListed = lists.some(({ weekStart }) => weekStart === monday);
+    const week = dutyDays(calendar, { weekStart: monday });
+    days.push(...week.filter((day) => isListed || day.holiday || isSchoolDay(calendar, day.date)));
   }
   return days.filter(({ date }) => spanHolds(span, date));
 }
@@ -42,7 +51,8 @@ export const dutyList = defineForm({
     const period = month
       ? showMonth(month, language)
       : `${showDay(span.from)} – ${showDay(span.to)}`;
-    const days = weekdaysOf(content.calendar, span);
+    const lists = [named, ...others];
+    const days = daysPrinted(content.calendar, span, lists);
     const title = t('title', { period: capitals(period, language) });
 
     return {
@@ -53,7 +63,7 @@ export const dutyList = defineForm({
           orientation: 'portrait',
           ...sheetHead(source, schoolYearOf(span.to), title),
           blocks: [
-            ...dutyTables({ lists: [named, ...others], days, blank, language }),
+            ...dutyTables({ lists, days, blank, language }),
             { type: 'heading', text: t('tasksHeading') },
             { type: 'list', numbered: true, items: t('tasks').split('\n') },
           ],

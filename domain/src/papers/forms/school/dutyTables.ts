@@ -1,5 +1,6 @@
 import { showDay, weekdayName } from '../../../dates/dayNames';
 import { mondayOf } from '../../../dates/days';
+import { FRIDAY } from '../../../dates/schoolWeeks';
 import { byShift, type DutyDay } from '../../../duty/dutyWeek';
 import { distinctNames, shiftName } from '../../../duty/names';
 import { namesAt } from '../../../duty/posts';
@@ -12,6 +13,7 @@ import { dutyPaperStrings as strings } from './dutyStrings';
 
 /** More would break surnames in two on a portrait page, so the rest go into further tables. */
 const POSTS_PER_TABLE = 7;
+const COLUMNS_IN_FULL_SIZE = 7;
 const ROW_HEIGHT_FOR_A_PEN = 22;
 
 export type DutyGrid = { lists: DutyList[]; days: DutyDay[]; blank: boolean; language: Language };
@@ -41,6 +43,7 @@ function tableOf({ lists, days, blank, language }: DutyGrid, posts: (string | nu
     });
   }
 
+  const isOneWeek = days.length <= FRIDAY;
   const columns: PaperColumn[] = [
     { heading: t('date'), width: 54 },
     { heading: t('day'), width: 56 },
@@ -53,10 +56,10 @@ function tableOf({ lists, days, blank, language }: DutyGrid, posts: (string | nu
   ];
   return {
     type: 'table',
-    dense: true,
+    dense: !isOneWeek || columns.length > COLUMNS_IN_FULL_SIZE,
     columns: columns.map((column) => ({ ...column, align: 'center' })),
     rows: days.flatMap(rowsOf),
-    minRowHeight: blank || days.length <= 5 ? ROW_HEIGHT_FOR_A_PEN : undefined,
+    minRowHeight: blank || isOneWeek ? ROW_HEIGHT_FOR_A_PEN : undefined,
   };
 }
 

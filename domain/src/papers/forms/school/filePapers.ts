@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { monthsOfDutyWeek } from '../../../duty/dutyWeek';
-import type { FileScope } from '../../../inspection/fileChoice';
+import type { FileChoice, FileScope } from '../../../inspection/fileChoice';
 import {
   CLASS_HOLDINGS,
   draftedTerms,
@@ -27,11 +27,11 @@ import { rosterForms } from '../rosters/index';
 import { scoringForms } from '../scoring/index';
 import { dutyList } from './dutyList';
 
-type File = PaperSource & FileScope;
-type Part = (file: File) => Paper[];
+type FileSource = PaperSource & FileChoice & FileScope;
+type Part = (file: FileSource) => Paper[];
 
 function paperOf<Params extends z.ZodObject>(
-  file: File,
+  file: FileSource,
   form: PaperForm<Params>,
   params: z.input<Params>,
 ): Paper {
@@ -52,7 +52,7 @@ const ofAssessments =
       .flatMap(({ id }) => scoredAssessments(file.records, id, kind))
       .map(({ id, classId }) => paperOf(file, form, { classId, assessmentId: id }));
 
-const plannedCourses = ({ courses, records, sharedOutcomes, year }: File) =>
+const plannedCourses = ({ courses, records, sharedOutcomes, year }: FileSource) =>
   courses
     .filter((course) => (ownOutcomesOf(records, course) ?? sharedOutcomes(course)).length > 0)
     .map((course) => ({ ...course, academicYear: year }));
@@ -128,7 +128,7 @@ const PAPERS: Record<FilePart, Part> = {
 };
 
 /** The chosen parts' papers in an inspector's order. What has nothing to show gives none. */
-export function filePapers(file: File): Paper[] {
+export function filePapers(file: FileSource): Paper[] {
   return FILE_PARTS.filter((part) => file.parts.includes(part)).flatMap((part) =>
     PAPERS[part](file),
   );

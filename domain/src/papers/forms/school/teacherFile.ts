@@ -77,7 +77,7 @@ export const teacherFile = defineForm({
     const scope = scopeOfFile(source, choice);
     const { year } = scope;
 
-    const filed = filePapers({ ...source, ...scope }).flatMap(({ name, sheets }) => {
+    const filed = filePapers({ ...source, ...choice, ...scope }).flatMap(({ name, sheets }) => {
       const contentsEntry = cleanLine(name.replace(year, ''));
       return sheets.map((sheet, at) => ({
         ...sheet,

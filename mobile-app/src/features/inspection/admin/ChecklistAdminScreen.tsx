@@ -48,7 +48,7 @@ export function ChecklistAdminScreen() {
           onPress={() => setOpened({ item, isNew: false })}
           style={styles.words}
         >
-          <Words type="strong">{`${at + 1}. ${named.item}`}</Words>
+          <Words type="strong" ink="action">{`${at + 1}. ${named.item}`}</Words>
           <Words type="small" ink="muted">
             {item.targetScreen ? t('linksTo', { target: nameOf(item.targetScreen) }) : outside}
           </Words>
