@@ -39,16 +39,44 @@ export const templateSchema = z.object({
   text: fillable(agendaWordingSchema.shape.text),
   decision: fillable(agendaWordingSchema.shape.decision).default({ tr: '', en: '' }),
 });
-export type PaperTemplate = Localized<z.output<typeof templateSchema>>;
+type BilingualTemplate = z.output<typeof templateSchema>;
+export type PaperTemplate = Localized<BilingualTemplate>;
 
-/** The templates that one paper prints, in its order. */
-export function templatesFor<Template extends Pick<PaperTemplate, 'key' | 'stage' | 'position'>>(
+export function templatesUnder<Template extends Pick<PaperTemplate, 'key' | 'position'>>(
   templates: readonly Template[],
   key: TemplateKey,
-  primary: boolean,
 ): Template[] {
-  const otherStage = primary ? 'secondary' : 'primary';
   return templates
-    .filter((template) => template.key === key && template.stage !== otherStage)
+    .filter((template) => template.key === key)
     .sort((a, b) => a.position - b.position);
+}
+
+/** The templates that one paper prints in one kind of school, in order. */
+export function templatesFor(
+  templates: readonly PaperTemplate[],
+  key: TemplateKey,
+  primary: boolean,
+) {
+  const otherStage = primary ? 'secondary' : 'primary';
+  return templatesUnder(templates, key).filter(({ stage }) => stage !== otherStage);
+}
+
+/** A new agenda item goes in before the closing one, and a note's new paragraph after the last. */
+export function blankTemplate(
+  held: readonly BilingualTemplate[],
+  key: TemplateKey,
+  id: string,
+): BilingualTemplate {
+  const last = templatesUnder(held, key).at(-1)?.position ?? 0;
+  const position = key === 'planNote' ? last + 1 : Math.max(0, last - 1);
+  const unwritten = { tr: '', en: '' };
+  return {
+    id,
+    key,
+    stage: 'any',
+    position,
+    title: unwritten,
+    text: unwritten,
+    decision: unwritten,
+  };
 }

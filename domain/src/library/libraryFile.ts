@@ -19,7 +19,11 @@ export const MAX_TAGS = 12;
 export const MAX_TITLE_LENGTH = 150;
 
 const categoryField = z.enum(LIBRARY_CATEGORIES);
-const tagsField = z.array(nameField(40)).max(MAX_TAGS).overwrite(distinct);
+const commaSeparated = z.string().transform((text) => text.split(',').filter((tag) => tag.trim()));
+/** A list, or one text with commas, as a form sends it. */
+const tagsField = z
+  .union([z.array(z.string()), commaSeparated])
+  .pipe(z.array(nameField(40)).max(MAX_TAGS).overwrite(distinct));
 
 /** What an administrator says about a file. The Turkish stands in for English left empty. */
 export const fileLabelsSchema = z.object({
@@ -42,13 +46,22 @@ const fileFacts = {
   personalised: z.boolean(),
 };
 
-export const shelvedFileSchema = fileLabelsSchema.extend(fileFacts);
+export const shelvedFileSchema = fileLabelsSchema.extend({
+  ...fileFacts,
+  tags: z.array(z.string()),
+  tagsEn: z.array(z.string()),
+});
 export type ShelvedFile = z.output<typeof shelvedFileSchema>;
 
 /** A file as a teacher sees it, in her language. */
-export const libraryFileSchema = fileLabelsSchema
+export const libraryFileSchema = shelvedFileSchema
   .pick({ title: true, description: true, category: true, tags: true })
-  .extend({ ...fileFacts, fileUrl: z.string() });
+  .extend({
+    ...fileFacts,
+    /** Its title and tags in the other language, which a search finds too. */
+    keywords: z.string(),
+    fileUrl: z.string(),
+  });
 export type LibraryFile = z.output<typeof libraryFileSchema>;
 
 export const libraryFilterSchema = z.object({
@@ -69,5 +82,16 @@ export function labelsIn(file: FileLabels, language: Language) {
 export function libraryFileIn(file: ShelvedFile, language: Language, origin: string): LibraryFile {
   const { id, category, extension, sizeBytes, personalised } = file;
   const fileUrl = `${origin}/api/library-files/${id}/file`;
-  return { id, ...labelsIn(file, language), category, extension, sizeBytes, personalised, fileUrl };
+  const other = language === 'en' ? [file.title, ...file.tags] : [file.titleEn, ...file.tagsEn];
+  const keywords = other.join(' ').trim();
+  return {
+    id,
+    ...labelsIn(file, language),
+    keywords,
+    category,
+    extension,
+    sizeBytes,
+    personalised,
+    fileUrl,
+  };
 }

@@ -3,9 +3,10 @@ import type { Language } from '../i18n/language';
 import { groupInto } from '../lists';
 import type { HeldSource } from '../papers/form';
 import { isPrimaryGrade } from '../papers/parts';
+import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import type { MeetingKind } from '../records/kinds/meetingDrafts';
-import { compareText, foldText } from '../text/text';
+import { foldText } from '../text/text';
 import type { Course } from '../validation/fields';
 import { meetingNames } from './meetingNames';
 
@@ -32,12 +33,13 @@ function circleOfCourse({ subject, grade }: Course, language: Language): Circle 
   return { subject: name, grade, primary };
 }
 
-export function classesThisYear({ records, today }: HeldSource): SchoolClass[] {
-  const year = schoolYearOf(today);
-  return records
-    .all('classes')
-    .filter(({ academicYear }) => academicYear >= year)
-    .sort((a, b) => compareText(a.name, b.name));
+const classesThisYear = ({ records, today }: HeldSource) =>
+  classesOfYear(records, schoolYearOf(today));
+
+/** This year's classes, once each though she may teach one of them several subjects. */
+export function meetingClassesOf(source: HeldSource): SchoolClass[] {
+  const byName = groupInto(classesThisYear(source), ({ name }) => name);
+  return [...byName.values()].flatMap((classes) => classes.slice(0, 1));
 }
 
 const coursesOf = (source: HeldSource): Course[] => [
@@ -58,6 +60,16 @@ export function subjectGroupsOf(source: HeldSource): { name: string; course: Cou
   );
 }
 
+/** Whose meeting of one type it could be, each with what tells the form so. */
+export function circleChoices(
+  source: HeldSource,
+  meetingType: MeetingKind['meetingType'],
+): { name: string; params: Omit<MeetingChoice, keyof MeetingKind> }[] {
+  return meetingType === 'subjectGroup'
+    ? subjectGroupsOf(source).map(({ name, course }) => ({ name, params: course }))
+    : meetingClassesOf(source).map(({ name, id }) => ({ name, params: { classId: id } }));
+}
+
 function subjectCircle(source: HeldSource, { subject, grade }: Partial<Course>): Circle {
   const courses = coursesOf(source);
   const chosen = subject ?? courses[0]?.subject ?? '';
@@ -72,8 +84,8 @@ function subjectCircle(source: HeldSource, { subject, grade }: Partial<Course>):
 export function circleOf(source: HeldSource, choice: MeetingChoice): Circle {
   if (choice.meetingType === 'subjectGroup') return subjectCircle(source, choice);
 
-  const [first, ...others] = classesThisYear(source);
-  const only = others.every(({ name }) => name === first?.name) ? first : undefined;
+  const [first, ...others] = meetingClassesOf(source);
+  const only = others.length === 0 ? first : undefined;
   const schoolClass = choice.classId ? source.records.need('classes', choice.classId) : only;
   if (!schoolClass) return subjectCircle(source, choice);
   const { subject, grade } = schoolClass;

@@ -21,6 +21,8 @@ export type Meeting = {
   year: SchoolYear;
   /** Her draft, without a date left over from another year. */
   draft: MeetingDraft;
+  /** False until she first changes something in this meeting. */
+  saved: boolean;
   chair: string;
   /** Those she lists besides herself. */
   attendees: string[];
@@ -74,6 +76,7 @@ export function meetingOf(source: HeldSource, choice: MeetingChoice): Meeting {
     circle,
     year,
     draft: { ...draft, date },
+    saved: records.all('meeting-drafts').includes(draft),
     chair,
     attendees,
     members: distinct([profile.displayName, ...attendees]).filter((name) => name !== chair),

@@ -15,7 +15,7 @@ const strings = defineStrings('starter.clubPlan', {
     title: 'Club Annual Work Plan',
     description:
       'Aims, activities and commemorative days from September to June, to suit any club.',
-    tags: 'kulüp|club|social activities',
+    tags: 'club|social activities|annual plan',
     heading: 'Club Annual Work Plan',
     columns: 'MONTH|AIM|ACTIVITIES|COMMEMORATIVE DAYS AND WEEKS',
   },

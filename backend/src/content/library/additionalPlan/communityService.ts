@@ -43,6 +43,7 @@ export const communityService = starterForm(strings, (source, t) => ({
   blocks: [
     factsToFill(t('facts'), 3),
     paragraph(t('aim')),
+    footnote(t('note')),
     {
       type: 'table',
       columns: columnsOf(t('columns'), [narrow(72), 2, 6, 2, 2]),
@@ -56,7 +57,6 @@ export const communityService = starterForm(strings, (source, t) => ({
         ],
       ),
     },
-    footnote(t('note')),
   ],
   signatures: clubSignatures(source),
 }));

@@ -26,7 +26,7 @@ const strings = defineStrings('starter.guidancePlan', {
     title: 'Class Guidance Plan',
     description:
       '36 outcomes for social, academic and career development, laid over this year’s weeks.',
-    tags: 'rehberlik|guidance|annual plan',
+    tags: 'guidance|annual plan|outcomes',
     columns: 'DATE|WORK TO BE DONE|ACTIVITY',
     note: 'Activities are adapted, with the guidance service, to the grade, the school’s guidance programme and the students’ needs.',
     spareWeek: 'The year’s work is reviewed, and unfinished activities are completed.',
@@ -71,6 +71,7 @@ export const guidancePlan = starterForm(strings, (source, t) => {
     orientation: 'landscape',
     ...headed(source, t('title'), SHORT_DOTS),
     blocks: [
+      footnote(t('note')),
       {
         type: 'table',
         columns: columnsOf(t('columns'), [narrow(140), 1, 1]),
@@ -79,7 +80,6 @@ export const guidancePlan = starterForm(strings, (source, t) => {
           ...inMonth.map(rowOf),
         ]),
       },
-      footnote(t('note')),
     ],
     signatures: approved(source, [asFormTeacher(source), ...unnamedSigners(t('counsellor'))]),
   };

@@ -46,6 +46,7 @@ export const supportCourse = starterForm(strings, (source, t) => ({
   ...headed(source, t('heading'), anyLesson(source)),
   blocks: [
     factsToFill(t('facts'), 3),
+    footnote(t('note')),
     {
       type: 'table',
       columns: columnsOf(t('columns'), [narrow(72), narrow(80), narrow(46), 2, 5]),
@@ -57,7 +58,6 @@ export const supportCourse = starterForm(strings, (source, t) => ({
         outcomes,
       ]),
     },
-    footnote(t('note')),
   ],
   signatures: approved(source, [inRole(source, t('teacher'))]),
 }));

@@ -6,6 +6,7 @@ import {
   anyLesson,
   approved,
   asSubjectTeacher,
+  factsToFill,
   headed,
   heading,
   numberedRows,
@@ -32,6 +33,16 @@ const strings = defineStrings('starter.blankExamAnalysis', {
   },
 });
 
+const STUDENT_ROWS = 36;
+
+function forThePen(block: Block): Block {
+  if (block.type === 'bars') return factsToFill(block.bars.map(({ label }) => label).join('|'), 2);
+  // The one dense table is the grid of students, of whom a stand-in class has none.
+  if (block.type !== 'table' || !block.dense) return withoutFacts(block);
+  const { rows } = tableToFill(block.columns, numberedRows(STUDENT_ROWS));
+  return { ...block, rows: [...block.rows, ...rows] };
+}
+
 export const blankExamAnalysis = starterForm(strings, (source, t) => {
   const [classId, assessmentId] = [STAND_IN_ID, STAND_IN_ID];
   const criteriaSnapshot = countFrom(1, 10).map((question) => ({
@@ -50,11 +61,6 @@ export const blankExamAnalysis = starterForm(strings, (source, t) => {
     standInClass(source),
     { kind: 'assessments', op: 'create', data: exam },
   ]);
-  // The one dense table is the grid of students, of whom a stand-in class has none.
-  const forThePen = (block: Block): Block =>
-    block.type === 'table' && block.dense
-      ? { ...block, rows: [...block.rows, ...tableToFill(block.columns, numberedRows(36)).rows] }
-      : withoutFacts(block);
 
   return examAnalysis.build(held, { classId, assessmentId, blank: true }).sheets.map((sheet) => ({
     ...sheet,

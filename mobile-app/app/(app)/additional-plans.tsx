@@ -1,0 +1,1 @@
+export { AdditionalPlansScreen as default } from '../../src/features/library/LibraryScreen';

@@ -1,0 +1,1 @@
+export { LibraryAdminScreen as default } from '../../../src/features/library/LibraryAdminScreen';

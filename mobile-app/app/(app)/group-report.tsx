@@ -1,0 +1,1 @@
+export { GroupReportScreen as default } from '../../src/features/groupReport/GroupReportScreen';

@@ -1,0 +1,1 @@
+export { FileLibraryScreen as default } from '../../src/features/library/LibraryScreen';

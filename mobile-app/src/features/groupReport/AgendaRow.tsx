@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { Column, Row } from '../../components/Layout';
+import { NumberDisc } from '../../components/PupilLine';
+import { SplitCard } from '../../components/SplitCard';
+import { Words } from '../../components/Words';
+import { useStrings } from '../../lib/i18n/useStrings';
+import { groupReportStrings } from './strings';
+
+type Props = {
+  number: number;
+  title: string;
+  text?: string;
+  badge?: string;
+  beside: ReactNode;
+  onEdit: () => void;
+};
+
+export function AgendaRow({ number, title, text, badge, beside, onEdit }: Props) {
+  const t = useStrings(groupReportStrings);
+  return (
+    <SplitCard label={t('editNamed', { title })} onPress={onEdit} beside={beside}>
+      <NumberDisc number={number} />
+      <Column gap={2} grow>
+        <Words type="strong">{title}</Words>
+        {!!text && (
+          <Words type="small" ink="muted" numberOfLines={2}>
+            {text}
+          </Words>
+        )}
+        {!!badge && (
+          <Row>
+            <Badge text={badge} />
+          </Row>
+        )}
+      </Column>
+    </SplitCard>
+  );
+}
