@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Awaiting } from '../../components/States';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { DeskContext, useDesk, useSession } from '../../providers/session';
+import { LibraryKeeper } from '../library/useLibraryFiles';
 import { MessagingHost } from '../messages/MessagingHost';
 import { ProfileSetupScreen } from '../profile/ProfileSetupScreen';
 import { PlainStack } from './PlainStack';
@@ -45,6 +46,7 @@ function DeskScreens() {
   if (name === '') return <ProfileSetupScreen />;
   return (
     <MessagingHost>
+      <LibraryKeeper />
       <PlainStack>
         <Stack.Screen name="(tabs)" />
       </PlainStack>
