@@ -462,7 +462,7 @@ CREATE INDEX "forum_posts_words" ON "forum_posts" USING gin ("words") WITH (fast
 CREATE INDEX "forum_reports_queue" ON "forum_reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "forum_reports_reporter" ON "forum_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "conversations_second" ON "conversations" USING btree ("second_id");--> statement-breakpoint
-CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id","conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id","created_at");--> statement-breakpoint
 CREATE INDEX "outcomes_course" ON "outcomes" USING btree ("course","position");--> statement-breakpoint
 CREATE INDEX "assessments_bucket" ON "assessments" USING btree ("bucket","owner_id");--> statement-breakpoint
 CREATE INDEX "assessments_by_class" ON "assessments" USING btree ("class_id","owner_id");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import { inTransaction } from '@divit/backend/db/database';
 import { forgetMember, writingsOf } from '@divit/backend/services/membership.service';
-import { MESSAGES_PER_ACCOUNT } from '@divit/backend/services/messages.service';
 import { countFrom } from '@divit/domain/lists';
+import { MESSAGES_PER_MINUTE } from '@divit/domain/messages/reach';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { callerAt } from '../support/caller';
 import {
@@ -64,20 +64,19 @@ test('a socket survives any payload, and a message with no callback is still del
   expect(await textsIn(bora, conversation)).toEqual(['Sessiz', 'Sesli']);
 });
 
-test('a flood of messages is refused past the limit, and every one gets its answer', async () => {
+test('a flood from two phones is cut off exactly at the limit, and each message gets its answer', async () => {
   const { ayse, bora, conversation, hers } = await pairOn(server);
-  const { times } = MESSAGES_PER_ACCOUNT;
-  await hers.say(conversation, '0');
-  await server.query('update rate_limits set points = $1 where key = $2', [
-    times - 2,
-    `messages:${ayse.id}`,
-  ]);
-
+  const phones = [hers, await listenAs(ayse)];
   const answers = await Promise.all(
-    countFrom(1, times + 20).map((n) => hers.say(conversation, String(n))),
+    countFrom(1, 260).flatMap((n) => phones.map((phone) => phone.say(conversation, String(n)))),
   );
-  expect(answers.filter(({ error }) => error?.code === 'rate_limited')).toHaveLength(times + 18);
-  expect(await textsIn(bora, conversation)).toEqual(['0', '1', '2']);
+  const refused = answers.filter(({ error }) => error?.code === 'rate_limited');
+  expect(refused).toHaveLength(answers.length - MESSAGES_PER_MINUTE);
+  expect(await bora.get('/conversations/unread')).toEqual({ total: MESSAGES_PER_MINUTE });
+
+  expect(await hers.say(conversation, '1', answers[0].message.id)).toEqual(answers[0]);
+  server.clock.advance(60_000);
+  expect((await hers.say(conversation, 'Bir dakika sonra')).status).toBe('sent');
 });
 
 test('signing out closes that session’s socket and leaves her other phone connected', async () => {

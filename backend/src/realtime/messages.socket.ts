@@ -1,18 +1,14 @@
 import { languageSchema } from '@divit/domain/i18n/language';
-import { defineStrings } from '@divit/domain/i18n/strings';
 import { MESSAGE_SEND, outgoingMessageSchema, type Delivery } from '@divit/domain/messages/message';
-import { parseOrRefuse, Refusal } from '@divit/domain/validation/refusal';
+import { tooManyMessages } from '@divit/domain/messages/reach';
+import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import type { Socket } from 'socket.io';
 import type { Backend } from '../backend';
 import { refusalFor } from '../middleware/refusals';
-import { deliverMessage, MESSAGES_PER_ACCOUNT } from '../services/messages.service';
+import { deliverMessage } from '../services/messages.service';
 import { identifySocket } from './socketCaller';
 
-const strings = defineStrings('messageSocket', {
-  en: { backlog: 'Too many messages were sent at once. Try again in a minute.' },
-  tr: { backlog: 'Aynı anda çok fazla mesaj gönderildi. Bir dakika sonra yeniden deneyin.' },
-});
-
+const WAITING_PER_SOCKET = 250;
 const socketLanguage = languageSchema.catch('tr');
 
 export function listenForMessages(backend: Backend, socket: Socket): void {
@@ -27,9 +23,7 @@ export function listenForMessages(backend: Backend, socket: Socket): void {
 
   /** One at a time, so that messages keep their order even if a client does not wait between them. */
   async function deliverInTurn(payload: unknown): Promise<Delivery> {
-    if (waiting >= MESSAGES_PER_ACCOUNT.times) {
-      throw new Refusal(429, 'rate_limited', strings.phrase('backlog'));
-    }
+    if (waiting >= WAITING_PER_SOCKET) throw tooManyMessages();
     waiting += 1;
     const delivery = lastInLine.then(() => deliver(payload)).finally(() => (waiting -= 1));
     lastInLine = delivery.catch(() => undefined);

@@ -2,13 +2,13 @@ import { MESSAGES_MISSED } from '@divit/domain/messages/message';
 import { RECORDS_CHANGED } from '@divit/domain/sync/protocol';
 import { Refusal } from '@divit/domain/validation/refusal';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Backend } from '../backend';
+import { openPublisher } from './publisher';
 import { identifySocket } from './socketCaller';
 
 // NOTIFY takes under 8,000 bytes, the adapter's own envelope included.
 const NOTIFY_BYTES = 7000;
-const CONNECT_TIMEOUT_MS = 10_000;
 const RETRY_MS = 2000;
 
 /** Makes up for whatever did not pass between processes: messages, changes and sign-outs. */
@@ -25,17 +25,10 @@ async function catchUp(backend: Backend): Promise<void> {
 
 /** Carries socket events between server processes, through PostgreSQL. */
 export function openRelay(backend: Backend) {
-  const { db, settings, log } = backend;
+  const { db, log } = backend;
+  const publisher = openPublisher(backend);
   let retry: NodeJS.Timeout | undefined;
   let wasCut = false;
-
-  // A single connection, so that other processes get events in the order they were emitted.
-  const publisher = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    max: 1,
-  });
-  publisher.on('error', (error) => log.warn({ error }, 'the socket relay lost its connection'));
 
   /** The adapter reconnects by itself, but it neither says so nor gives a dead connection back. */
   async function connectListener(): Promise<pg.PoolClient> {
@@ -51,24 +44,22 @@ export function openRelay(backend: Backend) {
 
   function noteFailure(error: Error): void {
     log.warn({ error }, 'the socket relay failed');
-    if (retry || publisher.ending) return;
+    if (retry || publisher.isClosed()) return;
     retry = setTimeout(() => {
       retry = undefined;
       void catchUp(backend);
     }, RETRY_MS);
   }
 
-  const connections = { connect: connectListener, query: publisher.query.bind(publisher) };
+  const connections = { connect: connectListener, query: publisher.query };
   return {
     adapter: createAdapter(connections as pg.Pool, {
       payloadThreshold: NOTIFY_BYTES,
       errorHandler: noteFailure,
     }),
-    async close(): Promise<void> {
-      // Queued behind the last events, which ending the pool would drop.
-      await publisher.query('select').catch(() => undefined);
+    close(): Promise<void> {
       clearTimeout(retry);
-      await publisher.end();
+      return publisher.close();
     },
   };
 }

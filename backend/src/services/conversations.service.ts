@@ -14,11 +14,11 @@ import { lockAccount } from './accounts.service';
 import type { Reader } from './forum.service';
 import {
   announceUnread,
+  CORRESPONDENT,
   hasMember,
   isHers,
   orMissing,
   partnerOf,
-  selectCorrespondent,
   unreadOf,
 } from './messages/conversationRows';
 import type { Rate } from './rates.service';
@@ -105,7 +105,8 @@ export async function joinInConversation(
   await rates.spend(OPENINGS_PER_ACCOUNT, reader.id);
   return inTransaction(db, async (tx) => {
     const starter = await lockAccount(tx, reader.id);
-    refuseIfOutOfReach(starter, orMissing(await selectCorrespondent(tx, userId).for('key share')));
+    const other = tx.select(CORRESPONDENT).from(users).where(eq(users.id, userId)).for('key share');
+    refuseIfOutOfReach(starter, orMissing(await other));
 
     const [firstId, secondId] = reader.id < userId ? [reader.id, userId] : [userId, reader.id];
     await tx

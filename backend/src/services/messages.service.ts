@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import type { Clock } from '@divit/domain/dates/days';
-import { refuseIfSuspended, takenId } from '@divit/domain/forum/member';
 import {
   MESSAGE_NEW,
   seqField,
@@ -8,26 +5,19 @@ import {
   type Message,
   type OutgoingMessage,
 } from '@divit/domain/messages/message';
-import { canCorrespond } from '@divit/domain/messages/reach';
 import type { Page } from '@divit/domain/paging';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Backend } from '../backend';
-import { inTransaction, type Database, type Transaction } from '../db/database';
+import { inTransaction, type Database } from '../db/database';
 import { PAGE_PROBE, pageFrom, readCursor } from '../db/pages';
 import { conversations, messages } from '../db/schema/messages';
 import { accountRoom } from '../realtime/rooms';
-import { lockAccount } from './accounts.service';
-import {
-  announceUnread,
-  isHers,
-  orMissing,
-  selectCorrespondent,
-  unreadOf,
-} from './messages/conversationRows';
+import { announceUnread, isHers, orMissing } from './messages/conversationRows';
+import { storeMessage } from './messages/storeMessage';
 import type { Rate } from './rates.service';
 
-/** Far above typing speed, since a phone sends all that it queued offline at once. */
-export const MESSAGES_PER_ACCOUNT: Rate = { name: 'messages', times: 200, seconds: 60 };
+/** Counts repeats and undelivered messages too, which the limit on stored ones does not. */
+const SEND_ATTEMPTS: Rate = { name: 'sends', times: 1000, seconds: 60, perProcess: true };
 
 export const asMessage = ({ createdAt, ...row }: typeof messages.$inferSelect): Message => ({
   ...row,
@@ -58,51 +48,14 @@ export async function pageOfMessages(
   return pageFrom(rows, ({ seq }) => seq, asMessage);
 }
 
-/** Gives nothing when the message may not be delivered. */
-async function storeMessage(
-  tx: Transaction,
-  clock: Clock,
-  senderId: string,
-  { id = randomUUID(), conversationId, text }: OutgoingMessage,
-) {
-  const sender = await lockAccount(tx, senderId);
-  const here = isHers(conversationId, senderId);
-  // Messages commit in the order of their `seq`, because each holds this lock until it does.
-  const { firstId, secondId, lastSeq } = orMissing(
-    await tx.select().from(conversations).where(here).for('no key update'),
-  );
-  const recipientId = firstId === senderId ? secondId : firstId;
-  if (!recipientId) return undefined;
-  const count = { unread: unreadOf(recipientId) };
-
-  const [earlier] = await tx.select().from(messages).where(eq(messages.id, id));
-  if (earlier?.senderId === senderId && earlier.conversationId === conversationId) {
-    const { unread } = orMissing(await tx.select(count).from(conversations).where(here));
-    return { row: earlier, recipientId, unread, isNew: false };
-  }
-
-  refuseIfSuspended(sender);
-  const [recipient] = await selectCorrespondent(tx, recipientId);
-  if (!recipient || !canCorrespond(sender, recipient)) return undefined;
-
-  const row = { id, conversationId, senderId, seq: lastSeq + 1, text, createdAt: clock() };
-  const { rowCount } = await tx.insert(messages).values(row).onConflictDoNothing();
-  if (!rowCount) throw takenId();
-  const latest = { lastSeq: row.seq, lastAt: row.createdAt };
-  const { unread } = orMissing(
-    await tx.update(conversations).set(latest).where(here).returning(count),
-  );
-  return { row, recipientId, unread, isNew: true };
-}
-
-/** Tells nobody of a message until it is committed. An id sent again stores and delivers nothing. */
+/** Tells nobody of a message until it is committed. */
 export async function deliverMessage(
   backend: Backend,
   senderId: string,
   outgoing: OutgoingMessage,
 ): Promise<Delivery> {
   const { db, clock, rates, sockets } = backend;
-  await rates.spend(MESSAGES_PER_ACCOUNT, senderId);
+  await rates.spend(SEND_ATTEMPTS, senderId);
   const stored = await inTransaction(db, (tx) => storeMessage(tx, clock, senderId, outgoing));
   if (!stored) return { status: 'notDelivered' };
 

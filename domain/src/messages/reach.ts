@@ -5,22 +5,29 @@ import { distinct } from '../lists';
 import { Refusal } from '../validation/refusal';
 
 export const BLOCKED_LIMIT = 1000;
+/** Far above typing speed, since a phone sends all that it queued offline at once. */
+export const MESSAGES_PER_MINUTE = 200;
 
 export const reachStrings = defineStrings('messageReach', {
   en: {
     youBlocked: 'You have blocked this teacher. Unblock them to write.',
     yoursAreOff: 'Your private messages are turned off. Turn them on to write.',
     notDelivered: 'The message could not be delivered.',
+    tooMany: 'You can send at most {{limit}} messages a minute. Try again shortly.',
     blockedListFull: 'You can block at most {{limit}} teachers. Turn private messages off instead.',
   },
   tr: {
     youBlocked: 'Bu öğretmeni engellediniz. Yazmak için engeli kaldırın.',
     yoursAreOff: 'Özel mesajlarınız kapalı. Yazmak için açın.',
     notDelivered: 'Mesaj iletilemedi.',
+    tooMany: 'Dakikada en fazla {{limit}} mesaj gönderebilirsiniz. Biraz sonra yeniden deneyin.',
     blockedListFull:
       'En fazla {{limit}} öğretmeni engelleyebilirsiniz. Bunun yerine özel mesajları kapatın.',
   },
 });
+
+export const tooManyMessages = () =>
+  new Refusal(429, 'rate_limited', reachStrings.phrase('tooMany', { limit: MESSAGES_PER_MINUTE }));
 
 export type Correspondent = Pick<Profile, 'id' | 'blocked' | 'acceptsMessages'>;
 export type Barrier = 'youBlocked' | 'yoursAreOff';

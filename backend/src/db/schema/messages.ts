@@ -36,6 +36,6 @@ export const messages = pgTable(
   },
   (table) => [
     unique('messages_order').on(table.conversationId, table.seq),
-    index('messages_sender').on(table.senderId, table.conversationId, table.seq),
+    index('messages_sender').on(table.senderId, table.createdAt),
   ],
 );

@@ -1,17 +1,18 @@
 import { UNREAD_UPDATE, type UnreadUpdate } from '@divit/domain/messages/message';
 import { missingRecord } from '@divit/domain/validation/refusal';
-import { and, eq, or, sql, type AnyColumn } from 'drizzle-orm';
+import { and, eq, or, sql, type AnyColumn, type SQLWrapper } from 'drizzle-orm';
 import type { Backend } from '../../backend';
-import type { Database } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { conversations, messages } from '../../db/schema/messages';
 import { accountRoom } from '../../realtime/rooms';
 
+type Id = string | SQLWrapper;
+
 const { id, firstId, secondId, firstRead, secondRead } = conversations;
 
-export const hasMember = (userId: string) => or(eq(firstId, userId), eq(secondId, userId));
+export const hasMember = (userId: Id) => or(eq(firstId, userId), eq(secondId, userId));
 
-export const isHers = (conversationId: string, userId: string) =>
+export const isHers = (conversationId: Id, userId: Id) =>
   and(eq(id, conversationId), hasMember(userId));
 
 /** Another pair's conversation is like one that does not exist, for admins too. */
@@ -20,13 +21,13 @@ export function orMissing<Row>([row]: Row[]): Row {
   return row;
 }
 
-const bySeat = (userId: string | AnyColumn, ifFirst: AnyColumn, ifSecond: AnyColumn) =>
+const bySeat = (userId: Id, ifFirst: AnyColumn, ifSecond: AnyColumn) =>
   sql`(case when ${firstId} = ${userId} then ${ifFirst} else ${ifSecond} end)`;
 
-export const partnerOf = (userId: string | AnyColumn) => bySeat(userId, secondId, firstId);
+export const partnerOf = (userId: Id) => bySeat(userId, secondId, firstId);
 
 /** What the other member wrote past this one's read position. No counter is kept that could drift. */
-export function unreadOf(userId: string | AnyColumn) {
+export function unreadOf(userId: Id) {
   const isUnread = and(
     eq(messages.senderId, partnerOf(userId)),
     eq(messages.conversationId, id),
@@ -35,11 +36,11 @@ export function unreadOf(userId: string | AnyColumn) {
   return sql<number>`(select count(*)::int from ${messages} where ${isUnread})`;
 }
 
-export const selectCorrespondent = (db: Database, userId: string) =>
-  db
-    .select({ id: users.id, blocked: users.blocked, acceptsMessages: users.acceptsMessages })
-    .from(users)
-    .where(eq(users.id, userId));
+export const CORRESPONDENT = {
+  id: users.id,
+  blocked: users.blocked,
+  acceptsMessages: users.acceptsMessages,
+};
 
 export function announceUnread({ sockets }: Backend, userId: string, update: UnreadUpdate): void {
   sockets.to(accountRoom(userId)).emit(UNREAD_UPDATE, update);
