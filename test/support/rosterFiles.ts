@@ -40,7 +40,7 @@ export function workbookFile(sheets, bookType = 'xlsx') {
   return write(book, { bookType, type: 'buffer', bookSST: true, compression: true });
 }
 
-export const pdfFile = (sheets) =>
+const pdfFile = (sheets) =>
   renderPdf({
     name: 'Liste',
     language: 'tr',

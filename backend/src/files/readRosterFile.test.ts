@@ -1,8 +1,9 @@
+import { buffer } from 'node:stream/consumers';
 import { rosterForms } from '@divit/domain/papers/forms/rosters/index';
 import { CFB } from '@e965/xlsx';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import fc from 'fast-check';
-import pdfmake from 'pdfmake';
+import PDFDocument from 'pdfkit';
 import { expect, test } from 'vitest';
 import { classWith, create } from '../../../test/support/edits';
 import { paperSource } from '../../../test/support/paperSource';
@@ -66,10 +67,38 @@ test.each([
   expect((await refusalOf('liste.csv', bytes)).message).toMatch(/encoding.*Save it as UTF-8/);
 });
 
-const pictureOnly = (options) =>
-  pdfmake
-    .createPdf({ content: [{ canvas: [{ type: 'rect', x: 0, y: 0, w: 90, h: 90 }] }], ...options })
-    .getBuffer();
+function drawn(draw, options = {}) {
+  const pdf = new PDFDocument(options);
+  draw(pdf.fontSize(10));
+  pdf.end();
+  return buffer(pdf);
+}
+
+test('cells that all but touch in a printed spreadsheet stay apart', async () => {
+  const rows = [
+    ['Okul No', 'Student', 'Parent'],
+    ['12', 'Ali Can Kurgu', 'Deniz Kurgu'],
+  ];
+  const file = drawn((pdf) =>
+    rows.forEach(([number, name, parent], at) => {
+      const y = 100 + at * 13;
+      pdf.text(number, 98 - pdf.widthOfString(number), y).text(name, 100, y);
+      pdf.text(parent, 102 + pdf.widthOfString(rows[1][1]), y);
+    }),
+  );
+  expect((await read('liste.pdf', file))[0].students).toEqual([
+    { number: 12, fullName: 'Ali Can Kurgu', parentName: 'Deniz Kurgu' },
+  ]);
+});
+
+test('a PDF of plain lines reads like pasted text', async () => {
+  const file = drawn((pdf) => pdf.text('Student list\n12 Ali Kurgu\n31 Can Taslak'));
+  expect(await read('liste.pdf', file)).toMatchObject([
+    { students: [{ number: 12 }, { number: 31 }], problems: [] },
+  ]);
+});
+
+const pictureOnly = (options) => drawn((pdf) => pdf.rect(0, 0, 90, 90).fill(), options);
 
 function lockedWorkbook() {
   const container = CFB.utils.cfb_new();

@@ -3,7 +3,7 @@ import { splitTable } from '@divit/domain/tables/splitTable';
 import type { NamedTable } from '@divit/domain/tables/table';
 import { Refusal } from '@divit/domain/validation/refusal';
 import { badFile } from './fileRefusal';
-import { pdfRows } from './pdfRows';
+import { pdfRows } from './pdf/pdfRows';
 import { checkExtent } from './tableLimits';
 import { withinUnpackedCap, workbookTables, type TableOptions } from './workbookTables';
 

@@ -126,6 +126,9 @@ test('a row counter or a mark is never taken for a missing school number', () =>
 });
 
 test('a parent’s name is never taken for a missing student’s', () => {
+  expect(read('12;Ali Kurgu;Deniz Örnek\n13;;Deniz Örnek')[0].problems).toMatchObject([
+    { row: 2, code: 'no_name' },
+  ]);
   for (const text of [
     'Okul No;Adı;Veli Adı\n12;;Deniz Örnek',
     'Okul No;Veli Adı\n12;Deniz Örnek',

@@ -36,5 +36,5 @@ export function parentLabel({ parentName = '', parentRelation = '' }: Partial<Pu
 export function contactLine({ parentName, parentPhone = '' }: Partial<Pupil>): string {
   return [parentName, spacedPhone(parentPhone).replaceAll(' ', '\u00a0')]
     .filter(Boolean)
-    .join(' · ');
+    .join(', ');
 }

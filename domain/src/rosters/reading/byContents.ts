@@ -22,7 +22,7 @@ function partsOf(source: ListRow) {
     return value === undefined ? [] : [{ place: at - nameAt, value }];
   });
   const names = words.filter((word) => word !== relation);
-  return { source, names, numbers, relation, phone: cells.find(isPhoneLike) ?? '' };
+  return { source, names, nameAt, numbers, relation, phone: cells.find(isPhoneLike) ?? '' };
 }
 
 type Parts = ReturnType<typeof partsOf>;
@@ -31,7 +31,11 @@ const isOneWord = (text = '') => text !== '' && !text.includes(' ');
 /** Whether the second column of words holds surnames, and not parents or remarks. */
 function hasSurnameColumn(students: readonly Parts[]): boolean {
   const pairs = students.filter(({ names }) => names.length > 1);
-  const firstNames = shareOf(pairs, ({ names }) => isOneWord(names[0]));
+  const firstNames = shareOf(
+    pairs,
+    ({ names: [first, second, third], phone }) =>
+      isOneWord(first) && (!phone || third || isOneWord(second)),
+  );
   const surnames = shareOf(pairs, ({ names: [first, second = '', third], phone, source }) => {
     const cells = filledCells(source);
     const follows = cells[cells.indexOf(second) - 1] === first;
@@ -47,7 +51,7 @@ function hasSurnameColumn(students: readonly Parts[]): boolean {
 function numberOf({ names, numbers, source }: Parts, rule: ReturnType<typeof schoolNumberPlace>) {
   const [only] = numbers.length === 1 ? numbers.map(({ value }) => String(value)) : [];
   // With no name, one number alone is a student who lacks it. More are somebody's marks.
-  if (names.length === 0) return filledCells(source).length === 1 ? (only ?? '') : '';
+  if (names.length === 0) return filledCells(source).length <= 2 ? (only ?? '') : '';
 
   const inPlace = numbers.find(({ place }) => place === rule.place);
   // In a line that is one number short, the counter slides into the school number's place.
@@ -68,12 +72,21 @@ export function readByContents(rows: readonly ListRow[]) {
     shareOf(students, ({ names }) => /^\p{Lu}\S*( \p{Lu}\S*)+$/u.test(names[nameCells] ?? '')) >=
       0.5;
 
+  const usualNameAt =
+    students.map(({ nameAt }) => nameAt).sort((a, b) => a - b)[
+      Math.ceil(students.length / 2) - 1
+    ] ?? 0;
+
   const entries = all.map((parts): Entry => {
     const { source, names, relation, phone } = parts;
     return {
       source,
       number: numberOf(parts, rule),
-      fullName: names.slice(0, nameCells).join(' '),
+      // Where her name's cell is empty, the next words in the row are her parent's.
+      fullName:
+        source.cells[usualNameAt] === '' && parts.nameAt > usualNameAt
+          ? ''
+          : names.slice(0, nameCells).join(' '),
       className: source.cells.map(classInCell).find(Boolean) ?? '',
       relation,
       contacts: [{ who: 'parent', name: (namesParents && names[nameCells]) || '', phone }],

@@ -13,10 +13,23 @@ const OTHER_CLASS =
   /((?:haz[ıI]rl[ıI]k|ana ?s[ıI]n[ıI]f|özel eğ|\d{1,2}\. ?s[ıI]n[ıI]f|\d yaş)[^/]{0,40}|[^\s/]{1,40} ?)\/ ?(\p{L}{1,3}) şubes/iu;
 
 // A school can be called "75. Yıl Ortaokulu", so these hold even for a line that starts with a number.
-const PRINTED_MATTER =
-  /(okulu|lisesi|koleji|mudurlugu|valiligi|kaymakamligi|bakanligi|listesi|cizelgesi|ogretim yili|academic year|not bilgisi)\b|^\d\.? ?(donem|term)\b|^\d+\.? ?sinif|^\d+ (ogrenci|kisi|students)$|^\d\d? (ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik) 20\d\d\b|^20\d\d ?[-/–] ?20\d\d\b/;
-const LABELS =
-  /^\W*(t\.? ?c\b|s\.? ?no\b|(sira|okul|ogrenci) (no|numarasi)\b|(no|numara|number)\W+(ad|isim|name)|(genel )?toplam|(total|sayfa|page|tarih|date|imza|uygundur|republic of)\b|[a-z]{3}\d{5}r\d)|\b(ogretmeni?|muduru?|baskani?|sayisi|mevcu[td]u?|teacher|principal|school|governorship|list|students)\b/;
+const PRINTED_MATTER = [
+  /(okulu|lisesi|koleji|mudurlugu|valiligi|kaymakamligi|bakanligi)\b/,
+  /(listesi|cizelgesi|ogretim yili|academic year|not bilgisi)\b/,
+  /^\d+\.? ?(donem\b|term\b|sinif)|^\d+ (ogrenci|kisi|students)$/,
+  /^\d\d? (ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik) 20\d\d\b/,
+  /^20\d\d ?[-/–] ?20\d\d\b/,
+  // The time and the address that a browser prints on each page.
+  /^[\d./]{6,10},? \d\d?:\d\d( [ap]m)?$|^(https?|file|about):/,
+];
+const LABELS = [
+  /^\W*(t\.? ?c\b|s\.? ?no\b|(sira|okul|ogrenci) (no|numarasi)\b|(no|numara|number)\W+(ad|isim|name))/,
+  /^\W*((genel )?toplam|(total|sayfa|page|tarih|date|imza|uygundur|republic of|e-okul)\d*\b)/,
+  /\b(ogretmeni?|muduru?|baskani?|sayisi|mevcu[td]u?)\b/,
+  /\b(teacher|principal|school|governorship|list|students)\b/,
+  // An e-Okul report's code, such as OOG01001R020.
+  /^[a-z]{3}\d{5}r\d/,
+];
 const TOTAL =
   /(?:toplam(?: ogrenci)?(?: sayisi)?|mevcu[td]u?|^ogrenci sayisi|total|number of students)\W{1,5}(\d{1,5})$/;
 
@@ -52,7 +65,8 @@ export function isFurniture(row: ListRow): boolean {
   const mayBeLabel = !startsWithDigit(row);
   function isPrinted(text: string): boolean {
     const folded = foldText(text);
-    return PRINTED_MATTER.test(folded) || (mayBeLabel && LABELS.test(folded));
+    const holds = (pattern: RegExp) => pattern.test(folded);
+    return PRINTED_MATTER.some(holds) || (mayBeLabel && LABELS.some(holds));
   }
   return row.cells.some(isNumber) ? shareOf(texts, isPrinted) > 0.5 : isPrinted(texts[0] ?? '');
 }

@@ -21,7 +21,7 @@ const PEOPLE = [
   ['mother', /\b(anne(si)?(nin)?|mother( ?s)?)\b/],
   ['father', /\b(baba(si)?(nin)?|father( ?s)?)\b/],
   ['parent', /\b(veli(si)?(nin)?|vasi|parent( ?s)?|guardian( ?s)?)\b/],
-  ['student', /\b(ogrenci(nin|ler)?|ogr|student( ?s)?|pupil( ?s)?)\b/],
+  ['student', /\b(ogrenci(nin|ler)?|ogr|cocuk|cocugun|child|student( ?s)?|pupil( ?s)?)\b/],
 ] as const;
 const ANY_PERSON = new RegExp(PEOPLE.map(([, words]) => words.source).join('|'), 'g');
 

@@ -7,7 +7,7 @@ const FIGURE = /((?<![\p{L}\d])\d\d?\/\p{L}(?!\p{L})|(?<![\p{L}\d])(?:^-)?\d+(?:
 const BREAK = /[;|]|,(?!\d)|(?<!\d),| [-–—] |\b(?:no|ad[ıi]?(?: soyad[ıi]?)?|veli|tel|telefon) ?:/i;
 const TRIMMINGS = /^[\s.,:)=*•·–—-]+(?!\d)|[\s,:(=*•·–—-]+$/g;
 const REMARK = /\(\D*\)/g;
-const GENDER = /(?:^| )(?:k[ıi]z|erkek|female|male)(?: (?:yatılı|gündüzlü|pansiyonlu))?$/i;
+const GENDER = /(?:^| )(?:k[ıi]z|erkek|female|male|[ek])(?: (?:yatılı|gündüzlü|pansiyonlu))?$/i;
 
 /** Cuts "12. Ali Kurgu 0500 000 00 01" wherever it turns from one kind of thing to another. */
 function cellsOfLine(line: string): string[] {

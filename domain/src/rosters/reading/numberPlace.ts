@@ -27,14 +27,14 @@ export function schoolNumberPlace(rows: readonly PlacedNumber[][]) {
 
   const sure = before.find(({ values }) => tellsApart(values) && !countsRows(values));
   const chosen = sure ?? before.find(({ values }) => tellsApart(values)) ?? before[0] ?? after;
-  const isContested =
-    after && chosen !== after && chosen?.values[0] === 1 && countsRows(chosen.values);
+  const isCounter = chosen?.values[0] === 1 && countsRows(chosen.values);
+  const isContested = isCounter && rows.some(({ length }) => length > 1);
   // Numbers after the name are school numbers if some are too high to be marks.
-  const isAfter = isContested && after.values.some((value) => value > HIGHEST_MARK);
+  const isAfter = isContested && after?.values.some((value) => value > HIGHEST_MARK);
   return {
-    place: isAfter ? after.place : chosen?.place,
+    place: isAfter ? after?.place : chosen?.place,
     numbersBefore: before.filter(({ values }) => values.length * 2 > rows.length).length,
     isOnlyNumber: columns.length <= 1 || rows.every(({ length }) => length === 1),
-    mayBeCounter: Boolean(isContested && !isAfter),
+    mayBeCounter: isContested && !isAfter,
   };
 }

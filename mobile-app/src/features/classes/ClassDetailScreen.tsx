@@ -24,7 +24,7 @@ export function ClassDetailScreen() {
     >
       <SectionTabs
         label={t('sections')}
-        choices={CLASS_SECTIONS.map(({ key, icon }) => ({ value: key, icon, label: t(key) }))}
+        choices={CLASS_SECTIONS.map(({ key }) => ({ value: key, label: t(key) }))}
         value={shown.key}
         onChange={(chosen) => router.setParams({ section: chosen })}
       />

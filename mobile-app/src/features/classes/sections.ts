@@ -9,14 +9,14 @@ import { SeatingSection } from '../seating/SeatingSection';
 import { StudentsSection } from '../students/StudentsSection';
 
 export const CLASS_SECTIONS = [
-  { key: 'students', icon: 'users', Section: StudentsSection },
-  { key: 'homework', icon: 'check-square', Section: HomeworkSection },
-  { key: 'assessments', icon: 'award', Section: AssessmentsSection },
-  { key: 'participation', icon: 'thumbs-up', Section: ParticipationSection },
-  { key: 'parents', icon: 'phone', Section: ParentsSection },
-  { key: 'health', icon: 'activity', Section: HealthSection },
-  { key: 'interviews', icon: 'message-square', Section: InterviewsSection },
-  { key: 'seating', icon: 'grid', Section: SeatingSection },
+  { key: 'students', Section: StudentsSection },
+  { key: 'homework', Section: HomeworkSection },
+  { key: 'assessments', Section: AssessmentsSection },
+  { key: 'participation', Section: ParticipationSection },
+  { key: 'parents', Section: ParentsSection },
+  { key: 'health', Section: HealthSection },
+  { key: 'interviews', Section: InterviewsSection },
+  { key: 'seating', Section: SeatingSection },
 ] as const;
 
 export const sectionStrings = defineStrings('classSections', {

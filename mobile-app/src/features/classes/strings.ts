@@ -26,7 +26,7 @@ export const classStrings = defineStrings('classes', {
     deleted: '{{name}} was deleted.',
   },
   tr: {
-    year: '{{year}} eğitim-öğretim yılı',
+    year: '{{year}} ders yılı',
     carryMore: 'Başka sınıf taşı',
     coming: '{{year}} için hazır',
     emptyTitle: 'Henüz sınıfınız yok',

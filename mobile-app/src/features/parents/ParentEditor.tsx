@@ -1,6 +1,6 @@
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import { FormProvider } from 'react-hook-form';
-import { Button } from '../../components/Button';
+import { Button, GlyphButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { PupilLine } from '../../components/PupilLine';
@@ -19,7 +19,7 @@ export function ParentEditor({ pupil, next, editing: { form, finish, discard } }
   return (
     <Card style={useStyles().open}>
       <PupilLine pupil={pupil}>
-        <Button look="quiet" label={common('cancel')} onPress={discard} />
+        <GlyphButton icon="x" label={common('cancel')} onPress={discard} />
       </PupilLine>
       <FormProvider {...form}>
         <ParentInputs onSubmit={() => finish(next)} />

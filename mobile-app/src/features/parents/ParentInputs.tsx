@@ -29,7 +29,7 @@ export function ParentInputs({ onSubmit }: { onSubmit: () => void }) {
         control={control}
         name="parentPhone"
         label={t('phone')}
-        placeholder="05__ ___ __ __"
+        placeholder="05xx xxx xx xx"
         inputMode="tel"
       />
       <BoundText

@@ -3,6 +3,7 @@ import { studentUpdate } from '@divit/domain/rosters/rosterEdits';
 import { parentDraftSchema, sortParentChanges } from '@divit/domain/rosters/studentDraft';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useQuickSave } from '../../hooks/useAction';
+import { useConfirmLeaving } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
@@ -19,6 +20,8 @@ export function useParentEditing() {
   const { records } = useDesk().ledger;
   const { toast } = useOverlays();
   const form = useSchemaForm(parentDraftSchema, {});
+  const { isDirty } = form.formState;
+  const confirmLeaving = useConfirmLeaving();
   const [opened, setOpened] = useState<Pupil>();
 
   /** Saves what is valid, and tells her of what is not. False when the phone could not store it. */
@@ -50,7 +53,9 @@ export function useParentEditing() {
     open,
     /** From the row's own buttons, where a fault can be shown beside its field. */
     finish: (next?: Pupil) => form.handleSubmit(() => open(next))(),
-    discard: () => show(),
+    async discard() {
+      if (!isDirty || (await confirmLeaving())) show();
+    },
   };
 }
 

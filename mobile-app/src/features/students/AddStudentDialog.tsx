@@ -3,10 +3,13 @@ import type { ListedStudent } from '@divit/domain/rosters/rosterPreview';
 import { checkNumberIsFree } from '@divit/domain/rosters/studentDraft';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { FormDialog } from '../../components/forms/FormDialog';
+import { Dialog } from '../../components/Dialog';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Notice } from '../../components/Notice';
 import { pupilLabel } from '../../components/PupilLine';
+import { useConfirmLeaving } from '../../hooks/useLeaveGuard';
 import { useSubmit } from '../../hooks/useSchemaForm';
+import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useDesk, useServices } from '../../providers/session';
 import { studentStrings } from './strings';
@@ -16,6 +19,8 @@ import { useStudentForm } from './useStudentForm';
 /** The return key saves a student and starts on the next, so a class can be typed without a tap. */
 export function AddStudentDialog({ classId, onClose }: { classId: string; onClose: () => void }) {
   const t = useStrings(studentStrings);
+  const common = useStrings(commonStrings);
+  const confirmLeaving = useConfirmLeaving();
   const { save, ledger } = useDesk();
   const { newId } = useServices();
   const form = useStudentForm();
@@ -33,11 +38,33 @@ export function AddStudentDialog({ classId, onClose }: { classId: string; onClos
     form.setFocus('number');
   });
 
+  const last = useSubmit(form, (student) => enrol(student).then(onClose));
+
+  const { isDirty } = form.formState;
+  const close = async () => (!isDirty || (await confirmLeaving())) && onClose();
+
   return (
-    <FormDialog title={t('add')} form={form} onSave={enrol} onClose={onClose}>
+    <Dialog
+      title={t('add')}
+      onClose={close}
+      footer={
+        <>
+          <Button
+            look="secondary"
+            icon="user-plus"
+            label={t('addAnother')}
+            onPress={another.submit}
+          />
+          {lastAdded && !isDirty ? (
+            <Button label={common('done')} onPress={onClose} />
+          ) : (
+            <SubmitBar {...last} />
+          )}
+        </>
+      }
+    >
       {!!lastAdded && <Notice tone="success" text={t('added', { name: lastAdded })} />}
       <StudentInputs quick form={form} onSubmit={another.submit} />
-      <Button look="secondary" icon="user-plus" label={t('addAnother')} onPress={another.submit} />
-    </FormDialog>
+    </Dialog>
   );
 }
