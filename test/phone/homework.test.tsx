@@ -1,8 +1,9 @@
 import { Tappable } from '@divit/mobile-app/src/components/Tappable';
 import { Words } from '@divit/mobile-app/src/components/Words';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { classWith } from '../support/edits';
 import { homeworkClass, manyNames } from '../support/homeworkClass';
-import { openApp, tap, visit } from './support/openApp';
+import { fill, openApp, tap, visit } from './support/openApp';
 
 // Every control and every text is one of these two, so their calls are the app's renders.
 jest.mock('@divit/mobile-app/src/components/Tappable', () => {
@@ -57,4 +58,19 @@ test('a tap in a 40 × 8 grid, and the sync after it, redraw that cell and the t
     .map(([{ children }]) => children)
     .filter((text) => typeof text === 'string');
   expect(words).toEqual(['Done', 'Partial', 'Missing', 'Not checked', 'Done']);
+});
+
+test('an assignment typed once goes to the parallel class that she ticks, and to no other', async () => {
+  const { edits, gridPath, classId } = homeworkClass(['Ali Kurgu'], []);
+  const [b, c] = ['7/B', '7/C'].map((name) => classWith([], { name }));
+  const { teacher } = await openApp({ edits: [...edits, ...b.edits, ...c.edits] });
+  await visit(gridPath);
+  await tap('Add assignment');
+  await fill('Title', 'Sayfa 12');
+  await tap('Also add to 7/B', 'checkbox');
+  await tap('Save');
+
+  await waitFor(() => expect(screen.queryByLabelText(/waiting/)).toBeNull());
+  const given = (await teacher.get('/homework-items')).map((item) => item.classId);
+  expect(given.sort()).toEqual([classId, b.classId].sort());
 });

@@ -1,6 +1,6 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import { shiftDay, spanHolds, weekdayOf, type Day } from '../dates/days';
-import { holidaysOn, officialTerms, spanOfEntry } from '../dates/schoolWeeks';
+import { isSchoolDay, spanOfEntry } from '../dates/schoolWeeks';
 import { schoolYearOf } from '../dates/schoolYear';
 import { groupInto } from '../lists';
 import type { SchoolClass } from '../records/kinds/classes';
@@ -20,15 +20,11 @@ export function closureOn(
   calendar: readonly OfficialEntry[],
   day: Day,
 ): Closure | null {
-  const terms = officialTerms(calendar, schoolYearOf(day));
-  const isHoliday =
-    (terms.length > 0 && !terms.some((term) => spanHolds(term, day))) ||
-    holidaysOn(calendar, day).some(({ halfDay }) => !halfDay) ||
-    records
-      .all('calendar-entries')
-      .some((entry) => entry.kind === 'holiday' && spanHolds(spanOfEntry(entry), day));
-  if (isHoliday) return 'holiday';
-  return weekdayOf(day) > LAST_SCHOOL_DAY ? 'weekend' : null;
+  if (weekdayOf(day) > LAST_SCHOOL_DAY) return 'weekend';
+  const isOwnHoliday = records
+    .all('calendar-entries')
+    .some((entry) => entry.kind === 'holiday' && spanHolds(spanOfEntry(entry), day));
+  return isOwnHoliday || !isSchoolDay(calendar, day) ? 'holiday' : null;
 }
 
 function visitsOn(records: RecordReader, day: Day): ClassVisit[] {

@@ -5,6 +5,7 @@ import { useMemo, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '../../lib/i18n/useStrings';
 import { COLUMN_WIDTH, themedStyles, useGutter } from '../../theme/theme';
 import { GRID_TEXT_SCALE, GridContext } from './gridContext';
 import { GridHeadings, type HeadingActions } from './GridHeadings';
@@ -34,11 +35,18 @@ export function HomeworkGrid({ items, roster, footer, onScrollRows, ...headingAc
   const textScale = Math.max(1, Math.min(fontScale, GRID_TEXT_SCALE));
 
   const marking = useMarking();
+  const language = useLanguage();
   const scrolled = useSharedValue(0);
   const followScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.x));
   const grid = useMemo(
-    () => ({ items, marking, scrolled, widths: gridWidths(screen, items.length, textScale) }),
-    [items, marking, scrolled, screen, textScale],
+    () => ({
+      items,
+      marking,
+      language,
+      scrolled,
+      widths: gridWidths(screen, items.length, textScale),
+    }),
+    [items, marking, language, scrolled, screen, textScale],
   );
 
   const scroller = useRef<Animated.ScrollView>(null);

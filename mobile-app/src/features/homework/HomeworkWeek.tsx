@@ -39,8 +39,9 @@ export function HomeworkWeek({ schoolClass, roster, monday, onWeek, onShowTerm }
   const classId = schoolClass.id;
   const items = useRecords((records) => assignmentsOfWeek(records, classId, monday));
   const [task, setTask] = useState<WeekTask | null>(null);
-  const { tucked, onScroll } = useTuckAway();
+  const narrowMargins = useNarrowMargins();
   const hasGrid = items.length > 0;
+  const { tucked, onScroll } = useTuckAway(hasGrid);
 
   const print = () => openPaper('checklist', { classId, weekStart: monday });
   const actions: WeekActions = {
@@ -58,8 +59,8 @@ export function HomeworkWeek({ schoolClass, roster, monday, onWeek, onShowTerm }
 
   return (
     <Column gap={6} grow>
-      <Column gap={6} style={useNarrowMargins()}>
-        {!(tucked && hasGrid) && <WeekBar monday={monday} onWeek={onWeek} actions={actions} />}
+      <Column gap={6} style={narrowMargins}>
+        {!tucked && <WeekBar monday={monday} onWeek={onWeek} actions={actions} />}
         {hasGrid && <WeekTotals items={items} roster={roster} />}
       </Column>
       {hasGrid ? (
@@ -82,13 +83,15 @@ export function HomeworkWeek({ schoolClass, roster, monday, onWeek, onShowTerm }
         />
       ) : (
         <Scroller>
-          <EmptyCard
-            icon="check-square"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-            action={actions.add}
-          />
-          {furtherButtons}
+          <Column style={narrowMargins}>
+            <EmptyCard
+              icon="check-square"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={actions.add}
+            />
+            {furtherButtons}
+          </Column>
         </Scroller>
       )}
       {task && (

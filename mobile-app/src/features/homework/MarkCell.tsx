@@ -9,7 +9,6 @@ import { pupilLabel } from '../../components/PupilLine';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { useRecords } from '../../hooks/useRecords';
-import { useLanguage } from '../../lib/i18n/useStrings';
 import { RADIUS, themedStyles, TOUCH } from '../../theme/theme';
 import { GRID_TEXT_SCALE, useHomeworkGrid } from './gridContext';
 import { MARK_LOOKS } from './markLooks';
@@ -17,9 +16,9 @@ import { MARK_LOOKS } from './markLooks';
 /** Follows its own mark, so that a tap redraws no other cell. */
 export function MarkCell({ item, pupil }: { item: HomeworkItem; pupil: Pupil }) {
   const styles = useStyles();
-  const { widths, marking } = useHomeworkGrid();
+  const { widths, marking, language } = useHomeworkGrid();
   const status = useRecords((records) => markOf(records, item.id, pupil.id));
-  const name = markName(status, useLanguage());
+  const name = markName(status, language);
   const { icon, tone } = MARK_LOOKS[status];
   const toned = useToneStyle(tone);
   const checked = status !== 'notChecked';
@@ -35,7 +34,7 @@ export function MarkCell({ item, pupil }: { item: HomeworkItem; pupil: Pupil }) 
         <Glyph name={icon} ink={tone} size={checked ? 16 : 13} />
         {checked && (
           <Words
-            type="caption"
+            type={widths.roomy ? 'label' : 'caption'}
             ink={tone}
             numberOfLines={1}
             maxFontSizeMultiplier={GRID_TEXT_SCALE}

@@ -1,3 +1,4 @@
+import type { Language } from '@divit/domain/i18n/language';
 import type { HomeworkItem } from '@divit/domain/records/kinds/homework';
 import { createContext, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
@@ -11,6 +12,8 @@ type Grid = {
   items: readonly HomeworkItem[];
   widths: GridWidths;
   marking: Marking;
+  /** Read once here, rather than by each of some hundred cells. */
+  language: Language;
   /** How far the grid has been scrolled sideways. */
   scrolled: SharedValue<number>;
 };

@@ -6,9 +6,10 @@ const SHORT_SCREEN = 700;
 const TUCK_AFTER = 120;
 
 /** On a short screen a bar gives its room to the rows, from when they scroll until they are back at the top. */
-export function useTuckAway() {
+export function useTuckAway(hasRows: boolean) {
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const [tucked, setTucked] = useState(false);
+  if (tucked && !hasRows) setTucked(false);
 
   function onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

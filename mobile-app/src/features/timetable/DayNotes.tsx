@@ -20,7 +20,7 @@ export function DayNote({ icon, text }: { icon: GlyphName; text: string }) {
 }
 
 /** Her duty and the calendar's entries for a day. */
-export function DayNotes({ day }: { day: Day }) {
+export function DayNotes({ day, schoolIsOpen }: { day: Day; schoolIsOpen: boolean }) {
   const t = useStrings(todayStrings);
   const { displayName } = useOwnProfile();
   const { calendar } = useSharedContent();
@@ -30,7 +30,7 @@ export function DayNotes({ day }: { day: Day }) {
   );
   return (
     <>
-      {places.length > 0 && (
+      {schoolIsOpen && places.length > 0 && (
         <DayNote icon="shield" text={t('duty', { place: places.join(', ') })} />
       )}
       {entries.length > 0 && (

@@ -54,13 +54,13 @@ function TodayBand({ today }: { today: Day }) {
         </Column>
         <GlyphButton
           look="onNavy"
-          icon="grid"
+          icon="clock"
           label={timetableStrings.in(language)('title')}
           onPress={openTimetable}
         />
       </Row>
-      <DayNotes day={today} />
-      {!hasTimetable && <Notice icon="clock" text={t('invitation')} onPress={openTimetable} />}
+      <DayNotes day={today} schoolIsOpen={!closure} />
+      {!hasTimetable && <Notice icon="edit-3" text={t('invitation')} onPress={openTimetable} />}
       {hasTimetable && !teachesToday && <DayNote icon="coffee" text={t(closure ?? 'freeDay')} />}
       {coming && !teachesToday && (
         <DayNote
