@@ -29,7 +29,6 @@ function tablesOf(
     { type: 'heading', text: heading },
     {
       type: 'table',
-      dense: true,
       columns: cells.map(([label]) => ({ heading: label, align: 'center' })),
       rows: [cells.map(([, value]) => String(value))],
     },
@@ -40,9 +39,7 @@ function tablesOf(
     const counts = { heading: t(list), shown: rows.length, all: all.length };
     return [
       { type: 'heading', text: rows.length < all.length ? t('latest', counts) : t(list) },
-      rows.length > 0
-        ? { type: 'table', dense: true, columns, rows }
-        : { type: 'text', text: t('nothing') },
+      rows.length > 0 ? { type: 'table', columns, rows } : { type: 'text', text: t('nothing') },
     ];
   }
 
