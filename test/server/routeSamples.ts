@@ -177,7 +177,6 @@ export async function routeSamples(server) {
   const minutes = { type: 'groupReport', params: { meetingType: 'subjectGroup', term: 'first' } };
 
   const samples = [
-    ['POST /sync', 'teachers', { body: () => ({ launchId: randomUUID(), changes, known: {} }) }],
     ['POST /rosters/preview', 'teachers', { body: form('liste.txt', '12;Ali Kurgu') }],
     ['GET /outcomes', 'teachers', { query: course }],
     ['GET /outcomes/courses', 'teachers'],
@@ -188,6 +187,7 @@ export async function routeSamples(server) {
     ],
     ['GET /calendar', 'teachers'],
     ['GET /inspection-items', 'teachers'],
+    ['GET /inspection-sendings', 'teachers'],
     ['GET /library-files', 'teachers'],
     ['POST /requests', 'teachers', { body: minutes }],
     ['GET /requests', 'teachers'],
@@ -195,7 +195,9 @@ export async function routeSamples(server) {
     ['GET /requests/:id', 'owner', { ids: [world.request.id] }],
     ...(await adminSamples(admin, world)),
     ...communitySamples(world),
-    ...recordSamples(world.rows),
+    // Her ids with other text, so that an answer which echoes its call gives nothing away.
+    ...recordSamples(JSON.parse(JSON.stringify(world.rows).replaceAll(world.secret, 'Örnek'))),
+    ['POST /sync', 'teachers', { body: () => ({ launchId: randomUUID(), changes, known: {} }) }],
     ...accountSamples(server),
   ].map(([route, allowed, { ids = [], query = {}, body } = {}]) => ({
     route,
