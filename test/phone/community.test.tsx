@@ -27,7 +27,8 @@ test('acceptance check 10: a message raises her unread count and appears live, a
   await boraSays('Merhaba hocam');
   await tap(/^Forum, 1 unread/, 'tab');
   await tap('Messages, 1 unread');
-  await tap('Bora Şablon, 1 unread, Merhaba hocam');
+  expect(await screen.findByLabelText('1 unread')).toBeOnTheScreen();
+  await tap(/Merhaba hocam/);
   await boraSays('Müsait misiniz?');
   expect(await screen.findByText('Müsait misiniz?')).toBeOnTheScreen();
   await waitFor(async () =>

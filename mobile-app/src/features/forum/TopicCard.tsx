@@ -17,11 +17,9 @@ const EXCERPT_LENGTH = 280;
 
 export function TopicCard({ topic }: { topic: Topic }) {
   const t = useStrings(forumStrings);
-  const replies = t('replies', { count: topic.replyCount });
-  const label = [topic.title, topic.authorName, replies, ...(topic.hidden ? [t('hidden')] : [])];
   const replyInk = topic.replyCount > 0 ? 'action' : 'muted';
   return (
-    <Card label={label.join(', ')} onPress={() => router.push(`/topic/${topic.id}`)}>
+    <Card onPress={() => router.push(`/topic/${topic.id}`)}>
       <Row spread>
         <Row wrap grow>
           <Badge text={useStrings(categoryStrings)(topic.category)} />
@@ -46,7 +44,7 @@ export function TopicCard({ topic }: { topic: Topic }) {
         </Words>
         <Glyph name="message-square" ink={replyInk} size={14} />
         <Words type="label" ink={replyInk}>
-          {replies}
+          {t('replies', { count: topic.replyCount })}
         </Words>
       </Row>
     </Card>

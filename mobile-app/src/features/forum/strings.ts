@@ -22,7 +22,7 @@ export const categoryStrings = defineStrings('forumCategories', {
 export const forumStrings = defineStrings('forum', {
   en: {
     title: 'Forum',
-    subtitle: 'Ask colleagues, and share what works.',
+    subtitle: 'Ask, and share what works.',
     offline: 'You are offline. This is what was last read; what you write is kept.',
     search: 'Search topics',
     category: 'Category',

@@ -1,6 +1,7 @@
 import { showMomentBriefly } from '@divit/domain/dates/moments';
 import type { Conversation } from '@divit/domain/messages/conversation';
 import { cleanLine } from '@divit/domain/text/text';
+import { View } from 'react-native';
 import { UnreadCount } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
@@ -27,15 +28,9 @@ export function ConversationCard({ conversation, unsent }: Props) {
   const count = unread[userId] ?? 0;
   const text = cleanLine(unsent?.text ?? lastMessage);
   const preview = unsent || lastSenderId === userId ? t('fromYou', { text }) : text;
-  const heading = count > 0 ? t('withUnread', { name: partner.name, count }) : partner.name;
-  const label = [heading, ...(unsent ? [t(unsent.status)] : []), preview].join(', ');
 
   return (
-    <Card
-      label={label}
-      tone={count > 0 ? 'info' : undefined}
-      onPress={() => showThread(reads, conversation)}
-    >
+    <Card tone={count > 0 ? 'info' : undefined} onPress={() => showThread(reads, conversation)}>
       <Row gap={12}>
         <Avatar {...partner} />
         <Column gap={0} grow>
@@ -52,7 +47,11 @@ export function ConversationCard({ conversation, unsent }: Props) {
               {preview}
             </Words>
             {unsent && <DeliveryMark status={unsent.status} />}
-            <UnreadCount count={count} />
+            {count > 0 && (
+              <View role="img" aria-label={t('unread', { count })}>
+                <UnreadCount count={count} />
+              </View>
+            )}
           </Row>
         </Column>
       </Row>

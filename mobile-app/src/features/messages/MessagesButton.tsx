@@ -9,7 +9,7 @@ import { useUnreadTotal } from './useUnreadTotal';
 export function MessagesButton() {
   const t = useStrings(messageStrings);
   const count = useUnreadTotal();
-  const label = count > 0 ? t('withUnread', { name: t('title'), count }) : t('title');
+  const label = count > 0 ? `${t('title')}, ${t('unread', { count })}` : t('title');
   return (
     <View style={styles.place}>
       <GlyphButton

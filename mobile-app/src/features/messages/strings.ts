@@ -3,9 +3,9 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const messageStrings = defineStrings('messages', {
   en: {
     title: 'Messages',
-    subtitle: 'Private conversations with other teachers.',
+    subtitle: 'Your private conversations.',
     offline: 'You are offline. Messages that you write are sent when you reconnect.',
-    withUnread: '{{name}}, {{count}} unread',
+    unread: '{{count}} unread',
     fromYou: 'You: {{text}}',
     noConversations: 'No messages yet',
     noConversationsHint: 'To write to a teacher, choose “Message author” on their forum post.',
@@ -39,7 +39,7 @@ export const messageStrings = defineStrings('messages', {
     title: 'Mesajlar',
     subtitle: 'Diğer öğretmenlerle özel yazışmalar.',
     offline: 'Çevrimdışısınız. Yazdığınız mesajlar bağlantı gelince gönderilir.',
-    withUnread: '{{name}}, {{count}} okunmamış',
+    unread: '{{count}} okunmamış',
     fromYou: 'Siz: {{text}}',
     noConversations: 'Henüz mesaj yok',
     noConversationsHint: 'Bir öğretmene yazmak için forumdaki gönderisinde “Yazara mesaj”ı seçin.',
