@@ -28,7 +28,7 @@ function recordSamples(rows) {
       ...reads,
       [`POST /${kind}`, adders, { body: { ...body, id: undefined } }],
       [`GET /${kind}/:id`, 'owner', { ids }],
-      [`PATCH /${kind}/:id`, 'owner', { ids, body }],
+      [`PATCH /${kind}/:id`, 'owner', { ids, body: { ...body, criteriaSnapshot: undefined } }],
       [`DELETE /${kind}/:id`, 'owner', { ids }],
     ];
   });
