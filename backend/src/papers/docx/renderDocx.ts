@@ -6,11 +6,10 @@ import {
   leadingOf,
   PAGE_FRAMES,
 } from '@divit/domain/papers/layout/metrics';
-import { LIST_INDENT, sheetAnchor } from '@divit/domain/papers/layout/sheetGrids';
+import { LIST_INDENT } from '@divit/domain/papers/layout/sheetGrids';
 import type { Paper } from '@divit/domain/papers/paper';
 import { cleanLine } from '@divit/domain/text/text';
 import {
-  Bookmark,
   Document,
   Footer,
   Packer,
@@ -19,8 +18,8 @@ import {
   TextRun,
   type ISectionOptions,
 } from 'docx';
-import { gridTable } from './gridTable';
-import { paragraphStyles, proseParagraphs, spacer, twips } from './paragraphs';
+import { paragraphStyles, twips } from './paragraphs';
+import { sheetContent } from './sheetContent';
 
 const PROOFING: Record<Language, string> = { tr: 'tr-TR', en: 'en-GB' };
 
@@ -36,21 +35,6 @@ function pageFooter(language: Language): Footer {
   const parts = [`${pageWord(language)} `, PageNumber.CURRENT, '/', PageNumber.TOTAL_PAGES];
   const children = parts.map((part) => new TextRun({ children: [part] }));
   return new Footer({ children: [new Paragraph({ style: 'Footer', children })] });
-}
-
-function sheetContent(
-  { grids, pages, contentsEntry }: LaidSheet,
-  sheet: number,
-  nextList: () => number,
-) {
-  const whole = new Set(pages.flat().flatMap(({ rows }) => rows));
-  const content = grids.flatMap((grid, at) => {
-    if (grid.kind !== 'table' && grid.kind !== 'box') return proseParagraphs(grid, nextList());
-    const keepNext = grids[at - 1]?.rows.at(-1)?.keepWithNext;
-    return [spacer(grid.gapAbove, { keepNext }), gridTable(grid, whole)];
-  });
-  const anchor = new Bookmark({ id: sheetAnchor(sheet), children: [] });
-  return [...(contentsEntry ? [spacer(0, { children: [anchor] })] : []), ...content, spacer(0)];
 }
 
 function pageSetup({ orientation }: LaidSheet): ISectionOptions['properties'] {

@@ -45,7 +45,7 @@ export type Grid = {
 };
 
 /** Rows with more lines than this read better from the top. */
-const CENTRED_LINES = 4;
+const CENTRED_LINES = 16;
 const PLAIN_TEXT = /^[\n -~À-ž]*$/;
 
 export const insetOf = ({ padded }: CellStyle): number => (padded ? CELL_PADDING : 0);

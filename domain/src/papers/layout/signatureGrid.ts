@@ -34,5 +34,5 @@ export function signatureGrid(signatures: Signatures, width: number, scale: Scal
     const verdict = places.at(-1)?.verdict ? [line('verdict', true), line('date')] : [];
     return [...verdict, line(null, false, scale.signingRoom), line('name', true), line('role')];
   });
-  return headlessGrid('table', rows, scale.gap);
+  return headlessGrid('table', rows, scale.gap + scale.air);
 }

@@ -14,7 +14,7 @@ export function WebPaperView({ html, label }: PaperViewProps) {
       key={life}
       aria-label={label}
       source={source}
-      originWhitelist={['about:*']}
+      originWhitelist={['*']}
       javaScriptEnabled={false}
       dataDetectorTypes={['none']}
       // Android would otherwise enlarge the text, but not the page, by the system's font size.
