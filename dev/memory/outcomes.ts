@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readTables } from '@divit/backend/files/readTables';
+import { outcomeTasks } from '@divit/backend/workers/outcomeTasks';
 import { compareCourses, courseKey, courseQuerySchema } from '@divit/domain/outcomes/courses';
 import {
   addingOutcome,
@@ -11,7 +11,6 @@ import {
 import { setsOrRefuse } from '@divit/domain/outcomes/importing';
 import type { Outcome } from '@divit/domain/outcomes/outcome';
 import { listedProblems } from '@divit/domain/outcomes/reading/problems';
-import { readOutcomeSets, readOwnOutcomes } from '@divit/domain/outcomes/reading/readOutcomes';
 import { reviseCourse, type OutcomeSet } from '@divit/domain/outcomes/revision';
 import { CONTENT_CHANGED } from '@divit/domain/sync/protocol';
 import { courseSchema, type Course } from '@divit/domain/validation/fields';
@@ -40,7 +39,9 @@ function editCourseOf(state: MemoryState, id: string, edit: CourseEdit, courseIf
 const revisionsOf = (state: MemoryState, sets: OutcomeSet[]) =>
   sets.map((set) => reviseCourse(set, sharedOutcomesOf(state)(set), randomUUID));
 
-const tablesOf = ({ file = { name: '', bytes: new Uint8Array() } }: MemoryCall) => readTables(file);
+const { readOutcomeFile, readOwnOutcomeFile } = outcomeTasks;
+const NO_FILE = { name: '', bytes: new Uint8Array() };
+const taskOf = ({ file = NO_FILE, language }: MemoryCall) => ({ file, language });
 
 export const outcomeRoutes: MemoryRoutes = {
   'GET /outcomes': ({ state, query }) =>
@@ -51,10 +52,8 @@ export const outcomeRoutes: MemoryRoutes = {
         all.slice(0, 1).map(({ subject, grade }) => ({ subject, grade, outcomeCount: all.length })),
       )
       .sort(compareCourses),
-  async 'POST /outcomes/preview'(call) {
-    const course = parseOrRefuse(courseQuerySchema, call.body);
-    return readOwnOutcomes(await tablesOf(call), course, call.language);
-  },
+  'POST /outcomes/preview': (call) =>
+    readOwnOutcomeFile({ ...taskOf(call), course: parseOrRefuse(courseQuerySchema, call.body) }),
   'POST /admin/outcomes'({ state, body }) {
     const { id = randomUUID(), ...outcome } = parseOrRefuse(newOutcomeSchema, body);
     return editCourseOf(state, id, addingOutcome({ ...outcome, id }), outcome);
@@ -71,12 +70,12 @@ export const outcomeRoutes: MemoryRoutes = {
     return { ...course, outcomeCount };
   },
   async 'POST /admin/outcomes/preview'(call) {
-    const { sets, problems } = readOutcomeSets(await tablesOf(call), call.language);
+    const { sets, problems } = await readOutcomeFile(taskOf(call));
     const courses = revisionsOf(call.state, sets).map(({ change }) => change);
     return { courses, ...listedProblems(problems) };
   },
   async 'POST /admin/outcomes/import'(call) {
-    const sets = setsOrRefuse(readOutcomeSets(await tablesOf(call), call.language));
+    const sets = setsOrRefuse(await readOutcomeFile(taskOf(call)));
     const revisions = revisionsOf(call.state, sets);
     for (const { change, outcomes } of revisions) keepOutcomes(call.state, change, outcomes);
     return { courses: revisions.map(({ change }) => change) };

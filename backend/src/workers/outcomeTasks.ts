@@ -1,14 +1,17 @@
 import type { Language } from '@divit/domain/i18n/language';
 import { readOutcomeSets, readOwnOutcomes } from '@divit/domain/outcomes/reading/readOutcomes';
 import type { Course } from '@divit/domain/validation/fields';
-import { readTables } from '../files/readTables';
+import { readTables, type TableFile } from '../files/readTables';
 
-type FileTask = { file: { name: string; bytes: Uint8Array }; language: Language };
+type FileTask = { file: TableFile; language: Language };
 export type OwnFileTask = FileTask & { course: Course };
+
+// Plan workbooks merge a unit's or a week's cell down over its outcomes.
+const tablesOf = (file: TableFile) => readTables(file, { fillMerged: true });
 
 export const outcomeTasks = {
   readOutcomeFile: async ({ file, language }: FileTask) =>
-    readOutcomeSets(await readTables(file), language),
+    readOutcomeSets(await tablesOf(file), language),
   readOwnOutcomeFile: async ({ file, course, language }: OwnFileTask) =>
-    readOwnOutcomes(await readTables(file), course, language),
+    readOwnOutcomes(await tablesOf(file), course, language),
 };

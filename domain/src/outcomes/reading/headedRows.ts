@@ -11,10 +11,14 @@ type Cells = readonly string[];
 const NEEDED: OutcomeColumn[] = ['subject', 'grade', 'text'];
 // Only a range that starts in weeks 1–12 can be mistaken for a date, so a year has few of them.
 const MOST_DATED_RANGES = 12;
+const DECORATION = /^[\s`=_*:-]*$/;
 const ASIDE =
   /^(#|(genel )?toplam|(sub|grand )?total|not(e|es|lar)?:|kaynak:|source:)|tatil|holiday/;
 
 const filledIn = (cells: Cells) => cells.map((cell) => cell.trim()).filter(Boolean);
+
+// Text copied from a web page has no-break spaces, at which a plan's cell could not wrap.
+const withPlainSpaces = (cell = '') => cell.replace(/[\t\u00a0]/g, ' ');
 
 function headingFaults(
   heading: HeadingRow,
@@ -34,11 +38,11 @@ function headingFaults(
   ];
 }
 
-/** An empty row, the headings again on a new page, or a comment, total or holiday band. */
+/** An empty or ruled row, the headings again on a new page, or a comment, total or holiday band. */
 function holdsNoOutcome(cells: Cells, { cells: headings, places }: HeadingRow): boolean {
-  const filled = filledIn(cells);
-  const text = cells[places.text ?? -1]?.trim();
-  if (text) return cells.every((cell, at) => cell.trim() === (headings[at]?.trim() ?? ''));
+  const text = cells[places.text ?? -1] ?? '';
+  if (!DECORATION.test(text)) return cells.every((cell, at) => cell === (headings[at] ?? ''));
+  const filled = cells.filter((cell) => !DECORATION.test(cell));
   const [first] = filled;
   const words = filled.filter((cell) => /\p{L}/u.test(cell));
   return !first || first.startsWith('#') || (words.length === 1 && ASIDE.test(foldText(first)));
@@ -66,7 +70,7 @@ export function headedRows(
     if (filledIn(cells.slice(heading.cells.length)).length > 0) {
       return { row, fault: strings.in(language)('spareCells') };
     }
-    const named = places.map(([name, place]) => [name, cells[place] ?? '']);
+    const named = places.map(([name, place]) => [name, withPlainSpaces(cells[place])]);
     return { row, cells: { ...given, ...Object.fromEntries(named) } };
   });
 }

@@ -40,7 +40,10 @@ export function plainRows(lines: readonly string[], language: Language, given: O
     } else if (COMPONENT_LINE.test(text) && above && 'cells' in above && above.cells.code) {
       above.cells.processComponents = `${above.cells.processComponents ?? ''}\n${text}`;
     } else {
-      rows.push({ row: at + 1, cells: { ...standing, week: week || standing.week, code, text } });
+      rows.push({
+        row: at + 1,
+        cells: { ...standing, week: week || standing.week, code, text: cleanLine(text) },
+      });
     }
   });
   return rows;

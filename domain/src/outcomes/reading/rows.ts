@@ -53,6 +53,8 @@ export function checkRow(written: WrittenRow, language: Language) {
   const { data: outcome, error } = rowSchema.safeParse(
     {
       ...cells,
+      // A stray full stop would otherwise make a second course.
+      subject: cells.subject?.replace(/[.,;:]$/, ''),
       grade: gradeIn(cells.grade ?? ''),
       hours: hoursIn(cells.hours ?? ''),
       week,

@@ -6,6 +6,7 @@ import type { OutcomeWeeks } from '../outcome';
 
 // Each reader gives NaN for what it cannot read, which the outcome's own rules then refuse.
 
+const ALREADY_PLAIN = /^[\d-]*$/;
 const NOTHING = /^(-*|\.|n\/?a|#n\/a|null|none|yok)$/;
 const WEEK_WORD = /hafta(lar|si)?( arasi)?|weeks?|^wk?|^h|(st|nd|rd|th)\b/g;
 const GRADE_ZERO = /^(hazirlik|okul ?oncesi|ana ?(sinifi|okulu)|prep|pre-? ?school|kindergarten)/;
@@ -18,9 +19,11 @@ const MONTHS = new Map(
 
 /** Folded, with one kind of dash, and without what a spreadsheet puts around a whole number. */
 function plain(cell: string): string {
-  return foldText(cleanLine(cell))
+  if (ALREADY_PLAIN.test(cell)) return cell;
+  return foldText(cleanLine(cell).normalize('NFKC'))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/^'|^="(.*)"$/, '$1')
+    .replace(/^\d(\.\d+)?e\+?\d\d?$/, (power) => String(Number(power)))
     .replace(/^\+?(\d+)([.,]0{1,2})?$/, '$1');
 }
 
