@@ -20,7 +20,7 @@ export const lessonPlanStrings = defineStrings('lessonPlans', {
   },
   tr: {
     title: 'Haftalık ders planı',
-    subtitle: '{{year}} yıllık planınıza göre hazırlanır.',
+    subtitle: '{{year}} yıllık planınıza göre',
     period: 'Kapsam',
     oneWeek: 'Bir hafta',
     term: '{{term}}. Dönem',

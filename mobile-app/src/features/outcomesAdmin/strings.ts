@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const outcomesAdminStrings = defineStrings('outcomesAdmin', {
   en: {
     title: 'Outcomes',
-    subtitle: 'Every teacher’s plans are built from these.',
+    subtitle: 'All plans are built from these.',
     searchCourses: 'Search subjects',
     importFile: 'Import a file',
     addCourse: 'Add a subject and grade',
@@ -12,7 +12,7 @@ export const outcomesAdminStrings = defineStrings('outcomesAdmin', {
     courseEmptyMessage: 'Add the first one, or import a file.',
     deleteCourse: 'Delete all outcomes',
     importTitle: 'Import outcomes',
-    importSubtitle: 'You see what would change before anything does.',
+    importSubtitle: 'You see the changes first.',
     formatTitle: 'Excel or CSV, one outcome in each row',
     formatMessage:
       'Headings may be Turkish or English, in any order. Subject, grade and outcome are needed. Unit, week (3 or 3-5), code, topic, hours and process components are optional.',
@@ -33,7 +33,7 @@ export const outcomesAdminStrings = defineStrings('outcomesAdmin', {
   },
   tr: {
     title: 'Kazanımlar',
-    subtitle: 'Bütün öğretmenlerin planları bunlardan hazırlanır.',
+    subtitle: 'Planlar bunlardan hazırlanır.',
     searchCourses: 'Derslerde ara',
     importFile: 'Dosyadan yükle',
     addCourse: 'Ders ve sınıf ekle',
@@ -43,7 +43,7 @@ export const outcomesAdminStrings = defineStrings('outcomesAdmin', {
     courseEmptyMessage: 'İlk kazanımı ekleyin ya da dosyadan yükleyin.',
     deleteCourse: 'Bütün kazanımları sil',
     importTitle: 'Kazanım yükle',
-    importSubtitle: 'Hiçbir şey değişmeden önce nelerin değişeceğini görürsünüz.',
+    importSubtitle: 'Önce değişiklikleri görürsünüz.',
     formatTitle: 'Her satırda bir kazanım olan Excel ya da CSV',
     formatMessage:
       'Başlıklar Türkçe ya da İngilizce ve herhangi bir sırada olabilir. Ders, Sınıf ve Kazanım gereklidir. Ünite, Hafta (3 ya da 3-5), Kod, Konu, Saat ve Süreç Bileşenleri isteğe bağlıdır.',

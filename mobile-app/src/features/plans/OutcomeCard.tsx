@@ -35,7 +35,7 @@ export function OutcomeCard({ outcome, underUnit, badges, onMove, onEdit }: Prop
   const name = code || text;
   const context = [!underUnit && unit, topic].filter(Boolean).join(' · ');
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row top gap={4}>
         <Column gap={4} grow>
           {!!code && (
@@ -44,33 +44,33 @@ export function OutcomeCard({ outcome, underUnit, badges, onMove, onEdit }: Prop
             </Words>
           )}
           <Words selectable>{text}</Words>
-          {!!processComponents && (
-            <Words type="small" ink="muted">
-              {processComponents}
-            </Words>
-          )}
-          {!!context && (
-            <Words type="caption" ink="muted">
-              {context}
-            </Words>
-          )}
-          {!!badges && (
-            <Row wrap gap={6}>
-              {badges}
-            </Row>
-          )}
         </Column>
         {(onMove ?? onEdit) && (
-          <Column gap={0} style={styles.corner}>
+          <Row gap={0} style={styles.corner}>
             {onMove && (
               <GlyphButton icon="move" label={t('moveNamed', { name })} onPress={onMove} />
             )}
             {onEdit && (
               <GlyphButton icon="edit-2" label={t('editNamed', { name })} onPress={onEdit} />
             )}
-          </Column>
+          </Row>
         )}
       </Row>
+      {!!processComponents && (
+        <Words type="small" ink="muted">
+          {processComponents}
+        </Words>
+      )}
+      {!!context && (
+        <Words type="caption" ink="muted">
+          {context}
+        </Words>
+      )}
+      {!!badges && (
+        <Row wrap gap={6}>
+          {badges}
+        </Row>
+      )}
     </Card>
   );
 }
@@ -81,4 +81,7 @@ export function UnplacedOutcomeCard(props: Pick<Props, 'outcome' | 'onEdit'>) {
   return <OutcomeCard {...props} badges={week && <WeekBadge first={week} last={weekEnd} />} />;
 }
 
-const styles = StyleSheet.create({ corner: { marginVertical: -8, marginRight: -8 } });
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  corner: { marginVertical: -8, marginRight: -8 },
+});

@@ -1,3 +1,4 @@
+import type { OutcomeFields } from '@divit/domain/outcomes/outcome';
 import { swapOutcome, type PlacedOutcome } from '@divit/domain/plans/placing';
 import { ChoiceDialog } from '../../components/fields/SelectField';
 import { commonStrings } from '../../lib/i18n/commonStrings';
@@ -32,20 +33,17 @@ export function MoveOutcomeDialog({ course, schedule, outcome, onClose }: Props)
 
 export function OwnOutcomeDialog({ course, outcome, onClose }: Props) {
   const [t, common] = [useStrings(planStrings), useStrings(commonStrings)];
-  const { changeOwn, set } = usePlanEdits(course);
-  const { key, first, usualWeek } = outcome;
+  const { changeOwn } = usePlanEdits(course);
+  const { key, first, last, usualWeek } = outcome;
+  // The form shows where she moved it, and saving makes those weeks the outcome's own.
+  const movedWeeks = first !== usualWeek && { week: first, weekEnd: last > first ? last : null };
+  const replaceBy = (outcomes: OutcomeFields[], text: string) =>
+    changeOwn((own) => swapOutcome(own, key, outcomes), text, [key]);
   return (
     <OutcomeDialog
-      outcome={outcome}
-      onSave={async (fields) => {
-        await changeOwn((own) => swapOutcome(own, key, [fields]), common('saved'));
-        // A week typed here is her latest word, so an earlier move gives way.
-        if (fields.week !== outcome.week && first !== usualWeek)
-          await set({ moves: { [key]: null } });
-      }}
-      onDelete={() =>
-        changeOwn((own) => swapOutcome(own, key, []), t('outcomeDeleted')).then(onClose)
-      }
+      outcome={{ ...outcome, ...movedWeeks }}
+      onSave={(fields) => replaceBy([fields], common('saved'))}
+      onDelete={() => replaceBy([], t('outcomeDeleted')).then(onClose)}
       onClose={onClose}
     />
   );

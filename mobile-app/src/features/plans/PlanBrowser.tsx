@@ -31,7 +31,7 @@ export function PlanBrowser(plan: ShownPlan) {
 
   function showThisWeek() {
     const index = thisWeek ? lineOfWeek(lines, thisWeek) : -1;
-    if (index >= 0) void list.current?.scrollToIndex({ index });
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
   }
 
   const header = (

@@ -1,13 +1,15 @@
 import { orderPaper, requestForOrder, type FormParams } from '@divit/domain/papers/catalogue';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, GlyphButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { openPaper } from '../papers/openPaper';
 import { RequestProgress } from '../requests/RequestProgress';
 import { useSendRequest } from '../requests/useSendRequest';
 import { planStrings } from './strings';
+
+const ROOM_FOR_TWO_LABELS = 360;
 
 type PlanForm = 'annualPlan' | 'lessonPlan';
 
@@ -18,6 +20,12 @@ export function PlanFooter<Name extends PlanForm>(order: { form: Name; params: F
   const [sent, setSent] = useState('');
   const shown = JSON.stringify(order);
   const { form, params } = order;
+  const { width, fontScale } = useWindowDimensions();
+  const preview = {
+    look: 'secondary',
+    label: t('preview'),
+    onPress: () => openPaper(form, params),
+  } as const;
 
   async function sendPlan() {
     if (await send(requestForOrder(orderPaper(form, params)))) setSent(shown);
@@ -25,17 +33,16 @@ export function PlanFooter<Name extends PlanForm>(order: { form: Name; params: F
   return (
     <>
       {sent === shown && <RequestProgress requestId={requestId} />}
-      <Row wrap>
-        <Button
-          grow
-          look="secondary"
-          label={t('preview')}
-          onPress={() => openPaper(form, params)}
-        />
+      <Row>
+        {width / fontScale < ROOM_FOR_TWO_LABELS ? (
+          <GlyphButton {...preview} icon="eye" />
+        ) : (
+          <Button {...preview} grow />
+        )}
         <Button icon="send" label={t('send')} busy={busy} onPress={sendPlan} style={styles.main} />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 3 } });
+const styles = StyleSheet.create({ main: { flexGrow: 3, flexShrink: 1 } });

@@ -4,11 +4,14 @@ import type { PlacedOutcome } from '@divit/domain/plans/placing';
 import { taughtIn, type PlanWeek } from '@divit/domain/plans/schedule';
 import { breakName, continuationNote } from '@divit/domain/plans/weekWords';
 import { Badge } from '../../components/Badge';
-import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Card } from '../../components/Card';
+import { Glyph, type GlyphName } from '../../components/Glyph';
+import { Column, Row } from '../../components/Layout';
 import { SectionHead } from '../../components/SectionHead';
+import { Words } from '../../components/Words';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import type { Tone } from '../../theme/palette';
 import { OutcomeCard, WeekBadge } from './OutcomeCard';
 import { planStrings } from './strings';
 import { weekChoice } from './weekChoice';
@@ -24,6 +27,20 @@ function ThisWeekBadge() {
   return <Badge tone="success" icon="map-pin" text={useStrings(commonStrings)('thisWeek')} />;
 }
 
+/** Not a `Notice`, which a screen reader would announce each time its row is recycled. */
+function Aside({ tone, icon, text }: { tone: Tone; icon: GlyphName; text: string }) {
+  return (
+    <Card tone={tone}>
+      <Row>
+        <Glyph name={icon} ink={tone} size={16} />
+        <Words type="small" ink={tone} grow>
+          {text}
+        </Words>
+      </Row>
+    </Card>
+  );
+}
+
 function WeekHead({ week, isCurrent }: { week: PlanWeek; isCurrent: boolean }) {
   const language = useLanguage();
   const { label, hint } = weekChoice(week, language);
@@ -33,7 +50,7 @@ function WeekHead({ week, isCurrent }: { week: PlanWeek; isCurrent: boolean }) {
       <SectionHead title={label} hint={hint}>
         {isCurrent && <ThisWeekBadge />}
       </SectionHead>
-      {!!note && <Notice tone="neutral" icon="corner-down-right" text={note} />}
+      {!!note && <Aside tone="neutral" icon="corner-down-right" text={note} />}
     </Column>
   );
 }
@@ -75,8 +92,8 @@ export function PlanRow({ line, ...context }: Context & { line: PlanLine }) {
     case 'week':
       return <WeekHead week={line.week} isCurrent={line.week === context.thisWeek} />;
     case 'break': {
-      const text = `${breakName(line.rest, language)} · ${showSpan(line.rest, language)}`;
-      return <Notice tone="warning" icon="sun" text={text} />;
+      const text = `${breakName(line.rest, language)}\n${showSpan(line.rest, language)}`;
+      return <Aside tone="warning" icon="sun" text={text} />;
     }
     case 'unit': {
       const { unit, count, hours } = line;

@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const planStrings = defineStrings('plans', {
   en: {
     title: 'Annual plan',
-    subtitle: 'The outcomes of {{year}}, week by week.',
+    subtitle: 'Outcomes for {{year}}',
     offline: 'You are offline. Outcomes that you have opened before are still here.',
     course: 'Subject and grade',
     yours: 'Your subject',
@@ -58,7 +58,7 @@ export const planStrings = defineStrings('plans', {
   },
   tr: {
     title: 'Yıllık plan',
-    subtitle: 'Hafta hafta {{year}} kazanımları.',
+    subtitle: '{{year}} kazanımları',
     offline: 'Çevrim dışısınız. Daha önce açtığınız kazanımlar yine burada.',
     course: 'Ders ve sınıf',
     yours: 'Sizin dersiniz',

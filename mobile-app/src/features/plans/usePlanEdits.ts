@@ -22,27 +22,37 @@ export function usePlanEdits(course: Course) {
   const { toast } = useOverlays();
   const quickSave = useQuickSave();
 
-  const set = (settings: PlanSettings) => quickSave(planSettingsEdit(records, course, settings));
-
-  async function setMoves(keys: string[], week: number | null, text: string) {
+  /** The edit that moves some outcomes, or with no week puts them back, and the one that undoes it. */
+  function moving(keys: string[], week: number | null) {
     const before = coursePlanOf(records, course).moves;
     const moveTo = (weekOf: (key: string) => number | null) =>
-      set({ moves: Object.fromEntries(keys.map((key) => [key, weekOf(key)])) });
-    if (await moveTo(() => week))
-      toast({ text, onUndo: () => moveTo((key) => before[key] ?? null) });
+      planSettingsEdit(records, course, {
+        moves: Object.fromEntries(keys.map((key) => [key, weekOf(key)])),
+      });
+    return { edit: moveTo(() => week), undo: moveTo((key) => before[key] ?? null) };
+  }
+
+  async function setMoves(keys: string[], week: number | null, text: string) {
+    const { edit, undo } = moving(keys, week);
+    if (await quickSave(edit)) toast({ text, onUndo: () => quickSave(undo) });
   }
 
   return {
-    set,
+    set: (settings: PlanSettings) => quickSave(planSettingsEdit(records, course, settings)),
     move: ({ key, usualWeek }: PlacedOutcome, week: number) =>
       setMoves([key], week === usualWeek ? null : week, t('movedTo', { week })),
     resetMoves: () =>
       setMoves(Object.keys(coursePlanOf(records, course).moves), null, t('movesReset')),
     /** Rejects when the outcomes are refused, so that a form can keep what was typed. */
-    async changeOwn(change: (own: OutcomeFields[]) => OutcomeFields[], text: string) {
+    async changeOwn(
+      change: (own: OutcomeFields[]) => OutcomeFields[],
+      text: string,
+      endedMoves: string[] = [],
+    ) {
       const before = ownOutcomesOf(records, course) ?? [];
-      await save(ownOutcomesEdit(records, course, change(before)));
-      toast({ text, onUndo: () => quickSave(ownOutcomesEdit(records, course, before)) });
+      const { edit, undo } = moving(endedMoves, null);
+      await save([ownOutcomesEdit(records, course, change(before)), edit]);
+      toast({ text, onUndo: () => quickSave([ownOutcomesEdit(records, course, before), undo]) });
     },
   };
 }
