@@ -34,7 +34,7 @@ test('acceptance check 4: a set of 40 + 40 is refused, and 40 + 60 is saved in t
   await expect(phone.byRole('textbox', 'Criterion 1')).toHaveValue('Doğruluk');
   await phone.tap('Save');
 
-  await phone.tap('Oral presentation');
+  await phone.tap(/^Oral presentation/);
   await phone.tap('Copy');
   await phone.tap('Save');
   await phone.tap('Actions for Oral presentation (copy)');
@@ -69,7 +69,7 @@ test('acceptance check 6: a set in use can be edited but not deleted, and its as
   const [teacher, work] = [await server.teacher(), assessedClass(['Ali Kurgu'])];
   await teacher.save([...work.edits, work.score(0, { a: 35, b: 50 })]);
   const phone = await open(teacher, { path: '/criteria-sets' });
-  await phone.tap('Defter kontrolü');
+  await phone.tap(/^Defter kontrolü/);
   await phone.fill('Criterion 1', 'Özen');
   await phone.fill('Maximum score 1', '20');
   await phone.tap('Actions for Criterion 2');
@@ -96,18 +96,18 @@ test('an admin’s edit of a default set reaches a teacher’s screen in her lan
   const server = await startTestServer();
   try {
     const admin = await open(await server.admin(), { server, path: '/admin/criteria-sets' });
-    await admin.tap('Group project');
+    await admin.tap(/^Group project/);
     await admin.fill('Set name (English)', 'Team project');
     await admin.fill('Criterion 1 (Turkish)', 'İş bölümü yapma');
     await admin.tap('Save');
-    await expect(admin.byRole('button', 'Team project')).toBeVisible();
+    await expect(admin.byRole('button', /^Team project/)).toBeVisible();
 
     const phone = await open(await server.teacher(), {
       server,
       path: '/criteria-sets',
       language: 'tr',
     });
-    await phone.tap('Grup projesi');
+    await phone.tap(/^Grup projesi/);
     await expect(phone.text('İş bölümü yapma')).toBeVisible();
   } finally {
     await server.stop();

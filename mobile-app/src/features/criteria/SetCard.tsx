@@ -17,7 +17,7 @@ export function SetCard({ set: { name, kind, criteria }, onOpen, onMenu }: Props
   const { icon, label } = useKindChoice()(kind);
   return (
     <Card style={styles.card}>
-      <Tappable label={name} onPress={onOpen} style={styles.opener}>
+      <Tappable onPress={onOpen} style={styles.opener}>
         <GlyphTile icon={icon} />
         <Column gap={0} grow>
           <Words type="strong">{name}</Words>

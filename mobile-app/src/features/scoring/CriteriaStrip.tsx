@@ -1,8 +1,9 @@
 import type { Assessment } from '@divit/domain/records/kinds/assessments';
+import type { Criterion } from '@divit/domain/records/kinds/criteriaSets';
 import type { Score } from '@divit/domain/records/kinds/scores';
 import { criterionCaption, criterionName } from '@divit/domain/scoring/criterionNames';
 import { pointsOf } from '@divit/domain/scoring/results';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
@@ -22,6 +23,33 @@ type Props = {
   onChoose: (at: number) => void;
 };
 
+type CellProps = Pick<Assessment, 'kind'> &
+  Pick<Props, 'onChoose'> & {
+    criterion: Criterion;
+    index: number;
+    points: number | undefined;
+    active: boolean;
+  };
+
+const StripCell = memo(function StripCell(props: CellProps) {
+  const { kind, criterion, index, points, active, onChoose } = props;
+  const t = useStrings(scoringStrings);
+  const styles = useStyles();
+  const caption = criterionCaption(kind, criterion, index);
+  const name = criterionName(kind, criterion, useLanguage());
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={active}
+      label={`${caption}: ${points ?? t('blank')}, ${name}`}
+      onPress={() => onChoose(index)}
+      style={[styles.cell, styles.fills, active && styles.active]}
+    >
+      <ScoreCell caption={caption} points={points} active={active} />
+    </Tappable>
+  );
+});
+
 /** One student's points. Tapping one goes to its criterion. */
 export function CriteriaStrip({
   assessment: { kind, criteriaSnapshot },
@@ -29,9 +57,7 @@ export function CriteriaStrip({
   at,
   onChoose,
 }: Props) {
-  const blank = useStrings(scoringStrings)('blank');
   const label = useStrings(criteriaStrings)('criteria');
-  const language = useLanguage();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
 
@@ -51,25 +77,17 @@ export function CriteriaStrip({
       contentContainerStyle={styles.fills}
     >
       <Row gap={GAP} role="radiogroup" aria-label={label} style={styles.fills}>
-        {criteriaSnapshot.map((criterion, index) => {
-          const points = pointsOf(score, criterion.id);
-          return (
-            <Tappable
-              key={criterion.id}
-              role="radio"
-              aria-checked={index === at}
-              label={`${criterionName(kind, criterion, language)}: ${points ?? blank}`}
-              onPress={() => onChoose(index)}
-              style={[styles.cell, styles.fills, index === at && styles.active]}
-            >
-              <ScoreCell
-                caption={criterionCaption(kind, criterion, index)}
-                points={points}
-                active={index === at}
-              />
-            </Tappable>
-          );
-        })}
+        {criteriaSnapshot.map((criterion, index) => (
+          <StripCell
+            key={criterion.id}
+            kind={kind}
+            criterion={criterion}
+            index={index}
+            points={pointsOf(score, criterion.id)}
+            active={index === at}
+            onChoose={onChoose}
+          />
+        ))}
       </Row>
     </ScrollView>
   );

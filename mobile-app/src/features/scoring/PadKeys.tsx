@@ -1,5 +1,6 @@
 import type { ScoreMark } from '@divit/domain/records/kinds/scores';
 import { scoreMarkName } from '@divit/domain/scoring/results';
+import { memo } from 'react';
 import { useToneStyle } from '../../components/Card';
 import { Glyph, type GlyphName } from '../../components/Glyph';
 import { Column, Row } from '../../components/Layout';
@@ -11,7 +12,6 @@ import type { Ink } from '../../theme/ink';
 import { RADIUS, themedStyles } from '../../theme/theme';
 import { SCORE_MARK_LOOKS } from './marks';
 import { scoringStrings } from './strings';
-import type { ScoreEntry } from './useScoreEntry';
 
 const KEY_GAP = 6;
 const KEY_TEXT_SCALE = 1.3;
@@ -29,7 +29,15 @@ function WordKey({ icon, ink, style, ...key }: WordKeyProps) {
   );
 }
 
-function MarkKey({ mark, on, entry }: { mark: ScoreMark; on: boolean; entry: ScoreEntry }) {
+function MarkKey({
+  mark,
+  on,
+  onPress,
+}: {
+  mark: ScoreMark;
+  on: boolean;
+  onPress: (mark: ScoreMark) => void;
+}) {
   const { icon, tone } = SCORE_MARK_LOOKS[mark];
   return (
     <WordKey
@@ -39,21 +47,22 @@ function MarkKey({ mark, on, entry }: { mark: ScoreMark; on: boolean; entry: Sco
       icon={icon}
       ink={on ? tone : 'muted'}
       style={useToneStyle(on ? tone : undefined)}
-      onPress={() => entry.toggleMark(mark)}
+      onPress={() => onPress(mark)}
     />
   );
 }
 
+export type PadCommand = ScoreMark | 'fullMarks' | 'clear' | 'backspace' | 'next';
+
 type Props = {
-  entry: ScoreEntry;
   mark: ScoreMark | null;
   /** At the end of the class, where Next becomes Done. */
   last: boolean;
-  onFullMarks: () => void;
-  onNext: () => void;
+  onDigit: (digit: string) => void;
+  onCommand: (command: PadCommand) => void;
 };
 
-export function PadKeys({ entry, mark, last, onFullMarks, onNext }: Props) {
+export const PadKeys = memo(function PadKeys({ mark, last, onDigit, onCommand }: Props) {
   const t = useStrings(scoringStrings);
   const common = useStrings(commonStrings);
   const styles = useStyles();
@@ -62,7 +71,7 @@ export function PadKeys({ entry, mark, last, onFullMarks, onNext }: Props) {
       <Tappable
         key={digit}
         label={digit}
-        onPress={() => entry.addDigit(digit)}
+        onPress={() => onDigit(digit)}
         style={[styles.key, styles.digit]}
       >
         <Words type="title" maxFontSizeMultiplier={KEY_TEXT_SCALE}>
@@ -80,21 +89,26 @@ export function PadKeys({ entry, mark, last, onFullMarks, onNext }: Props) {
           icon="star"
           ink="success"
           style={useToneStyle('success')}
-          onPress={onFullMarks}
+          onPress={() => onCommand('fullMarks')}
         />
       </Row>
       <Row gap={KEY_GAP} style={styles.row}>
         {digits('456')}
-        <MarkKey mark="absent" on={mark === 'absent'} entry={entry} />
+        <MarkKey mark="absent" on={mark === 'absent'} onPress={onCommand} />
       </Row>
       <Row gap={KEY_GAP} style={styles.row}>
         {digits('789')}
-        <MarkKey mark="cheated" on={mark === 'cheated'} entry={entry} />
+        <MarkKey mark="cheated" on={mark === 'cheated'} onPress={onCommand} />
       </Row>
       <Row gap={KEY_GAP} style={styles.row}>
-        <WordKey label={common('clear')} icon="rotate-ccw" ink="muted" onPress={entry.clear} />
+        <WordKey
+          label={common('clear')}
+          icon="rotate-ccw"
+          ink="muted"
+          onPress={() => onCommand('clear')}
+        />
         {digits('0')}
-        <Tappable label={t('backspace')} onPress={entry.backspace} style={styles.key}>
+        <Tappable label={t('backspace')} onPress={() => onCommand('backspace')} style={styles.key}>
           <Glyph name="delete" size={22} />
         </Tappable>
         <WordKey
@@ -102,12 +116,12 @@ export function PadKeys({ entry, mark, last, onFullMarks, onNext }: Props) {
           icon={last ? 'check' : 'arrow-right'}
           ink="onAction"
           style={styles.next}
-          onPress={onNext}
+          onPress={() => onCommand('next')}
         />
       </Row>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: { alignItems: 'stretch' },

@@ -5,11 +5,11 @@ import { criterionCaption } from '@divit/domain/scoring/criterionNames';
 import { openingSpot, type ScoreSpot } from '@divit/domain/scoring/entry';
 import { pointsOf, scoreMarkName, type PupilResult } from '@divit/domain/scoring/results';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { pupilLabel, PupilLine } from '../../components/PupilLine';
+import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { RADIUS, themedStyles } from '../../theme/theme';
@@ -45,37 +45,41 @@ function PlainResultRow({
   const figure = total === null ? t('notScored') : t('totalIs', { total });
   const standing = mark ? scoreMarkName(mark, language) : figure;
 
+  // The button lies behind the figures, so a screen reader hears one sentence and not twenty numbers.
   return (
-    <Card
-      label={[pupilLabel(pupil), standing, hint].filter(Boolean).join(', ')}
-      onPress={() => onOpen(openingSpot({ pupil, score }, criteria))}
-      style={[styles.card, active && styles.active]}
-    >
-      <PupilLine pupil={pupil} hint={hint}>
-        {mark ? (
-          <Badge {...SCORE_MARK_LOOKS[mark]} text={standing} />
-        ) : (
-          <Words type="title" ink={total === null ? 'muted' : 'action'} style={styles.total}>
-            {total ?? NO_SCORE}
-          </Words>
+    <View style={styles.pressedTint}>
+      <Tappable
+        label={[pupilLabel(pupil), standing, hint].filter(Boolean).join(', ')}
+        onPress={() => onOpen(openingSpot({ pupil, score }, criteria))}
+        style={[StyleSheet.absoluteFill, styles.card, active && styles.active]}
+      />
+      <View aria-hidden style={styles.content}>
+        <PupilLine pupil={pupil} hint={hint}>
+          {mark ? (
+            <Badge {...SCORE_MARK_LOOKS[mark]} text={standing} />
+          ) : (
+            <Words type="title" ink={total === null ? 'muted' : 'action'} style={styles.total}>
+              {total ?? NO_SCORE}
+            </Words>
+          )}
+        </PupilLine>
+        {total !== null && (
+          <Row gap={0} wrap style={styles.cells}>
+            {criteria.map((criterion, index) => (
+              <View
+                key={criterion.id}
+                style={[styles.cell, criteria.length < CELLS_PER_LINE && styles.spread]}
+              >
+                <ScoreCell
+                  caption={criterionCaption(kind, criterion, index)}
+                  points={pointsOf(score, criterion.id)}
+                />
+              </View>
+            ))}
+          </Row>
         )}
-      </PupilLine>
-      {total !== null && (
-        <Row gap={0} wrap style={styles.cells}>
-          {criteria.map((criterion, index) => (
-            <View
-              key={criterion.id}
-              style={[styles.cell, criteria.length < CELLS_PER_LINE && styles.spread]}
-            >
-              <ScoreCell
-                caption={criterionCaption(kind, criterion, index)}
-                points={pointsOf(score, criterion.id)}
-              />
-            </View>
-          ))}
-        </Row>
-      )}
-    </Card>
+      </View>
+    </View>
   );
 }
 
@@ -83,7 +87,14 @@ function PlainResultRow({
 export const ResultRow = memo(PlainResultRow, sameValue);
 
 const useStyles = themedStyles((palette) => ({
-  card: { gap: 6, padding: 8 },
+  pressedTint: { borderRadius: RADIUS.card, backgroundColor: palette.info.border },
+  card: {
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  content: { gap: 6, padding: 9, pointerEvents: 'none' },
   active: { borderColor: palette.action, backgroundColor: palette.info.fill },
   total: { flexShrink: 0, paddingHorizontal: 4 },
   cells: { paddingTop: 2, borderRadius: RADIUS.control, backgroundColor: palette.inset },

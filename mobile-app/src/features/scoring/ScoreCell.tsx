@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Words } from '../../components/Words';
 import { NO_SCORE } from './marks';
 
@@ -6,7 +7,7 @@ const CELL_TEXT_SCALE = 1.3;
 type Props = { caption: string; points: number | undefined; active?: boolean };
 
 /** The inside of a small cell: which criterion it is, over its points. */
-export function ScoreCell({ caption, points, active }: Props) {
+export const ScoreCell = memo(function ScoreCell({ caption, points, active }: Props) {
   return (
     <>
       <Words
@@ -27,4 +28,4 @@ export function ScoreCell({ caption, points, active }: Props) {
       </Words>
     </>
   );
-}
+});

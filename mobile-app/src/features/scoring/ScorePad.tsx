@@ -10,10 +10,11 @@ import { Words } from '../../components/Words';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { CriteriaStrip } from './CriteriaStrip';
 import { PadHead } from './PadHead';
-import { PadKeys } from './PadKeys';
+import { PadKeys, type PadCommand } from './PadKeys';
 import { ScoreBox } from './ScoreBox';
 import { scoringStrings } from './strings';
 import { useScoreEntry, type EntryTarget } from './useScoreEntry';
+import { useSteadyHandler } from './useSteadyHandler';
 
 // With very large text, or on a phone held sideways, the pad scrolls within this much of the window.
 const MOST_OF_WINDOW = 0.62;
@@ -46,11 +47,16 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
     entry.type(String(max));
     onMove(spotAfter(spot, results, criteria));
   }
-  // It stays on the student, so that a double tap cannot score two.
-  function giveFullMarks() {
-    entry.giveFullMarks();
-    onMove(lastOfStudent);
-  }
+
+  const onDigit = useSteadyHandler(entry.addDigit);
+  const onChoose = useSteadyHandler((at: number) => onMove({ ...spot, at }));
+  const onCommand = useSteadyHandler((command: PadCommand) => {
+    if (command === 'next') next();
+    else if (command === 'absent' || command === 'cheated') entry.toggleMark(command);
+    else entry[command]();
+    // It stays on the student, so that a double tap cannot score two.
+    if (command === 'fullMarks') onMove(lastOfStudent);
+  });
 
   return (
     <>
@@ -70,7 +76,7 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
           assessment={assessment}
           score={result.score}
           at={spot.at}
-          onChoose={(at) => onMove({ ...spot, at })}
+          onChoose={onChoose}
         />
         <Column gap={2}>
           <Row gap={6}>
@@ -87,13 +93,7 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
           </Row>
           {!!entry.fault && <FieldFault text={entry.fault} />}
         </Column>
-        <PadKeys
-          entry={entry}
-          mark={mark}
-          last={following === null}
-          onFullMarks={giveFullMarks}
-          onNext={next}
-        />
+        <PadKeys mark={mark} last={following === null} onDigit={onDigit} onCommand={onCommand} />
       </ScrollView>
     </>
   );

@@ -1,4 +1,3 @@
-import { showDay } from '@divit/domain/dates/dayNames';
 import type { ScoreSpot } from '@divit/domain/scoring/entry';
 import { placeInYear } from '@divit/domain/scoring/naming';
 import { progressOf, resultsOf, type PupilResult } from '@divit/domain/scoring/results';
@@ -80,7 +79,7 @@ function Scoring({ assessment, schoolClass }: ClassAssessment) {
   return (
     <Screen
       title={schoolClass.name}
-      subtitle={`${assessment.title} · ${showDay(assessment.date)}`}
+      subtitle={assessment.title}
       scroll={false}
       actions={<ScoringMenu assessment={assessment} pupil={result?.pupil} />}
       footer={

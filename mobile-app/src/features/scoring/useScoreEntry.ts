@@ -77,7 +77,7 @@ export function useScoreEntry({
     type,
     addDigit: (digit: string) => type((typing?.text ?? '') + digit),
     backspace: () => type(typing?.text.slice(0, -1) ?? ''),
-    giveFullMarks: () => void replaceAll(fullMarks(criteria), 'fullMarksGiven'),
+    fullMarks: () => void replaceAll(fullMarks(criteria), 'fullMarksGiven'),
     clear: () => void replaceAll(backTo(undefined, criteria), 'cleared'),
     toggleMark(mark: ScoreMark) {
       setTyping(null);
