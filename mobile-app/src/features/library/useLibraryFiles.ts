@@ -40,7 +40,7 @@ export function LibraryKeeper() {
 
 export function useLibraryFiles({ category, q }: LibraryFilter) {
   const online = useOnline();
-  const kept = useQuery(keptList(useDesk().server));
+  const kept = useQuery({ ...keptList(useDesk().server), refetchOnMount: 'always' });
   const search = useMemo(() => kept.data && searchOver(kept.data.files), [kept.data]);
   const onPhone = useMemo(() => search?.({ category, q }), [search, category, q]);
 

@@ -1,7 +1,5 @@
-import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { defineStrings } from '@divit/domain/i18n/strings';
-import type { Block } from '@divit/domain/papers/paper';
-import { gradeName, orDots, sheetHead, signedName } from '@divit/domain/papers/parts';
+import { teacherFile } from '@divit/domain/papers/forms/school/teacherFile';
 import {
   asSubjectTeacher,
   columnsOf,
@@ -11,6 +9,7 @@ import {
   ROW_NUMBER,
   tableToFill,
 } from '../formParts';
+import { standInSource } from '../standIns';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.fileCover', {
@@ -19,7 +18,6 @@ const strings = defineStrings('starter.fileCover', {
     description:
       'A cover with your school, year, name and subjects, then a list of what the file holds.',
     tags: 'teacher’s file|cover|inspection',
-    cover: 'TEACHER’S FILE',
     contents: 'Papers in the File',
     columns: 'NO.|PAPER|FILED|NOTES',
   },
@@ -28,48 +26,26 @@ const strings = defineStrings('starter.fileCover', {
     description:
       'Okul, yıl, ad ve derslerinizle kapak; ardından dosyada bulunacak belgelerin listesi.',
     tags: 'öğretmen dosyası|kapak|denetim',
-    cover: 'ÖĞRETMEN DOSYASI',
     contents: 'Dosyada Bulunan Belgeler',
     columns: 'S.NO|BELGE|VAR|AÇIKLAMA',
   },
 });
 
 export const fileCover = starterForm(strings, (source, t) => {
-  const { profile, language, content } = source;
-  const centred = (text: string, size: 'large' | 'cover'): Block => ({
-    type: 'text',
-    align: 'center',
-    bold: size === 'cover',
-    size,
-    text,
-  });
-  const courses = profile.subjects.map(
-    ({ subject, grade }) => `${subject} (${gradeName(grade, language)})`,
+  const emptyFile = teacherFile.build(
+    standInSource(source),
+    teacherFile.params.parse({ parts: [] }),
   );
-  const papers = [...content['inspection-items']]
+  const papers = [...source.content['inspection-items']]
     .sort((a, b) => a.position - b.position)
     .map(({ label }, index) => [String(index + 1), label]);
+  const columns = columnsOf(t('columns'), [ROW_NUMBER, 3, narrow(44), 2]);
   return [
-    {
-      orientation: 'portrait',
-      ...sheetHead(source, schoolYearOf(source.today)),
-      blocks: [
-        { type: 'space', height: 170 },
-        centred(t('cover'), 'cover'),
-        { type: 'space', height: 90 },
-        centred(signedName(profile.displayName, language), 'large'),
-        centred(orDots(courses.join(', ')), 'large'),
-      ],
-    },
+    ...emptyFile.sheets.slice(0, 1),
     {
       orientation: 'portrait',
       ...headed(source, t('contents')),
-      blocks: [
-        tableToFill(
-          columnsOf(t('columns'), [ROW_NUMBER, 3, narrow(44), 2]),
-          papers.length > 0 ? papers : numberedRows(20),
-        ),
-      ],
+      blocks: [tableToFill(columns, papers.length > 0 ? papers : numberedRows(20))],
       signatures: { signers: [asSubjectTeacher(source)] },
     },
   ];

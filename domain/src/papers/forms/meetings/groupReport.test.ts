@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { classWith, put } from '../../../../../test/support/edits';
+import { paperSource } from '../../../../../test/support/paperSource';
+import { MEETING_KINDS } from '../../../content/templates';
+import { lastingWording, withEntry, withEntryAt } from '../../../meetings/agenda';
+import { subjectGroupsOf } from '../../../meetings/circles';
+import { draftEdit, meetingDetailsSchema } from '../../../meetings/draftEdits';
+import { meetingOf } from '../../../meetings/meeting';
+import { groupReport } from './groupReport';
+
+const FIRST = { meetingType: 'subjectGroup', term: 'first' };
+const SECOND = { ...FIRST, term: 'second' };
+const PRIMARY = { subjects: ['Türkçe', 'Matematik'].map((subject) => ({ subject, grade: 1 })) };
+
+const minutes = (source, choice = FIRST) => groupReport.build(source, choice).sheets[0];
+const listsOf = (sheet) =>
+  sheet.blocks.filter(({ type }) => type === 'list').map(({ items }) => items);
+const factsOf = (sheet) =>
+  Object.fromEntries(sheet.blocks[0].facts.map(({ label, value }) => [label, value]));
+
+test.each([
+  ['tr', 'Açılış ve yoklama', 'Dilek, temenniler ve kapanış'],
+  ['en', 'Opening and roll call', 'Wishes and closing'],
+])(
+  'all nine samples differ, discuss every item and leave no placeholder (%s)',
+  (language, opening, closing) => {
+    const source = paperSource({ language });
+    const agendas = MEETING_KINDS.map((kind) => {
+      const sheet = minutes(source, kind);
+      const [agenda, decisions] = listsOf(sheet);
+      expect([agenda[0], agenda.at(-1)]).toEqual([opening, closing]);
+      expect(
+        sheet.blocks.filter(({ type, text }) => type === 'text' && text.length > 80),
+      ).toHaveLength(agenda.length);
+      expect(decisions.length).toBeGreaterThanOrEqual(agenda.length - 2);
+      expect(JSON.stringify(sheet)).not.toContain('{{');
+      return agenda.join();
+    });
+    expect(new Set(agendas).size).toBe(9);
+  },
+);
+
+test('her colleagues attend and sign, once each, and the principal approves', () => {
+  const sheet = minutes(paperSource({ profile: { colleagues: ['Can Deneme', 'Işıl Kurgu'] } }));
+  expect(sheet.title).toEqual([
+    '2025-2026 EĞİTİM-ÖĞRETİM YILI',
+    'MATEMATİK SENE BAŞI ZÜMRE ÖĞRETMENLER KURULU TOPLANTI TUTANAĞI',
+  ]);
+  expect(factsOf(sheet)['Toplantıya Katılanlar']).toBe('Işıl Kurgu, Can Deneme');
+  expect(sheet.signatures).toMatchObject({
+    signers: [
+      { name: 'Işıl KURGU', role: 'Zümre Başkanı' },
+      { name: 'Can DENEME', role: 'Üye' },
+    ],
+    approval: { verdict: 'UYGUNDUR', name: 'İlker ŞABLON' },
+  });
+});
+
+test('when a colleague chairs, she signs as a member', () => {
+  const edits = [
+    put('meeting-drafts', { ...FIRST, chair: 'Can Deneme', attendees: ['Can Deneme'] }),
+  ];
+  expect(minutes(paperSource({ edits })).signatures.signers).toEqual([
+    { name: 'Can DENEME', role: 'Zümre Başkanı' },
+    { name: 'Işıl KURGU', role: 'Üye' },
+  ]);
+});
+
+test('a primary school meets by grade, but its English teachers by subject', () => {
+  const source = paperSource({
+    profile: { subjects: [...PRIMARY.subjects, { subject: 'İngilizce', grade: 3 }] },
+  });
+  expect(subjectGroupsOf(source).map(({ name }) => name)).toEqual(['1. Sınıflar', 'İngilizce']);
+  expect(minutes(source).title[1]).toMatch(/^1\. SINIFLAR SENE BAŞI/);
+});
+
+test.each(['tr', 'en'])('no primary meeting speaks of exams (%s)', (language) => {
+  const source = paperSource({ language, profile: PRIMARY });
+  for (const kind of MEETING_KINDS)
+    expect(JSON.stringify(minutes(source, kind))).not.toMatch(/sınav|\bexams?\b/i);
+});
+
+test('items that she adds, moves and drops print in her order, with their decisions', () => {
+  const source = paperSource();
+  const [opening, second, ...rest] = meetingOf(source, FIRST).agenda.map(({ entry }) => entry);
+  const own = {
+    id: randomUUID(),
+    wording: {
+      title: 'Pi Günü',
+      text: 'Görüşüldü.',
+      decision: 'Sergi açılacak.\n\nPano yapılacak.',
+    },
+  };
+  const added = withEntry([opening, second, rest.at(-1)], own);
+  expect(added[2]).toBe(own);
+  source.apply(put('meeting-drafts', { ...FIRST, agenda: withEntryAt(added, own, 1) }));
+
+  const [agenda, decisions] = listsOf(minutes(source));
+  expect(agenda).toEqual([
+    'Açılış ve yoklama',
+    'Pi Günü',
+    expect.stringContaining('önceki toplantı'),
+    'Dilek, temenniler ve kapanış',
+  ]);
+  expect(decisions).toEqual([
+    'Sergi açılacak.',
+    'Pano yapılacak.',
+    expect.stringContaining('Geçen yıldan'),
+  ]);
+});
+
+test('next year her draft is there, without last year’s date, year or principal', () => {
+  const source = paperSource();
+  const meeting = meetingOf(source, FIRST);
+  const typed = { title: 'Açılış', text: '2025-2026 yılını İlker Şablon açtı.', decision: '' };
+  const agenda = [{ id: randomUUID(), wording: lastingWording(typed, meeting.values) }];
+  source.apply(draftEdit(meeting, { date: '2025-09-03', place: 'Kütüphane', agenda }));
+  expect(factsOf(minutes(source))['Toplantı Tarihi']).toBe('03.09.2025');
+
+  const later = minutes({
+    ...source,
+    today: '2026-09-02',
+    profile: { ...source.profile, principalName: 'Yeni Müdür' },
+  });
+  expect(factsOf(later)).toMatchObject({
+    'Toplantı Yeri': 'Kütüphane',
+    'Toplantı Tarihi': '..... / ..... / ..........',
+  });
+  expect(JSON.stringify(later)).toContain('2026-2027 yılını Yeni Müdür açtı.');
+});
+
+test('next term starts from this term’s room and people, and keeps them once edited', () => {
+  const edits = [
+    put('meeting-drafts', {
+      ...FIRST,
+      date: '2025-09-03',
+      place: 'Kütüphane',
+      attendees: ['Can Deneme'],
+    }),
+  ];
+  const source = paperSource({ edits });
+  source.apply(draftEdit(meetingOf(source, SECOND), { time: '14.30' }));
+  expect(meetingOf(source, SECOND).draft).toMatchObject({
+    date: null,
+    time: '14.30',
+    place: 'Kütüphane',
+    attendees: ['Can Deneme'],
+  });
+  expect(draftEdit(meetingOf(source, SECOND), { place: '' }).data).toEqual({
+    ...SECOND,
+    place: '',
+  });
+});
+
+test('minutes prepared in August for September carry the coming year', () => {
+  const edits = [put('meeting-drafts', { ...FIRST, date: '2026-09-02' })];
+  expect(minutes(paperSource({ edits, today: '2026-08-28' })).title[0]).toContain('2026-2027');
+});
+
+test('a date from a past year and an impossible time are turned down', () => {
+  const source = paperSource();
+  const schema = meetingDetailsSchema(meetingOf(source, FIRST), source.today);
+  const accepted = [
+    { date: '2025-06-01' },
+    { time: '25:00' },
+    { date: '2025-09-01', time: '9.05' },
+  ].map((details) => schema.safeParse(details).success);
+  expect(accepted).toEqual([false, false, true]);
+});
+
+test('a parents’ meeting carries its class’s own year and lists the students to sign for', () => {
+  const { classId, edits } = classWith(['Ali Kurgu', 'Ece Örnek'], { academicYear: '2024-2025' });
+  const { sheets } = groupReport.build(paperSource({ edits }), {
+    meetingType: 'parents',
+    term: 'second',
+    classId,
+  });
+  expect(sheets[0].title).toEqual([
+    '2024-2025 EĞİTİM-ÖĞRETİM YILI',
+    '7/A SINIFI 2. DÖNEM VELİ TOPLANTISI TUTANAĞI',
+  ]);
+  expect(sheets[1].blocks[0].rows.map((row) => row[2])).toEqual(['Ali Kurgu', 'Ece Örnek']);
+});
