@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { placeholderValues } from '@divit/domain/content/placeholders';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
@@ -61,7 +62,13 @@ test('a file that is not a Word document is refused', () => {
 });
 
 test('a Word file cannot unpack past the limit, whatever size it claims', () => {
-  const bytes = wordFile({ document: [['a'.repeat(1_000_000)]] });
+  const bytes = wordFile({ document: [[randomBytes(100_000).toString('hex')]] });
   expect(() => unpackDocx(claimingSize(bytes, MAX_UNPACKED_DOCX_BYTES + 1))).toThrow(refusal(413));
   expect(unpackDocx(claimingSize(bytes, 100))['word/document.xml'].length).toBeLessThanOrEqual(100);
+});
+
+test('a Word file may hold 5,000 placeholders and no more', () => {
+  const holding = (count) => wordFile({ document: [['{{today}}'.repeat(count)]] });
+  expect(docxHasPlaceholders(holding(5000))).toBe(true);
+  expect(() => docxHasPlaceholders(holding(5001))).toThrow(refusal(400));
 });

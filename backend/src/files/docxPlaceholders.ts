@@ -4,6 +4,7 @@ import {
   placeholderFault,
   type PlaceholderValues,
 } from '@divit/domain/content/placeholders';
+import { defineStrings } from '@divit/domain/i18n/strings';
 import { badField } from '@divit/domain/validation/refusal';
 import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
 import { unpackDocx } from './docxParts';
@@ -11,6 +12,14 @@ import { unpackDocx } from './docxParts';
 const PART_WITH_TEXT = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
 const PARAGRAPH_EDGE = /(?=<w:p[ >]|<\/w:p>)/;
 const RUN_TEXT = /<w:t(?: [^<>]*)?>([^<]*)<\/w:t>/g;
+
+/** Bounds how much a file can grow when it is filled. */
+const MAX_PLACEHOLDERS = 5000;
+
+const strings = defineStrings('docxPlaceholders', {
+  en: { tooMany: 'A Word file can hold at most {{limit}} placeholders.' },
+  tr: { tooMany: 'Bir Word belgesinde en fazla {{limit}} yer tutucu olabilir.' },
+});
 
 const asXmlText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
@@ -28,19 +37,20 @@ const paragraphsByPart = (parts: Unzipped) =>
  */
 function fillParagraph(paragraph: string, values: PlaceholderValues): string {
   const text = textOf(paragraph);
-  const found = [...text.matchAll(PLACEHOLDER)];
-  if (found.length === 0) return paragraph;
+  const found = text.matchAll(PLACEHOLDER);
+  let next = found.next().value;
+  if (!next) return paragraph;
 
-  const letters = text.split('');
-  for (const { 0: placeholder, index } of found) {
-    letters.fill('', index, index + placeholder.length);
-    letters[index] = asXmlText(fillPlaceholders(placeholder, values));
-  }
-
-  let end = 0;
+  let [copied, runEnd] = [0, 0];
   return paragraph.replace(RUN_TEXT, (_, run: string) => {
-    end += run.length;
-    return `<w:t xml:space="preserve">${letters.slice(end - run.length, end).join('')}</w:t>`;
+    let filled = '';
+    for (runEnd += run.length; next && next.index < runEnd; next = found.next().value) {
+      filled += text.slice(copied, next.index) + asXmlText(fillPlaceholders(next[0], values));
+      copied = next.index + next[0].length;
+    }
+    filled += text.slice(copied, runEnd);
+    copied = Math.max(copied, runEnd);
+    return `<w:t xml:space="preserve">${filled}</w:t>`;
   });
 }
 
@@ -50,6 +60,8 @@ export function docxHasPlaceholders(bytes: Uint8Array): boolean {
     paragraphs.map(textOf),
   );
   const placeholders = texts.flatMap((text) => text.match(PLACEHOLDER) ?? []);
+  if (placeholders.length > MAX_PLACEHOLDERS)
+    throw badField('file', strings.phrase('tooMany', { limit: MAX_PLACEHOLDERS }));
   const fault = placeholderFault(placeholders.join(''));
   if (fault) throw badField('file', fault);
   return placeholders.length > 0;

@@ -47,7 +47,7 @@ export function FileLabelsDialog({ labels, children, ...dialog }: Props) {
           name={name}
           label={inLanguage('tr', { label: t(name) })}
           hint={name === 'tags' ? t('tagsHint') : undefined}
-          lines={name === 'description' ? 2 : undefined}
+          lines={name === 'description' ? 3 : undefined}
         />
       ))}
       {TEXTS.map((name) => (
@@ -57,7 +57,7 @@ export function FileLabelsDialog({ labels, children, ...dialog }: Props) {
           name={`${name}En`}
           label={inLanguage('en', { label: t(name) })}
           placeholder={t('englishHint')}
-          lines={name === 'description' ? 2 : undefined}
+          lines={name === 'description' ? 3 : undefined}
         />
       ))}
       {children}

@@ -6,7 +6,7 @@ import { groupInto } from '@divit/domain/lists';
 import { DOTTED_LINE } from '@divit/domain/papers/parts';
 import { entriesWithin } from '@divit/domain/plans/weekWords';
 import { clubSignatures } from '../clubSignatures';
-import { columnsOf, headed, heading, monthTitle, narrow, rowLabel } from '../formParts';
+import { columnsOf, headed, monthTitle, narrow, rowLabel } from '../formParts';
 import { starterForm } from '../starterForm';
 import { clubWork } from './clubWork';
 

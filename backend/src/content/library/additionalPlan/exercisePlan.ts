@@ -12,7 +12,6 @@ import {
   columnsOf,
   factsToFill,
   headed,
-  heading,
   itemsOf,
   monthTitle,
   numberedRows,

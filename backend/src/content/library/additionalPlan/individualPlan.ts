@@ -7,7 +7,6 @@ import {
   factsToFill,
   footnote,
   headed,
-  heading,
   inRole,
   itemsOf,
   tableToFill,

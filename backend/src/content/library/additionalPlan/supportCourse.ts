@@ -8,7 +8,6 @@ import {
   factsToFill,
   footnote,
   headed,
-  heading,
   inRole,
   monthTitle,
   narrow,

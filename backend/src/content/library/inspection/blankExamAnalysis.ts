@@ -8,7 +8,6 @@ import {
   asSubjectTeacher,
   factsToFill,
   headed,
-  heading,
   numberedRows,
   SHORT_DOTS,
   tableToFill,

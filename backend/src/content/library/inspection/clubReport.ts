@@ -6,7 +6,6 @@ import {
   columnsOf,
   factsToFill,
   headed,
-  heading,
   numberedRows,
   ROW_NUMBER,
   tableToFill,
