@@ -126,13 +126,13 @@ test('an administrator’s holiday, new year and checklist item reach a teacher�
     await admin.tap(/^Inspection checklist/);
     await admin.tap('Move up: Subject group minutes');
     await expect(admin.text('2. Annual plans')).toBeVisible();
-    await admin.tap('Edit Subject group minutes');
+    await admin.tap(/^1. Subject group minutes/);
     await admin.fill('Item (Turkish)', 'İmzalı zümre tutanakları');
     await admin.tap('Save');
 
     await expect(teacher.byRole('radio', '4 Mart, Bugün, Kar tatili')).toBeVisible();
     await teacher.tap('Diğer', 'tab');
-    await teacher.tap(/^Denetim hazırlığı/);
+    await teacher.tap(/^Denetime hazırlık/);
     await expect(teacher.page.getByRole('checkbox').first()).toHaveAccessibleName(
       'İmzalı zümre tutanakları',
     );

@@ -10,7 +10,9 @@ export type YearlyEntry = Omit<Starters<'calendar'>[string], 'date' | 'endDate'>
 };
 
 const SEPTEMBER = 9;
-const [MONDAY, THURSDAY, SUNDAY] = [1, 4, 7];
+export const MONDAY = 1;
+const THURSDAY = 4;
+const SUNDAY = 7;
 
 function dayIn(dates: YearDates, month: number, day: number): Day {
   const year = firstYearOf(yearOfDates(dates)) + (month < SEPTEMBER ? 1 : 0);

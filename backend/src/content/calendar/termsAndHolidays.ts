@@ -1,7 +1,8 @@
 import type { YearDates } from '@divit/domain/calendar/yearDates';
 import { mondayOf, shiftDay, weekdayOf, type Day, type DaySpan } from '@divit/domain/dates/days';
+import { FRIDAY } from '@divit/domain/dates/schoolWeeks';
 import type { Bilingual } from '@divit/domain/i18n/language';
-import { on, type DateRule, type YearlyEntry } from './dateRules';
+import { MONDAY, on, type DateRule, type YearlyEntry } from './dateRules';
 
 const term = (title: Bilingual, when: DateRule): YearlyEntry => ({ kind: 'term', title, when });
 const holiday = (title: Bilingual, when: DateRule): YearlyEntry => ({
@@ -19,8 +20,8 @@ const breakFrom = (day: Day | null) => around(day && mondayOf(shiftDay(day, 2)),
 
 /** The weekdays between the terms. */
 function betweenTerms({ firstTermEnd, secondTermStart }: YearDates): DaySpan | null {
-  const from = shiftDay(firstTermEnd, weekdayOf(firstTermEnd) === 5 ? 3 : 1);
-  const to = shiftDay(secondTermStart, weekdayOf(secondTermStart) === 1 ? -3 : -1);
+  const from = shiftDay(firstTermEnd, weekdayOf(firstTermEnd) === FRIDAY ? 3 : 1);
+  const to = shiftDay(secondTermStart, weekdayOf(secondTermStart) === MONDAY ? -3 : -1);
   return from <= to ? { from, to } : null;
 }
 

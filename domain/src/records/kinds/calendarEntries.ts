@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dayField, endsAfterStart, idField, nameField } from '../../validation/fields';
 import type { KindDefinition, Stamped } from '../definition';
 
-export const PERSONAL_ENTRY_KINDS = ['personal', 'exam', 'meeting', 'holiday', 'term'] as const;
+const PERSONAL_ENTRY_KINDS = ['personal', 'exam', 'meeting', 'holiday', 'term'] as const;
 
 export const calendarEntryFields = z
   .object({

@@ -49,7 +49,7 @@ export function BreakBand() {
           <Glyph name="sun" ink="gold" size={32} />
         ) : (
           <View style={styles.count}>
-            <Words type="title" ink="gold">
+            <Words type="title" ink="onNavy">
               {countdown.days}
             </Words>
             <Words type="caption" ink="onNavyMuted">

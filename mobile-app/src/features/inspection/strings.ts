@@ -19,9 +19,9 @@ export const inspectionStrings = defineStrings('inspection', {
     makeFile: 'Make the teacher’s file',
   },
   tr: {
-    title: 'Denetim hazırlığı',
+    title: 'Denetime hazırlık',
     subtitle: '{{year}} yılı için denetimde genellikle istenenler.',
-    readiness: 'Denetime hazırlık',
+    readiness: 'Hazırlık durumu',
     done: 'Hazır',
     left: 'Kalan',
     notApplicable: 'Gerekmiyor',

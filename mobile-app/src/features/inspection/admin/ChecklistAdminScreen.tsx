@@ -44,7 +44,7 @@ export function ChecklistAdminScreen() {
     return (
       <Card style={styles.row}>
         <Tappable
-          label={t('editNamed', named)}
+          accessibilityHint={t('edit')}
           onPress={() => setOpened({ item, isNew: false })}
           style={styles.words}
         >
