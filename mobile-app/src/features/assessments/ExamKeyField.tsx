@@ -9,7 +9,7 @@ import { Stepper } from '../../components/fields/Stepper';
 import { SectionHead } from '../../components/SectionHead';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
-import { ExamQuestionCard } from './ExamQuestionCard';
+import { KeyEntryFields } from './KeyEntryFields';
 import { OutcomePicker } from './OutcomePicker';
 import { assessmentStrings } from './strings';
 import type { DraftFormProps } from './types';
@@ -52,7 +52,7 @@ export function ExamKeyField({ form, course, pointsFixed }: Props) {
         </Card>
       )}
       {fields.map(({ id }, index) => (
-        <ExamQuestionCard
+        <KeyEntryFields
           key={id}
           form={form}
           index={index}

@@ -9,7 +9,7 @@ import type { DraftFormProps } from './types';
 
 type Props = DraftFormProps & { index: number; pointsFixed: boolean; onPickOutcome: () => void };
 
-export function ExamQuestionCard({
+export function KeyEntryFields({
   form: { control, getValues },
   index,
   pointsFixed,
