@@ -82,3 +82,10 @@ test('a Word table carries absolute widths on the table, its columns and every c
   expect(timesIn(xml, '<w:tblHeader/>')).toBe(3);
   expect(xml).toMatch(/w:w="11900" w:h="16840".*w:w="16840" w:h="11900" w:orient="landscape"/);
 });
+
+test('a letter stays searchable in a PDF after an earlier one used it only under an accent', async () => {
+  const textOf = async (text) =>
+    (await paperPages(paperOf(sheetOf([{ type: 'text', text }]))))[0].text;
+  await textOf('Ŵ ŵ Ĵ ё');
+  expect(await textOf('W w J е')).toContain('W w J е');
+});

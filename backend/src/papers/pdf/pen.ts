@@ -1,21 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { sumOf } from '@divit/domain/lists';
 import type { CellStyle } from '@divit/domain/papers/layout/grid';
 import { leadingOf } from '@divit/domain/papers/layout/metrics';
-import { create as parseFont } from 'fontkit';
-
-function loadFont(name: string) {
-  const path = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-  // PDFKit takes a parsed font, though its published types do not say so yet.
-  return parseFont(readFileSync(path)) as unknown as Buffer;
-}
-
-// Parsed once for all documents.
-const FONTS = {
-  regular: loadFont('DejaVuSansCondensed'),
-  bold: loadFont('DejaVuSansCondensed-Bold'),
-};
+import { PDF_FONTS } from './fonts';
 
 /** How far the baseline lies below the middle of its line, in ems. */
 const BASELINE_DROP = 0.35;
@@ -44,7 +30,7 @@ function runsIn(line: string): Run[] {
 }
 
 export function penFor(pdf: PDFKit.PDFDocument): Pen {
-  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
+  for (const [name, font] of Object.entries(PDF_FONTS)) pdf.registerFont(name, font);
   const widthOf = (runs: Run[]) =>
     sumOf(runs.map(({ text, options }) => pdf.widthOfString(text, options)));
 

@@ -13,6 +13,8 @@ export function renderPdf(paper: Paper): Promise<Buffer> {
   const { sheets, footerOf } = layOutPaper(paper);
   const pdf = new PDFDocument({
     autoFirstPage: false,
+    // Otherwise each document first reads Helvetica's metrics.
+    font: '',
     lang: paper.language,
     info: { Title: paper.name, Creator: 'Divit' },
   });
