@@ -1,7 +1,7 @@
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { seatingPlan } from '@divit/domain/papers/forms/classroom/seatingPlan';
 import { factsToFill } from '../formParts';
-import { STAND_IN_ID, standInClass, standInSource } from '../standIns';
+import { BLANK_ID, blankClass, blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.blankSeatingPlan', {
@@ -20,9 +20,9 @@ const strings = defineStrings('starter.blankSeatingPlan', {
 });
 
 export const blankSeatingPlan = starterForm(strings, (source, t) => {
-  const classId = STAND_IN_ID;
-  const room = standInSource(source, [
-    standInClass(source),
+  const classId = BLANK_ID;
+  const room = blankSource(source, [
+    blankClass(source),
     { kind: 'seating-plans', op: 'put', data: { classId, blocks: 3, rows: 6 } },
   ]);
   return seatingPlan

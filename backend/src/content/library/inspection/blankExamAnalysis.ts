@@ -12,7 +12,7 @@ import {
   SHORT_DOTS,
   tableToFill,
 } from '../formParts';
-import { STAND_IN_ID, standInClass, standInSource, withoutFacts } from '../standIns';
+import { BLANK_ID, blankClass, blankSource, withoutFacts } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.blankExamAnalysis', {
@@ -36,14 +36,14 @@ const STUDENT_ROWS = 36;
 
 function forThePen(block: Block): Block {
   if (block.type === 'bars') return factsToFill(block.bars.map(({ label }) => label).join('|'), 2);
-  // The one dense table is the grid of students, of whom a stand-in class has none.
+  // The one dense table is the grid of students, of whom a blank class has none.
   if (block.type !== 'table' || !block.dense) return withoutFacts(block);
   const { rows } = tableToFill(block.columns, numberedRows(STUDENT_ROWS));
   return { ...block, rows: [...block.rows, ...rows] };
 }
 
 export const blankExamAnalysis = starterForm(strings, (source, t) => {
-  const [classId, assessmentId] = [STAND_IN_ID, STAND_IN_ID];
+  const [classId, assessmentId] = [BLANK_ID, BLANK_ID];
   const criteriaSnapshot = countFrom(1, 10).map((question) => ({
     label: String(question),
     maxScore: 10,
@@ -56,8 +56,8 @@ export const blankExamAnalysis = starterForm(strings, (source, t) => {
     date: source.today,
     criteriaSnapshot,
   };
-  const held = standInSource(source, [
-    standInClass(source),
+  const held = blankSource(source, [
+    blankClass(source),
     { kind: 'assessments', op: 'create', data: exam },
   ]);
 

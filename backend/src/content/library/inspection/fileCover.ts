@@ -9,7 +9,7 @@ import {
   ROW_NUMBER,
   tableToFill,
 } from '../formParts';
-import { standInSource } from '../standIns';
+import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.fileCover', {
@@ -32,10 +32,7 @@ const strings = defineStrings('starter.fileCover', {
 });
 
 export const fileCover = starterForm(strings, (source, t) => {
-  const emptyFile = teacherFile.build(
-    standInSource(source),
-    teacherFile.params.parse({ parts: [] }),
-  );
+  const emptyFile = teacherFile.build(blankSource(source), teacherFile.params.parse({ parts: [] }));
   const papers = [...source.content['inspection-items']]
     .sort((a, b) => a.position - b.position)
     .map(({ label }, index) => [String(index + 1), label]);

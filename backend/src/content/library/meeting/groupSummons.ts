@@ -14,7 +14,7 @@ import {
   ROW_NUMBER,
   tableToFill,
 } from '../formParts';
-import { standInSource } from '../standIns';
+import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.groupSummons', {
@@ -44,7 +44,7 @@ const strings = defineStrings('starter.groupSummons', {
 });
 
 export const groupSummons = starterForm(strings, (source, t) => {
-  const { circle, agenda, members } = meetingOf(standInSource(source), {
+  const { circle, agenda, members } = meetingOf(blankSource(source), {
     meetingType: 'subjectGroup',
     term: nearestMeetingTerm(source.today),
   });

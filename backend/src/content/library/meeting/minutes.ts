@@ -3,13 +3,13 @@ import { nearestMeetingTerm } from '@divit/domain/meetings/meeting';
 import { groupReport } from '@divit/domain/papers/forms/meetings/groupReport';
 import type { HeldSource } from '@divit/domain/papers/form';
 import type { MeetingKind } from '@divit/domain/records/kinds/meetingDrafts';
-import { standInSource } from '../standIns';
+import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 /** The sample minutes of a meeting. With no term named, those of the one nearest to today. */
 const minutesOf =
   (meetingType: MeetingKind['meetingType'], term?: MeetingKind['term']) => (source: HeldSource) =>
-    groupReport.build(standInSource(source), {
+    groupReport.build(blankSource(source), {
       meetingType,
       term: term ?? nearestMeetingTerm(source.today),
     }).sheets;

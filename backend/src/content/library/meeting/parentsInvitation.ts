@@ -2,7 +2,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 import { meetingOf, nearestMeetingTerm } from '@divit/domain/meetings/meeting';
 import { agendaList } from '@divit/domain/papers/forms/meetings/groupReport';
 import { asFormTeacher, factsToFill, headed, heading, paragraph } from '../formParts';
-import { standInSource } from '../standIns';
+import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.parentsInvitation', {
@@ -32,7 +32,7 @@ const strings = defineStrings('starter.parentsInvitation', {
 
 export const parentsInvitation = starterForm(strings, (source, t) => {
   const term = nearestMeetingTerm(source.today);
-  const { agenda } = meetingOf(standInSource(source), { meetingType: 'parents', term });
+  const { agenda } = meetingOf(blankSource(source), { meetingType: 'parents', term });
   const { name, role } = asFormTeacher(source);
   return {
     orientation: 'portrait',

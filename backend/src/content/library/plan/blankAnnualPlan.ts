@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 import { annualPlan } from '@divit/domain/papers/forms/plans/annualPlan';
 import { annualPlanStrings } from '@divit/domain/papers/forms/plans/annualStrings';
 import { anyLesson, footnote, headed } from '../formParts';
-import { standInCourse, standInSource, withoutFacts } from '../standIns';
+import { blankCourse, blankSource, withoutFacts } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.blankAnnualPlan', {
@@ -23,7 +23,7 @@ const strings = defineStrings('starter.blankAnnualPlan', {
 
 export const blankAnnualPlan = starterForm(strings, (source) => {
   const say = annualPlanStrings.in(source.language);
-  const { sheets } = annualPlan.build(standInSource(source), standInCourse(source));
+  const { sheets } = annualPlan.build(blankSource(source), blankCourse(source));
   return sheets.map((sheet) => ({
     ...sheet,
     ...headed(source, '', say('title', { course: anyLesson(source) })),

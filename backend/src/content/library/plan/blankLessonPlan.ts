@@ -3,7 +3,7 @@ import { lessonPlan } from '@divit/domain/papers/forms/plans/lessonPlan';
 import { lessonFormStrings } from '@divit/domain/papers/forms/plans/lessonStrings';
 import type { PaperRow } from '@divit/domain/papers/paper';
 import { anyLesson, headed, tableToFill } from '../formParts';
-import { standInCourse, standInSource, withoutFacts } from '../standIns';
+import { blankCourse, blankSource, withoutFacts } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.blankLessonPlan', {
@@ -24,7 +24,7 @@ const strings = defineStrings('starter.blankLessonPlan', {
 export const blankLessonPlan = starterForm(strings, (source) => {
   const title = lessonFormStrings.in(source.language)('title', { course: anyLesson(source) });
   const labelOnly = (row: PaperRow) => ('band' in row ? row : row.slice(0, 1));
-  const { sheets } = lessonPlan.build(standInSource(source), { ...standInCourse(source), week: 1 });
+  const { sheets } = lessonPlan.build(blankSource(source), { ...blankCourse(source), week: 1 });
   return sheets.map((sheet) => ({
     ...sheet,
     ...headed(source, '', title),

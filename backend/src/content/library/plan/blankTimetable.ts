@@ -1,7 +1,7 @@
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { timetable } from '@divit/domain/papers/forms/classroom/timetable';
 import { approved, asSubjectTeacher } from '../formParts';
-import { standInSource } from '../standIns';
+import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 
 const strings = defineStrings('starter.blankTimetable', {
@@ -18,7 +18,7 @@ const strings = defineStrings('starter.blankTimetable', {
 });
 
 export const blankTimetable = starterForm(strings, (source) =>
-  timetable.build(standInSource(source), { blank: true }).sheets.map((sheet) => ({
+  timetable.build(blankSource(source), { blank: true }).sheets.map((sheet) => ({
     ...sheet,
     signatures: approved(source, [asSubjectTeacher(source)]),
   })),

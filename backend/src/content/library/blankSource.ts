@@ -13,19 +13,19 @@ import { SHORT_DOTS, subjectOf } from './formParts';
 // A blank form is the app's own paper, built for a class or course that has no contents.
 // So the two never differ in layout.
 
-export const STAND_IN_ID = starterId('library', 'standIn');
+export const BLANK_ID = starterId('library', 'blank');
 
-export const standInCourse = (source: HeldSource): Course => ({
+export const blankCourse = (source: HeldSource): Course => ({
   subject: subjectOf(source) || SHORT_DOTS,
   grade: source.profile.subjects[0]?.grade ?? LAST_GRADE,
 });
 
 /** Her profile and the shared content, with only the records that `edits` make and a dotted outcome each week. */
-export function standInSource(source: HeldSource, edits: RecordEdit[] = []): PaperSource {
+export function blankSource(source: HeldSource, edits: RecordEdit[] = []): PaperSource {
   const { today, content } = source;
   const records = new RecordSet();
   let made = 0;
-  const newId = () => starterId('standIn', String(made++));
+  const newId = () => starterId('blank', String(made++));
   for (const edit of edits)
     applyEdit(records, edit, { today, now: new Date(today), content, newId });
 
@@ -47,13 +47,13 @@ export function standInSource(source: HeldSource, edits: RecordEdit[] = []): Pap
   return { ...source, records, sharedOutcomes };
 }
 
-export const standInClass = (source: HeldSource): RecordEdit => ({
+export const blankClass = (source: HeldSource): RecordEdit => ({
   kind: 'classes',
   op: 'create',
-  data: { ...standInCourse(source), id: STAND_IN_ID, name: SHORT_DOTS },
+  data: { ...blankCourse(source), id: BLANK_ID, name: SHORT_DOTS },
 });
 
-/** Rubs out what a stand-in put into a box of facts: all of it, or the fact with one label. */
+/** Rubs out what the blank records put into a box of facts: all of it, or the fact with one label. */
 export function withoutFacts(block: Block, only?: string): Block {
   if (block.type !== 'facts') return block;
   const facts = block.facts.map((fact) =>
