@@ -65,7 +65,8 @@ function coverOf(owner: PaperOwner, { year, classes, courses }: FileScope): Shee
 
 export const teacherFile = defineForm({
   params: fileChoiceSchema,
-  classes: ({ classIds, meetingClassId }) => classIds?.concat(meetingClassId ?? []) ?? 'all',
+  // Even when she picks some: the server builds a whole account's paper away from its event loop.
+  classes: () => 'all',
   courses(source, choice) {
     const hasPlans = choice.parts.includes('annualPlan') || choice.parts.includes('lessonPlan');
     const courses = hasPlans ? scopeOfFile(source, choice).courses : [];
