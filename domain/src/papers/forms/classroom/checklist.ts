@@ -74,7 +74,10 @@ function gridBlocks(source: PaperSource, roster: Pupil[], slots: Slot[], blank: 
   ];
   const rows = roster.map((pupil, index) => [
     ...rosterCells(pupil, index),
-    ...slots.map(({ item }) => ({ text: item && !blank ? SIGNS[markOf(records, item.id, pupil.id)] : '', bold: true })),
+    ...slots.map(({ item }) => ({
+      text: item && !blank ? SIGNS[markOf(records, item.id, pupil.id)] : '',
+      bold: true,
+    })),
     ...totalsOf([pupil]),
   ]);
   const totalRow = [

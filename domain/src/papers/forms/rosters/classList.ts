@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { countFrom } from '../../../lists';
 import { rosterOf } from '../../../records/kinds/students';
-import { capitals } from '../../../text/text';
 import { idField } from '../../../validation/fields';
 import { defineForm } from '../../form';
-import { classTitle, rosterCells, rosterColumns, sheetHead } from '../../parts';
+import { rosterCells, rosterColumns } from '../../parts';
+import { rosterPaper } from './rosterPaper';
 import { rosterPaperStrings } from './strings';
 
 /** For whatever she is collecting or ticking off that day. */
@@ -17,27 +17,18 @@ export const classList = defineForm({
     const t = rosterPaperStrings.in(language);
     const schoolClass = records.need('classes', classId);
     const roster = rosterOf(records, classId);
-    const title = `${classTitle(schoolClass, language)} ${capitals(t('classList'), language)}`;
-    return {
-      name: `${schoolClass.name} ${t('classList')}`,
-      language,
-      sheets: [
+    return rosterPaper(source, schoolClass, t('classList'), {
+      blocks: [
         {
-          orientation: 'portrait',
-          ...sheetHead(source, schoolClass.academicYear, title),
-          blocks: [
-            {
-              type: 'table',
-              columns: [...rosterColumns(language), ...SPARE_COLUMNS],
-              rows: roster.map((pupil, index) => [
-                ...rosterCells(pupil, index),
-                ...SPARE_COLUMNS.map(() => ''),
-              ]),
-            },
-            { type: 'text', text: t('count', { count: roster.length }), bold: true },
-          ],
+          type: 'table',
+          columns: [...rosterColumns(language), ...SPARE_COLUMNS],
+          rows: roster.map((pupil, index) => [
+            ...rosterCells(pupil, index),
+            ...SPARE_COLUMNS.map(() => ''),
+          ]),
         },
+        { type: 'text', text: t('count', { count: roster.length }), bold: true },
       ],
-    };
+    });
   },
 });

@@ -2,18 +2,11 @@ import { z } from 'zod';
 import { showDay } from '../../../dates/dayNames';
 import { rosterOf } from '../../../records/kinds/students';
 import { parentLabel } from '../../../rosters/rosterView';
-import { capitals } from '../../../text/text';
 import { idField } from '../../../validation/fields';
 import { dialledPhone } from '../../../validation/phone';
 import { defineForm } from '../../form';
-import {
-  classTitle,
-  DOTTED_DATE,
-  formTeacherSigner,
-  rosterCells,
-  rosterColumns,
-  sheetHead,
-} from '../../parts';
+import { DOTTED_DATE, formTeacherSigner, rosterCells, rosterColumns } from '../../parts';
+import { rosterPaper } from './rosterPaper';
 import { rosterPaperStrings } from './strings';
 
 /** Blank, it goes round at a parents' meeting to be filled in. */
@@ -24,36 +17,27 @@ export const parentPhones = defineForm({
     const t = rosterPaperStrings.in(language);
     const schoolClass = records.need('classes', classId);
     const roster = rosterOf(records, classId);
-    const title = `${classTitle(schoolClass, language)} ${capitals(t('parentPhones'), language)}`;
     const date = blank ? DOTTED_DATE : showDay(today);
-    return {
-      name: `${schoolClass.name} ${t('parentPhones')}`,
-      language,
-      sheets: [
+    return rosterPaper(source, schoolClass, t('parentPhones'), {
+      blocks: [
         {
-          orientation: 'portrait',
-          ...sheetHead(source, schoolClass.academicYear, title),
-          blocks: [
-            {
-              type: 'table',
-              columns: [
-                ...rosterColumns(language),
-                { heading: t('parent'), weight: 3.4 },
-                { heading: t('phone'), width: 100, align: 'center' },
-              ],
-              rows: roster.map((pupil, index) => [
-                ...rosterCells(pupil, index),
-                ...(blank ? ['', ''] : [parentLabel(pupil), dialledPhone(pupil.parentPhone)]),
-              ]),
-            },
-            {
-              type: 'text',
-              text: `${t('count', { count: roster.length })}\n${t('date', { date })}`,
-            },
+          type: 'table',
+          columns: [
+            ...rosterColumns(language),
+            { heading: t('parent'), weight: 3.4 },
+            { heading: t('phone'), width: 100, align: 'center' },
           ],
-          signatures: { signers: [formTeacherSigner(source, schoolClass.grade)] },
+          rows: roster.map((pupil, index) => [
+            ...rosterCells(pupil, index),
+            ...(blank ? ['', ''] : [parentLabel(pupil), dialledPhone(pupil.parentPhone)]),
+          ]),
+        },
+        {
+          type: 'text',
+          text: `${t('count', { count: roster.length })}\n${t('date', { date })}`,
         },
       ],
-    };
+      signatures: { signers: [formTeacherSigner(source, schoolClass.grade)] },
+    });
   },
 });
