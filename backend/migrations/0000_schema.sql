@@ -39,6 +39,7 @@ CREATE TABLE "users" (
 	"suspended" boolean NOT NULL,
 	"blocked" uuid[] NOT NULL,
 	"checkpoint" text,
+	"tally" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );

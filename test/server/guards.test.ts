@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { countFrom } from '@divit/domain/lists';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { callerAt, freshAddress } from '../support/caller';
 import { classWith } from '../support/edits';
 import { startTestServer } from '../support/server';
@@ -98,4 +99,24 @@ test('answers demand https, are never cached, and carry the id that the log has'
   expect(headers.get('strict-transport-security')).toContain('max-age=31536000');
   expect(headers.get('cache-control')).toBe('no-store');
   await expect.poll(() => server.logLines.join()).toContain(headers.get('x-request-id'));
+});
+
+test('a change takes the body and the verb of its route', async () => {
+  await teacher.save([
+    { kind: 'classes', op: 'create', data: { name: '8/B', grade: 8, subject: 'Müzik' } },
+    { kind: 'me', op: 'put', data: { province: 'Van' } },
+    { kind: 'me', op: 'update', data: { district: 'Erciş' } },
+  ]);
+  expect(await teacher.get('/classes')).toContainEqual(expect.objectContaining({ name: '8/B' }));
+  expect(await teacher.get('/me')).toMatchObject({ province: 'Van', district: 'Erciş' });
+});
+
+test('a socket takes its token and its language from the handshake’s headers', async () => {
+  const socket = io(server.url, {
+    forceNew: true,
+    extraHeaders: { authorization: `Bearer ${teacher.token}`, 'accept-language': 'en-GB,en;q=0.9' },
+  });
+  onTestFinished(() => void socket.close());
+  const { error } = await socket.emitWithAck('message:send', {});
+  expect(error).toMatchObject({ code: 'invalid', message: 'This is required.' });
 });

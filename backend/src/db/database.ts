@@ -2,8 +2,10 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config/startupError';
+import { isDeadlock } from './faults';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const DEADLOCK_TRIES = 3;
 
 /** The pool, or one transaction. Inside a transaction use only its own, or the pool can run dry. */
 export type Database<Client = pg.Pool | pg.PoolClient> = Omit<NodePgDatabase, 'transaction'> & {
@@ -23,6 +25,8 @@ export async function openDatabase(
     connectionString: url,
     max,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Compiling a query takes PostgreSQL far longer than running any of ours.
+    options: '-c jit=off',
   });
   // Without these a cut connection ends the process. Whoever was using it still gets the error.
   const noteLoss = (error: Error) => log.warn({ error }, 'database connection lost');
@@ -41,10 +45,12 @@ export async function openDatabase(
   return overClient(pool);
 }
 
-export async function inTransaction<Result>(
+type TransactionMode = 'write' | 'snapshot';
+
+async function tryTransaction<Result>(
   db: Database<pg.Pool>,
   work: (tx: Transaction) => Promise<Result>,
-  mode: 'write' | 'snapshot' = 'write',
+  mode: TransactionMode,
 ): Promise<Result> {
   const client = await db.$client.connect();
   let broken = false;
@@ -60,6 +66,21 @@ export async function inTransaction<Result>(
     throw error;
   } finally {
     client.release(broken);
+  }
+}
+
+/** The loser of a deadlock is run again, so `work` must change nothing outside the database. */
+export async function inTransaction<Result>(
+  db: Database<pg.Pool>,
+  work: (tx: Transaction) => Promise<Result>,
+  mode: TransactionMode = 'write',
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await tryTransaction(db, work, mode);
+    } catch (error) {
+      if (tries === DEADLOCK_TRIES || !isDeadlock(error)) throw error;
+    }
   }
 }
 

@@ -1,7 +1,10 @@
 import { keyFieldsOf, RECORD_KINDS, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
+import type { PackedBucket } from '@divit/domain/sync/buckets';
+import { packColumns, type PackedRows } from '@divit/domain/sync/packing';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import pg from 'pg';
 import type { Database } from './database';
 import { recordTables } from './recordTables';
 
@@ -30,6 +33,10 @@ function describe(kind: RecordKind) {
     table,
     fields,
     selectOwn: `select ${each(fields, (field) => `${read(field)} as "${field}"`)} from ${table} where owner_id = $1`,
+    asColumns: `json_build_object(${each(
+      fields.filter((field) => field !== 'bucket'),
+      (field) => `'${field}', json_agg(${read(field)})`,
+    )})`,
     given: (some: readonly string[]) =>
       `json_to_recordset($2) as given(${each(some, (field) => `"${field}" ${columns[field]?.getSQLType()}`)})`,
   };
@@ -40,29 +47,32 @@ const sqlOf = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, describe(kind
   ReturnType<typeof describe>
 >;
 
-const SELECT_BUCKETS = `select ${RECORD_KINDS.map(
-  (kind) =>
-    `(select coalesce(json_agg(found), '[]') from (${sqlOf[kind].selectOwn} and bucket = any($2)) found) as "${kind}"`,
-).join(', ')}`;
+const SELECT_BUCKETS = `select wanted, found.* from json_array_elements_text($2) wanted,
+  lateral (${RECORD_KINDS.map(
+    (kind) => `select '${kind}', ${sqlOf[kind].asColumns} from ${sqlOf[kind].table}
+      where owner_id = $1 and bucket = wanted having count(*) > 0`,
+  ).join(' union all ')}) found`;
 
-export async function selectBuckets(db: Database, ownerId: string, names: readonly string[]) {
+// Each answer row is packed as it arrives, so a whole account is never in memory row by row.
+const packingTypes = new pg.TypeOverrides();
+packingTypes.setTypeParser(pg.types.builtins.JSON, (json: string) => packColumns(JSON.parse(json)));
+
+export async function selectBuckets(
+  db: Database,
+  ownerId: string,
+  names: readonly string[],
+): Promise<Record<string, PackedBucket>> {
   if (names.length === 0) return {};
-  const { rows } = await db.$client.query<Partial<Record<RecordKind, StoredRow[]>>>({
+  const { rows } = await db.$client.query<[string, RecordKind, PackedRows]>({
     name: 'select buckets',
     text: SELECT_BUCKETS,
-    values: [ownerId, names],
+    values: [ownerId, JSON.stringify(names)],
+    rowMode: 'array',
+    types: packingTypes,
   });
-  return rows[0] ?? {};
-}
-
-/** As `selectBuckets`, with each kind's rows left as JSON text for a worker thread to parse. */
-export async function selectBucketsAsJson(db: Database, ownerId: string, names: readonly string[]) {
-  const { rows } = await db.$client.query<Partial<Record<RecordKind, string>>>({
-    text: SELECT_BUCKETS,
-    values: [ownerId, names],
-    types: { getTypeParser: () => String },
-  });
-  return rows[0] ?? {};
+  const buckets = Object.fromEntries(names.map((name): [string, PackedBucket] => [name, {}]));
+  for (const [name, kind, packed] of rows) buckets[name] = { ...buckets[name], [kind]: packed };
+  return buckets;
 }
 
 export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind) {

@@ -1,15 +1,21 @@
 import type { Profile } from '@divit/domain/account/profile';
 import { fileNamer } from '@divit/domain/library/fileNames';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
-import { RecordSet } from '@divit/domain/records/recordSet';
-import type { RowsByKind } from '@divit/domain/sync/buckets';
+import type { RecordReader } from '@divit/domain/records/recordSet';
+import { recordsIn, type PackedBucket } from '@divit/domain/sync/buckets';
 import { utils, writeXLSX } from '@e965/xlsx';
-import { strToU8, zipSync, type Zippable } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 import { classSheets } from './classSheets';
 
 const COLUMN_WIDTHS = [11, 28, ...Array<number>(30).fill(16)].map((wch) => ({ wch }));
 
-export type AccountContents = { exportedAt: string; profile: Profile; records: RowsByKind };
+const ROWS_PER_PIECE = 2000;
+
+type AccountContents = {
+  exportedAt: string;
+  profile: Profile;
+  buckets: Record<string, PackedBucket>;
+};
 
 function workbookOf(sheets: ReturnType<typeof classSheets>): Uint8Array {
   const book = utils.book_new();
@@ -24,17 +30,41 @@ function workbookOf(sheets: ReturnType<typeof classSheets>): Uint8Array {
   return writeXLSX(book, { type: 'buffer', bookSST: true });
 }
 
-/** One ZIP: everything as JSON, and a workbook for each class. */
-export function zipAccount(contents: AccountContents): Uint8Array {
-  const records = new RecordSet();
-  for (const kind of RECORD_KINDS) records.load(kind, contents.records[kind] ?? []);
-
-  const files: Zippable = { 'divit.json': strToU8(JSON.stringify(contents)) };
-  const nameFile = fileNamer();
-  for (const { id, academicYear, name, subject } of records.all('classes')) {
-    files[nameFile(`${academicYear} ${name} ${subject}`, 'xlsx')] = workbookOf(
-      classSheets(records, id, contents.profile.language),
-    );
+/** `{...rest, records}` as JSON, a piece at a time: many years in one string would fill the thread's memory. */
+function* jsonPieces(rest: object, records: RecordReader) {
+  yield `${JSON.stringify(rest).slice(0, -1)},"records":{`;
+  for (const [at, kind] of RECORD_KINDS.entries()) {
+    const rows = records.all(kind);
+    yield `${at > 0 ? ',' : ''}"${kind}":[`;
+    for (let start = 0; start < rows.length; start += ROWS_PER_PIECE) {
+      const listed = JSON.stringify(rows.slice(start, start + ROWS_PER_PIECE));
+      yield `${start > 0 ? ',' : ''}${listed.slice(1, -1)}`;
+    }
+    yield ']';
   }
-  return zipSync(files, { level: 1 });
+  yield '}}';
+}
+
+/** One ZIP: everything as JSON, and a workbook for each class. */
+export function zipAccount({ buckets, ...rest }: AccountContents): Uint8Array {
+  const [records, nameFile] = [recordsIn(buckets), fileNamer()];
+  const zipped: Uint8Array[] = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    zipped.push(bytes);
+  });
+  function addFile(name: string, pieces: Iterable<string | Uint8Array>) {
+    const file = new ZipDeflate(name, { level: 1 });
+    zip.add(file);
+    for (const piece of pieces) file.push(Buffer.from(piece));
+    file.push(new Uint8Array(), true);
+  }
+
+  addFile('divit.json', jsonPieces(rest, records));
+  for (const { id, academicYear, name, subject } of records.all('classes')) {
+    const sheets = classSheets(records, id, rest.profile.language);
+    addFile(nameFile(`${academicYear} ${name} ${subject}`, 'xlsx'), [workbookOf(sheets)]);
+  }
+  zip.end();
+  return Buffer.concat(zipped);
 }

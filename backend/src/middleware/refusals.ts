@@ -1,26 +1,10 @@
 import { missingRecord, Refusal } from '@divit/domain/validation/refusal';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isDatabaseOutage } from '../db/faults';
 import { languageOf } from './language';
 import { REQUEST_ID_HEADER } from './requestLog';
 import { httpStrings as strings } from './strings';
-
-// The system's codes for a lost connection, then PostgreSQL's: connection, shutdown, too many.
-const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)/;
-// The driver gives its own such errors no code.
-const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
-
-function isDatabaseOutage(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  const { code = '', syscall, message, cause } = error as NodeJS.ErrnoException;
-  return (
-    syscall === 'connect' ||
-    OUTAGE_CODE.test(code) ||
-    OUTAGE_MESSAGE.test(message) ||
-    isDatabaseOutage(cause)
-  );
-}
 
 /** What a caller is told of an error. One that no rule raised is logged and stays on the server. */
 export function refusalFor(error: unknown, log: Logger): Refusal {

@@ -1,10 +1,9 @@
 import type { Outcome } from '@divit/domain/outcomes/outcome';
 import { buildPaper, coursesOfOrder, orderOfRequest } from '@divit/domain/papers/catalogue';
 import type { HeldSource } from '@divit/domain/papers/form';
-import { RECORD_KINDS, type RecordKind } from '@divit/domain/records/catalogue';
-import { RecordSet } from '@divit/domain/records/recordSet';
 import { paperLetter, type Letter } from '@divit/domain/requests/letter';
 import type { NewRequest } from '@divit/domain/requests/request';
+import { recordsIn, type PackedBucket } from '@divit/domain/sync/buckets';
 import type { Course } from '@divit/domain/validation/fields';
 
 /** What a request fixes when it is accepted. */
@@ -19,16 +18,14 @@ export function packPaper(
   return { letter: paperLetter(source, request.type, paper), contents: JSON.stringify(paper) };
 }
 
-/** A request with each kind's records still as JSON text, which crosses to a thread at little cost. */
+/** A request with its records still in buckets, which cross to a thread at little cost. */
 export type UnparsedOrder = Omit<HeldSource, 'records'> & {
   request: NewRequest;
-  stored: Partial<Record<RecordKind, string>>;
+  buckets: Record<string, PackedBucket>;
 };
 
-function parsedSource({ request, stored, ...held }: UnparsedOrder): HeldSource {
-  const records = new RecordSet();
-  for (const kind of RECORD_KINDS) records.load(kind, JSON.parse(stored[kind] ?? '[]'));
-  return { ...held, records };
+function parsedSource({ request, buckets, ...held }: UnparsedOrder): HeldSource {
+  return { ...held, records: recordsIn(buckets) };
 }
 
 export const coursesOfUnparsed = (order: UnparsedOrder): Course[] =>

@@ -12,7 +12,8 @@ const WAITING_PER_SOCKET = 250;
 const socketLanguage = languageSchema.catch('tr');
 
 export function listenForMessages(backend: Backend, socket: Socket): void {
-  const language = socketLanguage.parse(socket.handshake.auth.language);
+  const { auth, headers } = socket.handshake;
+  const language = socketLanguage.parse(auth.language ?? headers['accept-language']?.slice(0, 2));
   let lastInLine: Promise<unknown> = Promise.resolve();
   let waiting = 0;
 

@@ -10,6 +10,7 @@ import type { Language } from '@divit/domain/i18n/language';
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
+import { isBrokenReference } from '../db/faults';
 import { challenges, type CodePurpose } from '../db/schema/accounts';
 import { mailCode } from '../mail/codeMail';
 import type { Rate } from './rates.service';
@@ -37,12 +38,17 @@ export async function issueCode(
 
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  await backend.db.insert(challenges).values({
-    ...order,
-    id,
-    codeDigest: digest(backend, id + code),
-    expiresAt: new Date(backend.clock().getTime() + CODE_MINUTES * 60_000),
-  });
+  await backend.db
+    .insert(challenges)
+    .values({
+      ...order,
+      id,
+      codeDigest: digest(backend, id + code),
+      expiresAt: new Date(backend.clock().getTime() + CODE_MINUTES * 60_000),
+    })
+    .catch((error: unknown) => {
+      throw isBrokenReference(error) ? accessRefusals.accountDeleted() : error;
+    });
   await mailCode(backend, { to: order.email, purpose: order.purpose, code, language });
   return id;
 }

@@ -5,12 +5,12 @@ import { refuseIfOutOfReach } from '@divit/domain/messages/reach';
 import type { Page } from '@divit/domain/paging';
 import { and, desc, eq, sql, type AnyColumn } from 'drizzle-orm';
 import type { Backend } from '../backend';
-import { inTransaction, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { PAGE_PROBE, pageFrom } from '../db/pages';
 import { users } from '../db/schema/accounts';
 import { conversations, messages } from '../db/schema/messages';
 import { timeOrder } from '../db/timeOrder';
-import { lockAccount } from './accounts.service';
+import { withAccountLocked } from './accounts.service';
 import type { Reader } from './forum.service';
 import {
   announceUnread,
@@ -103,8 +103,7 @@ export async function joinInConversation(
   { id = randomUUID(), userId }: { id?: string; userId: string },
 ): Promise<Conversation> {
   await rates.spend(OPENINGS_PER_ACCOUNT, reader.id);
-  return inTransaction(db, async (tx) => {
-    const starter = await lockAccount(tx, reader.id);
+  return withAccountLocked(db, reader.id, async (tx, starter) => {
     const other = tx.select(CORRESPONDENT).from(users).where(eq(users.id, userId)).for('key share');
     refuseIfOutOfReach(starter, orMissing(await other));
 

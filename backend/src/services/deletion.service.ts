@@ -1,6 +1,6 @@
 import type { DeletionChoice } from '@divit/domain/account/ownership';
 import { accessRefusals, type CodeProof } from '@divit/domain/account/signIn';
-import { arrayContains, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
 import { challenges, users } from '../db/schema/accounts';
@@ -21,10 +21,6 @@ async function erase(
   const partnerIds = await forgetMember(tx, userId, { eraseText: eraseForumText });
   await forgetRequests(tx, userId);
   await tx.delete(challenges).where(eq(challenges.email, email));
-  await tx
-    .update(users)
-    .set({ blocked: sql`array_remove(${users.blocked}, ${userId})` })
-    .where(arrayContains(users.blocked, [userId]));
   // Her records and sessions go with this row, by their foreign keys.
   await tx.delete(users).where(eq(users.id, userId));
   return { userId, partnerIds };

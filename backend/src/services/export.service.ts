@@ -1,18 +1,16 @@
-import { RECORD_KINDS } from '@divit/domain/records/catalogue';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
 import { profileOf, type Account } from './accounts.service';
 import { writingsOf } from './membership.service';
 import type { Rate } from './rates.service';
-import { loadRecords } from './records.service';
+import { bucketsOf } from './records.service';
 import { allRequestsOf } from './requestUpkeep.service';
 
 const EXPORTS_PER_ACCOUNT: Rate = { name: 'exports', times: 30, seconds: 60 * 60 };
 
 async function belongingsOf(tx: Transaction, userId: string) {
-  const records = await loadRecords(tx, userId, 'all');
   return {
-    records: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, records.all(kind)])),
+    buckets: await bucketsOf(tx, userId, 'all'),
     requests: await allRequestsOf(tx, userId),
     writings: await writingsOf(tx, userId),
   };

@@ -1,10 +1,11 @@
 import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { tickedItems } from '@divit/domain/inspection/readiness';
 import { lastSendings } from '@divit/domain/inspection/sendings';
+import { RecordSet } from '@divit/domain/records/recordSet';
 import type { Backend } from '../backend';
+import { selectAllRows } from '../db/recordRows';
 import type { Account } from './accounts.service';
 import { readContent } from './content.service';
-import { loadRecords } from './records.service';
 import { allRequestsOf } from './requestUpkeep.service';
 
 export async function checklistOf(
@@ -12,7 +13,8 @@ export async function checklistOf(
   account: Account,
   year = schoolYearOf(today()),
 ) {
-  const [content, records] = await Promise.all([readContent(db), loadRecords(db, account.id, [])]);
+  const [content, records] = [await readContent(db), new RecordSet()];
+  records.load('inspection-ticks', await selectAllRows(db, account.id, 'inspection-ticks'));
   return tickedItems(content[account.language]['inspection-items'], records, year);
 }
 

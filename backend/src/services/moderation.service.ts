@@ -19,7 +19,7 @@ import { PAGE_PROBE, pageFrom } from '../db/pages';
 import { users } from '../db/schema/accounts';
 import { forumPosts, forumReports } from '../db/schema/forum';
 import { timeOrder } from '../db/timeOrder';
-import { lockAccount } from './accounts.service';
+import { withAccountLocked } from './accounts.service';
 import {
   BY_AUTHOR,
   lockPost,
@@ -58,8 +58,8 @@ export async function fileReport(
   { id = randomUUID(), targetPath, reason }: NewReport,
 ): Promise<PostReport> {
   await rates.spend(REPORTS_PER_ACCOUNT, reporterId);
-  return inTransaction(db, async (tx) => {
-    refuseIfSuspended(await lockAccount(tx, reporterId));
+  return withAccountLocked(db, reporterId, async (tx, reporter) => {
+    refuseIfSuspended(reporter);
     const post = await lockPost(tx, addressOfPath(targetPath));
     await tx
       .insert(forumReports)

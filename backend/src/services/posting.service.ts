@@ -12,7 +12,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
 import { forumPostings, forumPosts } from '../db/schema/forum';
-import { lockAccount } from './accounts.service';
+import { withAccountLocked } from './accounts.service';
 import { lockPost, readPost, selectPosts } from './forum/postRows';
 import { wordsOfTopic } from './forum/topicSearch';
 
@@ -38,8 +38,7 @@ export function publishPost(
   authorId: string,
   { id = randomUUID(), ...fields }: NewPost,
 ): Promise<ReadPost> {
-  return inTransaction(db, async (tx) => {
-    const author = await lockAccount(tx, authorId);
+  return withAccountLocked(db, authorId, async (tx, author) => {
     const [earlier] = await selectPosts(tx).where(eq(forumPosts.id, id));
     if (earlier?.authorId === authorId && earlier.topicId === fields.topicId) return earlier;
 
@@ -74,8 +73,7 @@ export function revisePost(
   address: PostAddress,
   patch: Partial<TopicFields>,
 ): Promise<ReadPost> {
-  return inTransaction(db, async (tx) => {
-    const author = await lockAccount(tx, authorId);
+  return withAccountLocked(db, authorId, async (tx, author) => {
     const post = await lockOwnPost(tx, authorId, address);
     refuseIfSuspended(author);
     // The admin must review the text that was hidden, not one written since.

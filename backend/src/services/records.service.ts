@@ -1,19 +1,13 @@
 import { targetKey, type RecordEdit } from '@divit/domain/records/applyEdit';
-import {
-  definitionOf,
-  parentOf,
-  RECORD_KINDS,
-  type RecordKind,
-} from '@divit/domain/records/catalogue';
+import { definitionOf, parentOf, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
-import { RecordSet } from '@divit/domain/records/recordSet';
 import { ACCOUNT_BUCKET, classBucket, rootOfBucket } from '@divit/domain/sync/buckets';
 import { missingRecord, Refusal } from '@divit/domain/validation/refusal';
 import type { Backend } from '../backend';
-import { inTransaction, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { selectAllRows, selectBuckets, selectRowsLike } from '../db/recordRows';
 import { announceChange } from '../realtime/rooms';
-import { lockAccount, type Account } from './accounts.service';
+import { withAccountLocked, type Account } from './accounts.service';
 import { readContent } from './content.service';
 import { logBatch } from './sync/batchLog';
 import { runEdits } from './sync/editRun';
@@ -83,13 +77,11 @@ export async function writeRecord(
   ownerId: string,
   edit: RecordEdit,
 ): Promise<AnyRow> {
-  const row = await inTransaction(backend.db, async (tx) => {
-    const { records, results } = await runEdits(backend, tx, await lockAccount(tx, ownerId), [
-      edit,
-    ]);
+  const row = await withAccountLocked(backend.db, ownerId, async (tx, locked) => {
+    const { records, results, account } = await runEdits(backend, tx, locked, [edit]);
     const [writes = []] = results;
     if (writes instanceof Refusal) throw writes;
-    if (writes.length > 0) await logBatch(backend, tx, { ownerId });
+    if (writes.length > 0) await logBatch(backend, tx, account);
     if (edit.op === 'delete') return writes[0]?.before;
     return records.get(edit.kind, targetKey(edit)) ?? { ...writes[0]?.before, ...edit.data };
   });
@@ -98,8 +90,8 @@ export async function writeRecord(
   return published(ownerId, row);
 }
 
-/** The account's own records, with the contents of the given classes. */
-export async function loadRecords(
+/** The account's own buckets and those of the given classes. Packed, they cross to a thread cheaply. */
+export async function bucketsOf(
   db: Database,
   ownerId: string,
   classIds: readonly string[] | 'all',
@@ -107,14 +99,5 @@ export async function loadRecords(
   const roots = classIds === 'all' ? null : new Set([ACCOUNT_BUCKET, ...classIds.map(classBucket)]);
   const names = Object.keys(await readBucketTags(db, ownerId));
   const wanted = names.filter((name) => roots?.has(rootOfBucket(name)) ?? true);
-  const stored = await selectBuckets(db, ownerId, wanted);
-
-  const records = new RecordSet();
-  for (const kind of RECORD_KINDS) {
-    records.load(
-      kind,
-      (stored[kind] ?? []).map(({ bucket, ...row }) => row),
-    );
-  }
-  return records;
+  return selectBuckets(db, ownerId, wanted);
 }

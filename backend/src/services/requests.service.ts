@@ -10,16 +10,16 @@ import {
   type NewRequest,
 } from '@divit/domain/requests/request';
 import { missingRecord, Refusal } from '@divit/domain/validation/refusal';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Backend } from '../backend';
-import { inTransaction, type Database, type Transaction } from '../db/database';
-import { PAGE_PROBE, pageFrom, readCursor, timeCursorSchema } from '../db/pages';
+import type { Database, Transaction } from '../db/database';
+import { PAGE_PROBE, pageFrom } from '../db/pages';
 import { docRequests } from '../db/schema/requests';
 import { queueDelivery } from '../jobs/deliveryQueue';
-import { lockAccount, profileOf, type Account } from './accounts.service';
+import { takingTurns } from '../workers/turns';
+import { profileOf, withAccountLocked, type Account } from './accounts.service';
 import { packRequest } from './requests/pack';
-import { asDocRequest, selectRequests, type RequestRow } from './requests/rows';
-import { takingTurns } from './requests/turns';
+import { asDocRequest, NEWEST_REQUESTS, selectRequests, type RequestRow } from './requests/rows';
 
 const strings = defineStrings('requestIntake', {
   en: { tooMany: 'Too many documents were asked for at once. Send this one again.' },
@@ -27,17 +27,11 @@ const strings = defineStrings('requestIntake', {
 });
 
 /** A request that cannot be built uses none of the daily limit, though it costs as much to try. */
-const TRIES_PER_SYNC = 2 * REQUESTS_PER_DAY;
-const triesIn = new WeakMap<Transaction, number>();
+export const REQUESTS_PER_SYNC = 2 * REQUESTS_PER_DAY;
+export const tooManyAtOnce = () => new Refusal(429, 'rate_limited', strings.phrase('tooMany'));
 
-// A burst of requests must leave database connections and the event loop to everyone else.
-const inTurn = takingTurns(2);
-
-function countTry(tx: Transaction): void {
-  const tries = (triesIn.get(tx) ?? 0) + 1;
-  triesIn.set(tx, tries);
-  if (tries > TRIES_PER_SYNC) throw new Refusal(429, 'rate_limited', strings.phrase('tooMany'));
-}
+/** A burst of requests must leave database connections and the event loop to everyone else. */
+export const inRequestsTurn = takingTurns(2);
 
 const countOn = (db: Database, ownerId: string, day: Day) =>
   db.$count(docRequests, and(eq(docRequests.ownerId, ownerId), eq(docRequests.day, day)));
@@ -60,7 +54,6 @@ export async function acceptRequest(
   const day = backend.today();
   checkCanRequest(profileOf(locked));
   checkDailyLimit(await countOn(tx, locked.id, day));
-  countTry(tx);
 
   const {
     type,
@@ -91,9 +84,9 @@ export async function placeRequest(
   request: NewRequest,
   language: Language,
 ) {
-  const row = await inTurn(() =>
-    inTransaction(backend.db, async (tx) =>
-      acceptRequest(backend, tx, await lockAccount(tx, ownerId), request),
+  const row = await inRequestsTurn(() =>
+    withAccountLocked(backend.db, ownerId, (tx, locked) =>
+      acceptRequest(backend, tx, locked, request),
     ),
   );
   return asDocRequest(row, language);
@@ -111,11 +104,8 @@ export async function pageOfRequests(
   cursor: string | undefined,
   language: Language,
 ) {
-  const after = readCursor(timeCursorSchema, cursor);
-  const older =
-    after && sql`(${docRequests.createdAt}, ${docRequests.id}) < (${after[0]}, ${after[1]})`;
   return pageFrom(
-    await selectRequests(db, ownerId, older).limit(PAGE_PROBE),
+    await selectRequests(db, ownerId, NEWEST_REQUESTS.after(cursor)).limit(PAGE_PROBE),
     ({ createdAt, id }) => [createdAt, id],
     (row) => asDocRequest(row, language),
   );

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { accessRefusals, type SignInAttempt, type TokenClaims } from '@divit/domain/account/signIn';
 import type { Language } from '@divit/domain/i18n/language';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
 import type { Backend } from '../backend';
 import type { Database } from '../db/database';
+import { perConnection } from '../db/perConnection';
 import { sessions, users } from '../db/schema/accounts';
 import { sessionRoom } from '../realtime/rooms';
 import { accountByEmail, openAccount, type Account } from './accounts.service';
@@ -14,6 +15,8 @@ const DAY_SECONDS = 24 * 60 * 60;
 const LAST_USE_PRECISION_MS = 60 * 60 * 1000;
 /** Longer than the summer holiday, so only a phone that was put away is signed out. */
 export const SESSION_IDLE_DAYS = 180;
+/** A sign-in past this ends the session that has lain unused the longest. */
+export const SESSIONS_PER_ACCOUNT = 30;
 
 export type Caller = { account: Account; sessionId: string };
 
@@ -44,14 +47,14 @@ function readClaims({ secret }: Backend, token: string): TokenClaims {
   }
 }
 
-const prepareLookup = (db: Database) =>
+const lookupOn = perConnection((db) =>
   db
     .select({ account: users, lastUsedAt: sessions.lastUsedAt })
     .from(users)
     .leftJoin(sessions, and(eq(sessions.userId, users.id), eq(sessions.id, sql.placeholder('sid'))))
     .where(eq(users.id, sql.placeholder('sub')))
-    .prepare('select caller');
-const lookups = new WeakMap<Database, ReturnType<typeof prepareLookup>>();
+    .prepare('select caller'),
+);
 
 /** Reads the token's session and account afresh. A token over a day old is given a successor. */
 export async function identify(
@@ -60,10 +63,7 @@ export async function identify(
 ): Promise<Caller & { renewedToken?: string }> {
   const { db, clock } = backend;
   const claims = readClaims(backend, token);
-  const lookup = lookups.get(db) ?? prepareLookup(db);
-  lookups.set(db, lookup);
-
-  const [found] = await lookup.execute(claims);
+  const [found] = await lookupOn(db).execute(claims);
   if (!found) throw accessRefusals.accountDeleted();
   if (!found.lastUsedAt || claims.exp <= nowInSeconds(backend)) throw accessRefusals.signedOut();
 
@@ -88,18 +88,36 @@ export async function startSession(
   return mintToken(backend, { account, sessionId: id });
 }
 
-export function signInByCode(
+export async function signInByCode(
   backend: Backend,
   attempt: SignInAttempt,
   language: Language,
 ): Promise<string> {
-  return redeemCode(backend, { ...attempt, purpose: 'signIn' }, async (tx, email) => {
-    const account = attempt.createAccount
-      ? await openAccount(tx, email, language, backend.clock())
-      : await accountByEmail(tx, email);
-    if (!account) throw accessRefusals.accountMissing();
-    return startSession(backend, tx, account, attempt.deviceName);
-  });
+  const { userId, token } = await redeemCode(
+    backend,
+    { ...attempt, purpose: 'signIn' },
+    async (tx, email) => {
+      const account = attempt.createAccount
+        ? await openAccount(tx, email, language, backend.clock())
+        : await accountByEmail(tx, email);
+      if (!account) throw accessRefusals.accountMissing();
+      return {
+        userId: account.id,
+        token: await startSession(backend, tx, account, attempt.deviceName),
+      };
+    },
+  );
+  const surplus = await backend.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.lastUsedAt))
+    .offset(SESSIONS_PER_ACCOUNT);
+  await endSessions(
+    backend,
+    surplus.map(({ id }) => id),
+  );
+  return token;
 }
 
 export async function endSessions({ db, sockets }: Backend, sessionIds: string[]): Promise<void> {

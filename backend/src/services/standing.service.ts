@@ -6,10 +6,10 @@ import { compareText } from '@divit/domain/text/text';
 import { missingRecord } from '@divit/domain/validation/refusal';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Backend } from '../backend';
-import { inTransaction, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { announceChange } from '../realtime/rooms';
-import { lockAccount, profileOf, type Account } from './accounts.service';
+import { profileOf, withAccountLocked, type Account } from './accounts.service';
 
 async function membersWhere(db: Database, condition: SQL, language: Language): Promise<Member[]> {
   const rows = await db
@@ -32,8 +32,7 @@ async function changeBlocked(
   ownId: string,
   change: (own: Correspondent) => string[],
 ): Promise<Profile> {
-  const account = await inTransaction(backend.db, async (tx) => {
-    const own = await lockAccount(tx, ownId);
+  const account = await withAccountLocked(backend.db, ownId, async (tx, own) => {
     const blocked = change(own);
     await tx.update(users).set({ blocked }).where(eq(users.id, ownId));
     return { ...own, blocked };

@@ -2,20 +2,15 @@ import { hash } from 'node:crypto';
 import { heldContent } from '@divit/domain/content/sharedContent';
 import type { Language } from '@divit/domain/i18n/language';
 import { groupInto } from '@divit/domain/lists';
-import { RECORD_KINDS } from '@divit/domain/records/catalogue';
-import {
-  CONTENT_BUCKET,
-  packBucket,
-  PROFILE_BUCKET,
-  type RowsByKind,
-} from '@divit/domain/sync/buckets';
+import { CONTENT_BUCKET, PROFILE_BUCKET } from '@divit/domain/sync/buckets';
 import type { SyncAnswer, SyncRequest, Verdict } from '@divit/domain/sync/protocol';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
 import { selectBuckets } from '../db/recordRows';
 import { announceChange } from '../realtime/rooms';
-import { lockAccount, profileOf, readAccount, type Account } from './accounts.service';
+import { profileOf, readAccount, withAccountLocked, type Account } from './accounts.service';
 import { readContent } from './content.service';
+import { inRequestsTurn } from './requests.service';
 import type { Caller } from './sessions.service';
 import { earlierVerdicts, isBehind, logBatch } from './sync/batchLog';
 import { applyChanges } from './sync/changes';
@@ -37,15 +32,15 @@ async function judge(
   const fresh = [...bySeq].flatMap(([seq, same]) => (given.has(seq) ? [] : same.slice(0, 1)));
 
   const { account, refusals } = await applyChanges(backend, tx, locked, fresh);
-  const verdicts = fresh.map(({ seq }, at): Verdict => {
-    const error = refusals[at]?.describe(language);
+  const verdicts = fresh.map(({ seq }): Verdict => {
+    const error = refusals.get(seq)?.describe(language);
     return { seq, ok: !error, error };
   });
   for (const verdict of verdicts) given.set(verdict.seq, verdict);
 
   const checkpoint =
     fresh.length > 0
-      ? await logBatch(backend, tx, { ownerId: account.id, launchId, verdicts })
+      ? await logBatch(backend, tx, account, launchId, verdicts)
       : account.checkpoint;
   return {
     account: { ...account, checkpoint },
@@ -53,21 +48,10 @@ async function judge(
   };
 }
 
-async function packedRecords(tx: Transaction, ownerId: string, names: readonly string[]) {
-  const stored = await selectBuckets(tx, ownerId, names);
-  const contents = new Map<string, RowsByKind>(names.map((name) => [name, {}]));
-  for (const kind of RECORD_KINDS) {
-    for (const [name, rows] of groupInto(stored[kind] ?? [], ({ bucket }) => bucket)) {
-      contents.set(name, { ...contents.get(name), [kind]: rows.map(({ bucket, ...row }) => row) });
-    }
-  }
-  return Object.fromEntries([...contents].map(([name, rows]) => [name, packBucket(rows)]));
-}
-
 async function bucketsFor(tx: Transaction, account: Account, known: SyncRequest['known']) {
   const manifest = await readBucketTags(tx, account.id);
   const differing = Object.keys(manifest).filter((name) => known[name] !== manifest[name]);
-  const buckets: SyncAnswer['buckets'] = await packedRecords(tx, account.id, differing);
+  const buckets: SyncAnswer['buckets'] = await selectBuckets(tx, account.id, differing);
 
   const offer = (name: string, tag: string, contents: unknown) => {
     manifest[name] = tag;
@@ -89,20 +73,22 @@ export async function exchangeChanges(
   request: SyncRequest,
   language: Language,
 ): Promise<SyncAnswer> {
-  const writes = request.changes.length > 0;
-  const answer = await inTransaction(
-    backend.db,
-    async (tx) => {
-      const found = await (writes ? lockAccount : readAccount)(tx, caller.account.id);
-      const restored =
-        !!request.checkpoint && (await isBehind(backend, tx, found, request.checkpoint));
-      const accepted = restored ? { ...request, changes: [] } : request;
-      const { account, verdicts } = await judge(backend, tx, found, accepted, language);
-      const held = await bucketsFor(tx, account, request.known);
-      return { verdicts, ...held, checkpoint: account.checkpoint, restored };
-    },
-    writes ? 'write' : 'snapshot',
-  );
-  if (writes) announceChange(backend, caller.account.id, caller.sessionId);
+  const [{ db }, { id }, { changes, checkpoint, known }] = [backend, caller.account, request];
+  async function exchange(tx: Transaction, found: Account): Promise<SyncAnswer> {
+    const restored = !!checkpoint && (await isBehind(backend, tx, found, checkpoint));
+    const accepted = restored ? { ...request, changes: [] } : request;
+    const { account, verdicts } = await judge(backend, tx, found, accepted, language);
+    const held = await bucketsFor(tx, account, known);
+    return { verdicts, ...held, checkpoint: account.checkpoint, restored };
+  }
+
+  if (changes.length === 0) {
+    return inTransaction(db, async (tx) => exchange(tx, await readAccount(tx, id)), 'snapshot');
+  }
+  const write = () => withAccountLocked(db, id, exchange);
+  const answer = await (changes.some(({ kind }) => kind === 'requests')
+    ? inRequestsTurn(write)
+    : write());
+  announceChange(backend, id, caller.sessionId);
   return answer;
 }

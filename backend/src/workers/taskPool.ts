@@ -2,6 +2,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 import { Refusal } from '@divit/domain/validation/refusal';
 import { Piscina } from 'piscina';
 import type { TaskCall, TaskResult, Tasks } from './serveTasks';
+import { takingTurns } from './turns';
 
 const strings = defineStrings('tasks', {
   en: { tooHeavy: 'This is too large to process. Split it into smaller parts and try again.' },
@@ -41,15 +42,18 @@ export function openTaskPool<Offered extends Tasks>(
     resourceLimits: { maxOldGenerationSizeMb: memoryMb },
   });
 
+  // A task's time starts with its turn, or a small file would be blamed for the queue before it.
+  const inTurn = takingTurns(threads);
+
   return {
     async run(task, input) {
-      const result = await pool
-        .run({ task, input }, { signal: AbortSignal.timeout(timeoutMs) })
-        .catch((error: unknown) => {
-          throw isOverLimit(error)
-            ? new Refusal(413, 'too_heavy', strings.phrase('tooHeavy'))
-            : error;
-        });
+      const result = await inTurn(() =>
+        pool.run({ task, input }, { signal: AbortSignal.timeout(timeoutMs) }),
+      ).catch((error: unknown) => {
+        throw isOverLimit(error)
+          ? new Refusal(413, 'too_heavy', strings.phrase('tooHeavy'))
+          : error;
+      });
       if ('output' in result) return result.output as never;
       const { status, problem } = result;
       throw new Refusal(status, problem.tr.code, (language) => problem[language].message);

@@ -90,19 +90,23 @@ function store(records: RecordSet, edit: RecordEdit, key: string, context: EditC
 }
 
 /** Removes rows and all that hangs under them. The rows asked for come first in the result. */
-function remove(records: RecordSet, kind: RecordKind, keys: ReadonlySet<unknown>): RowWrite[] {
-  if (keys.size === 0) return [];
-  const dependants = dependantsOf(kind).map((dependant) => {
-    const all: readonly AnyRow[] = records.all(dependant.kind);
-    return { ...dependant, rows: all.filter((row) => keys.has(row[dependant.field])) };
-  });
+function remove(records: RecordSet, kind: RecordKind, keys: readonly string[]): RowWrite[] {
+  if (keys.length === 0) return [];
+  const dependants = dependantsOf(kind).map((dependant) => ({
+    ...dependant,
+    rows: keys.flatMap((key) => records.pointingAt(dependant.kind, dependant.field, key)),
+  }));
   if (dependants.some(({ borrowed, rows }) => borrowed && rows.length > 0)) {
     throw new Refusal(409, 'in_use', strings.phrase('inUse'));
   }
   return [
-    ...[...keys].map((key) => records.write(kind, String(key), undefined)),
+    ...keys.map((key) => records.write(kind, key, undefined)),
     ...dependants.flatMap(({ kind: child, rows }) =>
-      remove(records, child, new Set(rows.map((row) => keyOf(child, row)))),
+      remove(
+        records,
+        child,
+        rows.map((row) => keyOf(child, row)),
+      ),
     ),
   ];
 }
@@ -112,7 +116,10 @@ function remove(records: RecordSet, kind: RecordKind, keys: ReadonlySet<unknown>
  * Gives the rows it wrote, or throws a Refusal and leaves the records as they were.
  */
 export function applyEdit(records: RecordSet, edit: RecordEdit, context: EditContext): RowWrite[] {
-  const { kind, op } = edit;
+  const { kind, op, data } = edit;
+  if (op === 'create' && data.id === undefined) {
+    return applyEdit(records, { kind, op, data: { ...data, id: context.newId() } }, context);
+  }
   const key = targetKey(edit);
   const exists = records.get(kind, key) !== undefined;
   const isCell = definitionOf(kind).cellKey !== undefined;
@@ -120,7 +127,7 @@ export function applyEdit(records: RecordSet, edit: RecordEdit, context: EditCon
   if (kind === 'criteria-sets' && context.content[kind].some(({ id }) => id === key)) {
     throw new Refusal(403, 'read_only', strings.phrase('readOnly'));
   }
-  if (op === 'delete') return exists ? remove(records, kind, new Set([key])) : [];
+  if (op === 'delete') return exists ? remove(records, kind, [key]) : [];
   if (isCell ? op !== 'put' : op !== 'create' && op !== 'update') {
     throw badField('op', strings.phrase('wrongOperation'));
   }

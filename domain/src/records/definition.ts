@@ -28,7 +28,7 @@ export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRo
   references?: readonly Reference[];
   /** Fields that never change once stored. An id record's references never do. */
   fixed?: readonly (keyof Row & string)[];
-  /** How many one account may hold. Marks and scores are bounded by their parents instead. */
+  /** How many one account may hold. Left out only where the key allows few. */
   limit?: number;
   /** Splits the rows of one class, or of the account, into buckets that sync on their own. */
   shelf?: (row: Row, records: RecordReader) => string;

@@ -31,13 +31,36 @@ class Rows {
   }
 }
 
-class KindRows extends Rows {
-  readonly byParent = new Map<unknown, Rows>();
+/** Rows sorted by the value of one field. */
+class RowsByField {
+  private readonly groups = new Map<unknown, Rows>();
 
-  under(parentId: unknown): Rows {
-    let rows = this.byParent.get(parentId);
-    if (!rows) this.byParent.set(parentId, (rows = new Rows()));
+  constructor(private readonly field: string) {}
+
+  having(value: unknown): Rows {
+    let rows = this.groups.get(value);
+    if (!rows) this.groups.set(value, (rows = new Rows()));
     return rows;
+  }
+
+  follow(key: string, before: AnyRow | undefined, after: AnyRow | undefined): void {
+    const { field } = this;
+    if (before && before[field] !== after?.[field])
+      this.having(before[field]).write(key, undefined);
+    if (after) this.having(after[field]).write(key, after);
+  }
+}
+
+class KindRows extends Rows {
+  readonly indexes = new Map<string, RowsByField>();
+
+  /** Built when it is first asked for, and kept up to date from then on. */
+  indexBy(field: string): RowsByField {
+    let index = this.indexes.get(field);
+    if (index) return index;
+    this.indexes.set(field, (index = new RowsByField(field)));
+    for (const [key, row] of this.byKey) index.follow(key, undefined, row);
+    return index;
   }
 }
 
@@ -46,7 +69,13 @@ export class RecordSet implements RecordReader {
   private readonly kinds: Partial<Record<RecordKind, KindRows>> = {};
 
   private rowsOf(kind: RecordKind): KindRows {
-    return (this.kinds[kind] ??= new KindRows());
+    let rows = this.kinds[kind];
+    if (rows) return rows;
+    this.kinds[kind] = rows = new KindRows();
+    const parent = parentOf(kind);
+    // From the start, so that no screen waits for it.
+    if (parent) rows.indexBy(parent.field);
+    return rows;
   }
 
   get<Kind extends RecordKind>(kind: Kind, key: string) {
@@ -64,7 +93,12 @@ export class RecordSet implements RecordReader {
   }
 
   under<Kind extends RecordKind>(kind: Kind, parentId: string) {
-    return this.rowsOf(kind).under(parentId).list() as readonly RowOf<Kind>[];
+    return this.pointingAt(kind, parentOf(kind)?.field ?? '', parentId) as readonly RowOf<Kind>[];
+  }
+
+  /** The rows whose `field` names the given record. */
+  pointingAt(kind: RecordKind, field: string, id: string): readonly AnyRow[] {
+    return this.rowsOf(kind).indexBy(field).having(id).list();
   }
 
   count(kind: RecordKind): number {
@@ -76,13 +110,7 @@ export class RecordSet implements RecordReader {
     const rows = this.rowsOf(kind);
     const before = rows.byKey.get(key);
     rows.write(key, after);
-
-    const parent = parentOf(kind)?.field;
-    if (parent) {
-      if (before && before[parent] !== after?.[parent])
-        rows.under(before[parent]).write(key, undefined);
-      if (after) rows.under(after[parent]).write(key, after);
-    }
+    rows.indexes.forEach((index) => index.follow(key, before, after));
     return { kind, key, before, after };
   }
 

@@ -1,7 +1,7 @@
 import { classIdOf } from '../records/ancestry';
 import { definitionOf, RECORD_KINDS, type RecordKind } from '../records/catalogue';
 import type { AnyRow } from '../records/definition';
-import type { RecordReader } from '../records/recordSet';
+import { RecordSet, type RecordReader } from '../records/recordSet';
 import { packRows, unpackRows, type PackedRows } from './packing';
 
 /** The two buckets that hold no records. */
@@ -10,7 +10,7 @@ export const CONTENT_BUCKET = 'content';
 
 export const ACCOUNT_BUCKET = 'account';
 
-export type RowsByKind = Partial<Record<RecordKind, readonly AnyRow[]>>;
+type RowsByKind = Partial<Record<RecordKind, readonly AnyRow[]>>;
 export type PackedBucket = Partial<Record<RecordKind, PackedRows>>;
 
 /**
@@ -43,4 +43,12 @@ export function unpackBucket(packed: PackedBucket): [RecordKind, AnyRow[]][] {
     const rows = packed[kind];
     return rows ? [[kind, unpackRows(rows)]] : [];
   });
+}
+
+export function recordsIn(buckets: Record<string, PackedBucket>): RecordSet {
+  const records = new RecordSet();
+  for (const packed of Object.values(buckets)) {
+    for (const [kind, rows] of unpackBucket(packed)) records.load(kind, rows);
+  }
+  return records;
 }

@@ -53,6 +53,13 @@ function unpackColumn(column: Column): unknown[] {
   );
 }
 
+/** Packs rows that come as one list of values for each field. */
+export function packColumns(columns: Record<string, unknown[]>): PackedRows {
+  return Object.fromEntries(
+    Object.entries(columns).map(([name, cells]) => [name, packColumn(cells)]),
+  );
+}
+
 /** All rows must have the same fields. */
 export function packRows(rows: readonly AnyRow[]): PackedRows {
   const fields = Object.keys(rows[0] ?? {});

@@ -1,4 +1,5 @@
 import type { Language } from '@divit/domain/i18n/language';
+import type { RecordKind } from '@divit/domain/records/catalogue';
 import type { Course } from '@divit/domain/validation/fields';
 import {
   bigint,
@@ -31,6 +32,8 @@ export const users = pgTable('users', {
   blocked: uuid().array().notNull(),
   /** Names the last batch of changes that was applied. */
   checkpoint: text(),
+  /** She holds at most this many rows of each kind. Cascading deletes do not lower it. */
+  tally: jsonb().$type<Partial<Record<RecordKind, number>>>().notNull().default({}),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

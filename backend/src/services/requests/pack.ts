@@ -9,18 +9,17 @@ import type { HeldSource } from '@divit/domain/papers/form';
 import { RecordSet } from '@divit/domain/records/recordSet';
 import { libraryLetter } from '@divit/domain/requests/letter';
 import { libraryParamsSchema, type NewRequest } from '@divit/domain/requests/request';
+import { recordsIn } from '@divit/domain/sync/buckets';
 import type { Course } from '@divit/domain/validation/fields';
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import type { Backend } from '../../backend';
 import type { Transaction } from '../../db/database';
-import { selectBucketsAsJson } from '../../db/recordRows';
 import { packPaper, type Packed } from '../../papers/packPaper';
 import { profileOf, type Account } from '../accounts.service';
 import { readContent } from '../content.service';
 import { packLibraryFiles } from '../libraryParcel.service';
 import { outcomesOfCourses } from '../outcomes.service';
-import { loadRecords } from '../records.service';
-import { readBucketTags } from '../sync/manifest';
+import { bucketsOf } from '../records.service';
 
 type Owner = Omit<HeldSource, 'records'>;
 
@@ -30,25 +29,17 @@ async function packOrder(
   owner: Owner,
   order: PaperOrder,
 ): Promise<Packed> {
-  const [request, classes, ownerId] = [
-    requestForOrder(order),
-    classesOfOrder(order),
-    owner.profile.id,
-  ];
+  const [request, classes] = [requestForOrder(order), classesOfOrder(order)];
+  const buckets = await bucketsOf(tx, owner.profile.id, classes);
   const outcomesOf = async (courses: Course[]) =>
     courses.flatMap(await outcomesOfCourses(tx, courses));
 
   if (classes !== 'all') {
-    const source = { ...owner, records: await loadRecords(tx, ownerId, classes) };
+    const source = { ...owner, records: recordsIn(buckets) };
     return packPaper(request, source, await outcomesOf(coursesOfOrder(order, source)));
   }
   // A whole account is too much to parse and build on the API's event loop.
-  const stored = await selectBucketsAsJson(
-    tx,
-    ownerId,
-    Object.keys(await readBucketTags(tx, ownerId)),
-  );
-  const unparsed = { ...owner, request, stored };
+  const unparsed = { ...owner, request, buckets };
   const courses = order.form.courses ? await workers.paper.run('coursesOfUnparsed', unparsed) : [];
   return workers.paper.run('packUnparsed', {
     order: unparsed,

@@ -1,20 +1,22 @@
 import type { Language, Phrase } from '@divit/domain/i18n/language';
 import type { DocRequest } from '@divit/domain/requests/request';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { docRequests } from '../../db/schema/requests';
+import { timeOrder } from '../../db/timeOrder';
 
 const { deliveryId, day, letter, contents, ...shownColumns } = getTableColumns(docRequests);
 
 export type RequestRow = Pick<typeof docRequests.$inferSelect, keyof typeof shownColumns>;
 
-/** Newest first. */
+export const NEWEST_REQUESTS = timeOrder(docRequests.createdAt, docRequests.id, 'newest');
+
 export function selectRequests(db: Database, ownerId: string, only?: SQL) {
   return db
     .select(shownColumns)
     .from(docRequests)
     .where(and(eq(docRequests.ownerId, ownerId), only))
-    .orderBy(desc(docRequests.createdAt), desc(docRequests.id));
+    .orderBy(...NEWEST_REQUESTS.by);
 }
 
 export function asDocRequest(

@@ -35,11 +35,9 @@ export async function earlierVerdicts(
 export async function logBatch(
   { clock }: Backend,
   tx: Transaction,
-  {
-    ownerId,
-    launchId,
-    verdicts = [],
-  }: { ownerId: string; launchId?: string; verdicts?: Verdict[] },
+  { id: ownerId, tally }: Account,
+  launchId?: string,
+  verdicts: Verdict[] = [],
 ): Promise<string> {
   const now = clock();
   const checkpoint = `${now.getTime().toString(RADIX)}.${freshTag()}`;
@@ -49,10 +47,10 @@ export async function logBatch(
   );
   await tx.$client.query({
     name: 'log batch',
-    text: `with advanced as (update users set checkpoint = $2 where id = $1)
+    text: `with advanced as (update users set checkpoint = $2, tally = $8 where id = $1)
       insert into batches (owner_id, checkpoint, launch_id, seqs, last_seq, refusals, created_at)
       values ($1, $2, $3, $4, $5, $6, $7)`,
-    values: [ownerId, checkpoint, launchId, seqs, Math.max(0, ...seqs), refusals, now],
+    values: [ownerId, checkpoint, launchId, seqs, Math.max(0, ...seqs), refusals, now, tally],
   });
   return checkpoint;
 }
@@ -61,7 +59,8 @@ export async function logBatch(
 export async function isBehind({ clock }: Backend, db: Database, account: Account, seen: string) {
   if (seen === account.checkpoint) return false;
   const timeOf = (checkpoint: string | null) => parseInt(checkpoint ?? '0', RADIX);
-  const mayBeCleared = clock().getTime() - timeOf(seen) > BATCH_RETENTION_DAYS * DAY_MS;
+  // A day early, since the clock of the process that clears batches may be ahead of this one's.
+  const mayBeCleared = clock().getTime() - timeOf(seen) > (BATCH_RETENTION_DAYS - 1) * DAY_MS;
   if (mayBeCleared) return timeOf(seen) > timeOf(account.checkpoint);
   const logged = await db.$count(
     batches,

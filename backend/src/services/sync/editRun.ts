@@ -49,14 +49,17 @@ async function storeWrites(
   await retagBuckets(tx, ownerId, touched);
 }
 
-/** Judges edits in order by the domain's rules, in memory, then stores what passed. Needs the account's lock. */
+/**
+ * Judges edits in order by the domain's rules, in memory, then stores what passed.
+ * It needs the account's lock, and gives the account with a new tally for `logBatch` to store.
+ */
 export async function runEdits(
   backend: Backend,
   tx: Transaction,
   account: Account,
   edits: readonly RecordEdit[],
 ) {
-  const { records, unloaded } = await loadWorkingSet(tx, account.id, edits);
+  const { records, unloaded } = await loadWorkingSet(tx, account, edits);
   const content = (await readContent(tx))[account.language];
   const context = {
     today: backend.today(),
@@ -76,5 +79,10 @@ export async function runEdits(
   });
   const writes = results.flatMap((result) => (result instanceof Refusal ? [] : result));
   await storeWrites(tx, account.id, records, writes);
-  return { records, results };
+
+  const tally = { ...account.tally };
+  for (const kind of RECORD_KINDS) {
+    if (unloaded[kind] !== undefined) tally[kind] = unloaded[kind] + records.count(kind);
+  }
+  return { records, results, account: { ...account, tally } };
 }

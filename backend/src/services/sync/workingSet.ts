@@ -12,6 +12,7 @@ import type { AnyRow } from '@divit/domain/records/definition';
 import { RecordSet } from '@divit/domain/records/recordSet';
 import type { Database } from '../../db/database';
 import { countRows, selectRowsLike } from '../../db/recordRows';
+import type { Account } from '../accounts.service';
 
 /** The distinct, well-formed keys among `samples`. The rest get their refusal when applied. */
 function keysAmong(kind: RecordKind, samples: readonly AnyRow[]): AnyRow[] {
@@ -22,7 +23,11 @@ function keysAmong(kind: RecordKind, samples: readonly AnyRow[]): AnyRow[] {
 }
 
 /** Loads what the rules need to judge these edits: their rows, and all that those refer to. */
-export async function loadWorkingSet(db: Database, ownerId: string, edits: readonly RecordEdit[]) {
+export async function loadWorkingSet(
+  db: Database,
+  { id: ownerId, tally }: Account,
+  edits: readonly RecordEdit[],
+) {
   const records = new RecordSet();
   const unloaded: NonNullable<EditContext['unloaded']> = {};
   const editsByKind = groupInto(edits, (edit) => edit.kind);
@@ -51,8 +56,14 @@ export async function loadWorkingSet(db: Database, ownerId: string, edits: reado
     for (const reference of references) {
       for (const row of rows) referred.get(reference.kind)?.add(row[reference.field]);
     }
-    if (limit && ofKind.some(({ op }) => op === 'create' || op === 'put')) {
-      unloaded[kind] = (await countRows(db, ownerId, kind)) - records.count(kind);
+    const mayAdd =
+      ofKind.some(({ op }) => op === 'create' || op === 'put') &&
+      keys.some((key) => !records.get(kind, keyOf(kind, key)));
+    if (limit && mayAdd) {
+      // Counting reads all her rows of the kind, so it waits until the tally nears the limit.
+      const atMost = tally[kind] ?? Infinity;
+      const held = atMost + keys.length <= limit ? atMost : await countRows(db, ownerId, kind);
+      unloaded[kind] = held - records.count(kind);
     }
   }
   return { records, unloaded };

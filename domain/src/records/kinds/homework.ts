@@ -39,5 +39,6 @@ export const markKind: KindDefinition<typeof markFields, HomeworkMark> = {
     { field: 'homeworkId', kind: 'homework-items' },
     { field: 'studentId', kind: 'students' },
   ],
+  limit: 1_000_000,
   shelf: (mark, records) => records.need('homework-items', mark.homeworkId).weekStart.slice(2, 7),
 };

@@ -47,6 +47,7 @@ export const scoreKind: KindDefinition<typeof scoreFields, Score> = {
     { field: 'assessmentId', kind: 'assessments' },
     { field: 'studentId', kind: 'students' },
   ],
+  limit: 200_000,
   shelf: () => 'scores',
   settle(draft, { records, previous }) {
     const { criteriaSnapshot } = records.need('assessments', draft.assessmentId);
