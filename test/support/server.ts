@@ -2,12 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { openLog } from '@divit/backend/config/log';
 import { dropDatabase, ensureDatabase } from '@divit/dev/server/postgres';
 import { startSourceServer } from '@divit/dev/server/sourceServer';
+import pg from 'pg';
 import { accountsAt } from './caller';
 import { testClock } from './defaults';
 import { startInbox } from './inbox';
 
 /** The real server in this process, with a throwaway database, an inbox and a clock that can be set. */
-export async function startTestServer({ now, settings = {} } = {}) {
+export async function startTestServer({ now, settings = {}, dump } = {}) {
   const database = `divit_test_${randomBytes(6).toString('hex')}`;
   const [inbox, clock, logLines] = [await startInbox(), testClock(now), []];
   const log = openLog('info', { write: (line) => logLines.push(line) });
@@ -21,6 +22,12 @@ export async function startTestServer({ now, settings = {} } = {}) {
     PORT: '0',
     ...settings,
   };
+
+  if (dump) {
+    const client = new pg.Client(environment.DATABASE_URL);
+    await client.connect();
+    await client.query(dump).finally(() => client.end());
+  }
 
   let running = await startSourceServer(environment, { clock, log });
   const { port } = running;
