@@ -40,6 +40,7 @@ export function DeleteDataScreen() {
     <Screen
       title={promise('title')}
       subtitle={email}
+      offlineText={t('offline')}
       footer={
         <Button
           look="danger"

@@ -1,6 +1,6 @@
 import type { SignedInDevice } from '@divit/domain/account/ownership';
 import { showDay } from '@divit/domain/dates/dayNames';
-import { dayOf } from '@divit/domain/dates/days';
+import { dayOfMoment } from '@divit/domain/dates/moments';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +18,7 @@ import { useDesk } from '../../providers/session';
 import { accountStrings } from './strings';
 
 const PATH = '/me/sessions';
-const dateOf = (instant: string) => showDay(dayOf(new Date(instant)));
+const dateOf = (moment: string) => showDay(dayOfMoment(moment));
 
 function DeviceCard({ deviceName, current, createdAt, lastUsedAt }: SignedInDevice) {
   const t = useStrings(accountStrings);
@@ -64,6 +64,7 @@ export function DevicesScreen() {
     <Screen
       title={t('devices')}
       subtitle={t('devicesHint')}
+      offlineText={t('offline')}
       scroll={false}
       footer={
         hasOthers && (

@@ -2,11 +2,12 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 
 export const accountStrings = defineStrings('account', {
   en: {
+    offline: 'You are offline. This needs a connection.',
     devices: 'Signed-in devices',
     devicesHint: 'See where your account is open.',
     thisDevice: 'This device',
     unnamed: 'Unnamed device',
-    used: 'Signed in {{first}} · last used {{last}}',
+    used: 'Signed in {{first}}\nLast used {{last}}',
     signOutOthers: 'Sign out the other devices',
     signOutOthersMessage:
       'They will need a new code to get back in. Edits that they have not sent wait on them until then.',
@@ -19,11 +20,12 @@ export const accountStrings = defineStrings('account', {
     confirmTitle: 'Delete {{email}}?',
   },
   tr: {
+    offline: 'Çevrim dışısınız. Bu işlem için bağlantı gerekir.',
     devices: 'Oturum açık cihazlar',
     devicesHint: 'Hesabınızın nerelerde açık olduğunu görün.',
     thisDevice: 'Bu cihaz',
     unnamed: 'Adsız cihaz',
-    used: 'Giriş {{first}} · son kullanım {{last}}',
+    used: 'Giriş: {{first}}\nSon kullanım: {{last}}',
     signOutOthers: 'Diğer cihazlardan çıkış yap',
     signOutOthersMessage:
       'Yeniden girmek için yeni bir kod gerekir. Gönderilmemiş değişiklikler o zamana kadar o cihazlarda bekler.',

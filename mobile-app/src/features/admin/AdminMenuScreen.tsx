@@ -1,6 +1,6 @@
 import { Menu } from '../../components/Menu';
-import { Screen } from '../../components/Screen';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { SharedContentScreen } from './SharedContentScreen';
 import { adminStrings } from './strings';
 
 const ENTRIES = [
@@ -16,8 +16,8 @@ const ENTRIES = [
 export function AdminMenuScreen() {
   const t = useStrings(adminStrings);
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <SharedContentScreen title={t('title')} subtitle={t('subtitle')}>
       <Menu strings={adminStrings} entries={ENTRIES} />
-    </Screen>
+    </SharedContentScreen>
   );
 }

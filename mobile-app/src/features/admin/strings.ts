@@ -4,6 +4,7 @@ export const adminStrings = defineStrings('admin', {
   en: {
     title: 'Admin',
     subtitle: 'What you change here reaches every teacher.',
+    offline: 'You are offline. Changes here need a connection.',
     reports: 'Reports',
     reportsHint: 'Review reported posts and suspended authors.',
     outcomes: 'Outcomes',
@@ -26,6 +27,7 @@ export const adminStrings = defineStrings('admin', {
   tr: {
     title: 'Yönetim',
     subtitle: 'Buradaki değişiklikler tüm öğretmenlere ulaşır.',
+    offline: 'Çevrim dışısınız. Buradaki değişiklikler için bağlantı gerekir.',
     reports: 'Bildirimler',
     reportsHint: 'Bildirilen gönderileri ve askıdaki yazarları inceleyin.',
     outcomes: 'Kazanımlar',

@@ -43,7 +43,7 @@ function WeekMark({ text, label }: { text: ReactNode; label?: string }) {
       {...(label && { accessible: true, role: 'img', 'aria-label': label })}
     >
       <View style={styles.weekText}>
-        <Words type="caption" ink="action" center numberOfLines={1} adjustsFontSizeToFit>
+        <Words type="caption" ink="action" center numberOfLines={1} maxFontSizeMultiplier={1}>
           {text}
         </Words>
       </View>

@@ -7,7 +7,9 @@ import {
 import { changedFields } from '@divit/domain/records/sameValue';
 import { Button } from '../../components/Button';
 import { Pills } from '../../components/Choices';
+import { Field } from '../../components/fields/Field';
 import { Bound, BoundText } from '../../components/forms/Bound';
+import { BoundDay } from '../../components/forms/BoundDay';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { useQuickSave } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -15,7 +17,6 @@ import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk } from '../../providers/session';
-import { BoundDay } from './BoundDay';
 import { useTypeChoices } from './entrySigns';
 import { calendarStrings } from './strings';
 
@@ -53,9 +54,11 @@ export function PersonalEntryDialog({ entry: { createdAt, ...entry }, onSaved, o
   return (
     <FormDialog title={t(createdAt ? 'edit' : 'add')} form={form} onSave={store} onClose={onClose}>
       <BoundText control={control} name="title" label={t('entryTitle')} autoFocus={!createdAt} />
-      <Bound control={control} name="kind">
-        {(field) => <Pills {...field} label={t('kind')} choices={kinds} />}
-      </Bound>
+      <Field label={t('kind')}>
+        <Bound control={control} name="kind">
+          {(field) => <Pills {...field} label={t('kind')} choices={kinds} />}
+        </Bound>
+      </Field>
       <BoundDay control={control} name="date" label={common('date')} />
       <BoundDay
         optional

@@ -24,7 +24,7 @@ export const documentStrings = defineStrings('documents', {
     annualPlanHint: 'Kazanımlara göz atın, yıllık planı alın.',
     lessonPlan: 'Haftalık ders planı',
     lessonPlanHint: 'Aynı kazanımlardan bir hafta ya da bütün dönem.',
-    groupReport: 'Zümre ve toplantı tutanağı',
+    groupReport: 'Toplantı tutanakları',
     groupReportHint: 'Her toplantı ve dönem için örnek tutanak.',
     library: 'Dosya kütüphanesi',
     libraryHint: 'Hazır formlar; bir e-postada en çok on dosya.',

@@ -3,6 +3,7 @@ import { monthsOfDutyWeek } from '@divit/domain/duty/dutyWeek';
 import type { DutyList } from '@divit/domain/records/kinds/dutyLists';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionDialog, ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
 import { SectionTabs } from '../../components/Choices';
@@ -26,11 +27,15 @@ import { dutyStrings } from './strings';
 import { useNextDutyWeek } from './useDutyLists';
 import { dutyWeekName } from './wording';
 
+// On a shorter screen the posts need the room, and the toast says the same afterwards.
+const ROOM_FOR_THE_HINT = 600;
+
 function DutyWeek({ list }: { list: DutyList }) {
   const [t, common] = [useStrings(dutyStrings), useStrings(commonStrings)];
   const language = useLanguage();
   const { save } = useDesk();
   const { confirm } = useOverlays();
+  const { height, fontScale } = useWindowDimensions();
   const nextWeek = useNextDutyWeek(list);
   const [view, setView] = useState<'byDay' | 'byLocation'>('byDay');
   const [dialog, setDialog] = useState<'details' | 'print'>();
@@ -69,9 +74,11 @@ function DutyWeek({ list }: { list: DutyList }) {
         />
         <Button grow icon="printer" label={common('print')} onPress={() => setDialog('print')} />
       </Row>
-      <Words type="caption" ink="muted" center>
-        {t('nextWeekHint')}
-      </Words>
+      {height / fontScale >= ROOM_FOR_THE_HINT && (
+        <Words type="caption" ink="muted" center>
+          {t('nextWeekHint')}
+        </Words>
+      )}
     </>
   );
 

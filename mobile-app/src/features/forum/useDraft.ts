@@ -7,7 +7,7 @@ import { useDesk, useServices } from '../../providers/session';
 const FOLDER = 'drafts/';
 
 /** Sending the same words again repeats their id, so an answer that was lost doubles nothing. */
-export type Draft<Words> = { id: string; words: Words };
+type Draft<Words> = { id: string; words: Words };
 
 /** Unsent writing that is kept on the phone at each key. `draft` is undefined while it is read. */
 export function useDraft<Words>(name: string, schema: z.ZodType<Words>) {

@@ -1,9 +1,9 @@
 import { meetingDetailsSchema } from '@divit/domain/meetings/draftEdits';
 import { changedFields } from '@divit/domain/records/sameValue';
 import { useState } from 'react';
-import { DayField } from '../../components/fields/DayField';
 import { NamesField } from '../../components/fields/NamesField';
 import { Bound, BoundText } from '../../components/forms/Bound';
+import { BoundDay } from '../../components/forms/BoundDay';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { Words } from '../../components/Words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -32,9 +32,7 @@ export function DetailsDialog({ editor: { meeting, amend }, onClose }: Props) {
       <Words type="small" ink="muted">
         {t('detailsHint')}
       </Words>
-      <Bound control={control} name="date">
-        {(field) => <DayField label={dateLabel} {...field} onClear={() => field.onChange(null)} />}
-      </Bound>
+      <BoundDay optional control={control} name="date" label={dateLabel} />
       <BoundText
         control={control}
         name="time"

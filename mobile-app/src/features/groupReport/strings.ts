@@ -37,8 +37,6 @@ export const groupReportStrings = defineStrings('groupReportScreen', {
     restoreTitle: 'Go back to the sample agenda?',
     restoreMessage: 'Your changes to this agenda will be lost. The meeting details stay.',
     noAgenda: 'This meeting has no agenda yet',
-    preview: 'Preview',
-    send: 'Send sample by e-mail',
   },
   tr: {
     subtitle: '{{year}} için örnek tutanak.',
@@ -76,7 +74,5 @@ export const groupReportStrings = defineStrings('groupReportScreen', {
     restoreTitle: 'Örnek gündeme dönülsün mü?',
     restoreMessage: 'Bu gündemdeki değişiklikleriniz silinir. Toplantı bilgileri korunur.',
     noAgenda: 'Bu toplantının henüz gündemi yok',
-    preview: 'Önizle',
-    send: 'Örneği e-postayla gönder',
   },
 });

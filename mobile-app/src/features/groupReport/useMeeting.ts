@@ -8,8 +8,8 @@ import { useRecords } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk } from '../../providers/session';
+import { usePaperContext } from '../papers/usePaperContext';
 import { groupReportStrings } from './strings';
-import { usePaperContext } from './usePaperContext';
 
 /** A meeting with her draft over it, and the ways to change that draft. */
 export function useMeeting(choice: MeetingChoice) {

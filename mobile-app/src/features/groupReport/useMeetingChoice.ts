@@ -8,7 +8,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
-import { usePaperContext } from './usePaperContext';
+import { usePaperContext } from '../papers/usePaperContext';
 
 /** Which meeting the screen shows: the one that a link names, or the one most likely due. */
 export function useMeetingChoice() {

@@ -20,7 +20,7 @@ export const inspectionStrings = defineStrings('inspection', {
   },
   tr: {
     title: 'Denetime hazırlık',
-    subtitle: '{{year}} yılı için denetimde genellikle istenenler.',
+    subtitle: '{{year}} denetiminde istenenler.',
     readiness: 'Hazırlık durumu',
     done: 'Hazır',
     left: 'Kalan',

@@ -5,7 +5,7 @@ import { Scroller } from '../../components/Screen';
 import { SectionHead } from '../../components/SectionHead';
 import { useToday } from '../../hooks/useToday';
 import { useStrings } from '../../lib/i18n/useStrings';
-import { PlanFooter } from '../plans/PlanFooter';
+import { PreviewAndSend } from '../papers/PreviewAndSend';
 import { PlanFrame } from '../plans/PlanFrame';
 import { WeeklyHoursCard } from '../plans/WeeklyHoursCard';
 import { HabitCard } from './HabitCard';
@@ -32,7 +32,7 @@ export function LessonPlanScreen() {
       title={t('title')}
       subtitle={(year) => t('subtitle', { year })}
       footer={({ course, year, schedule }) => (
-        <PlanFooter
+        <PreviewAndSend
           form="lessonPlan"
           params={{ ...course, academicYear: year, term, week: weekIn(schedule)?.number }}
         />
@@ -42,7 +42,7 @@ export function LessonPlanScreen() {
         const week = weekIn(schedule);
         return (
           <Scroller>
-            <Pills label={t('period')} choices={periods} value={term} onChange={setTerm} />
+            <Pills scroll label={t('period')} choices={periods} value={term} onChange={setTerm} />
             {week ? (
               <LessonWeek weeks={schedule.weeks} week={week} onChange={setPickedWeek} />
             ) : (

@@ -9,7 +9,6 @@ import { checkUploadSize, labelsFromName } from '@divit/domain/library/upload';
 import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
 import { LongList } from '../../components/LongList';
-import { Screen } from '../../components/Screen';
 import { SplitCard } from '../../components/SplitCard';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { useAction } from '../../hooks/useAction';
@@ -17,6 +16,7 @@ import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useServices } from '../../providers/session';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { adminStrings } from '../admin/strings';
 import { useConfirmRemoval } from '../admin/useContentAdmin';
 import { PlaceholderList } from '../templates/PlaceholderList';
@@ -75,7 +75,7 @@ export function LibraryAdminScreen() {
   const pick = { label: t('upload'), icon: 'upload', onPress: picking.run } as const;
 
   return (
-    <Screen
+    <SharedContentScreen
       scroll={false}
       title={useStrings(adminStrings)('library')}
       subtitle={t('subtitle', { limit: MAX_LIBRARY_UPLOAD_BYTES / MEGABYTE })}
@@ -89,7 +89,7 @@ export function LibraryAdminScreen() {
             keyOf={({ id }) => id}
             onEndReached={read.loadMore}
             empty={
-              filter.q ? (
+              filter.q || filter.category ? (
                 <NoFilesMatch onReset={() => setFilter(NO_FILTER)} />
               ) : (
                 <EmptyCard icon="folder" title={emptyTitle} action={pick} />
@@ -124,6 +124,6 @@ export function LibraryAdminScreen() {
           onClose={() => setEdited(undefined)}
         />
       )}
-    </Screen>
+    </SharedContentScreen>
   );
 }

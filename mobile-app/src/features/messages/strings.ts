@@ -38,7 +38,7 @@ export const messageStrings = defineStrings('messages', {
   tr: {
     title: 'Mesajlar',
     subtitle: 'Diğer öğretmenlerle özel yazışmalar.',
-    offline: 'Çevrimdışısınız. Yazdığınız mesajlar bağlantı gelince gönderilir.',
+    offline: 'Çevrim dışısınız. Yazdığınız mesajlar bağlantı gelince gönderilir.',
     unread: '{{count}} okunmamış',
     fromYou: 'Siz: {{text}}',
     noConversations: 'Henüz mesaj yok',
@@ -64,7 +64,7 @@ export const messageStrings = defineStrings('messages', {
     nowUnblocked: 'Engel kaldırıldı: {{name}}',
     blockedTitle: 'Engellenenler',
     blockedSubtitle: 'Size kimlerin mesaj gönderebileceğini seçin.',
-    blockedOffline: 'Çevrimdışısınız. Engeli kaldırmak için bağlantı gerekir.',
+    blockedOffline: 'Çevrim dışısınız. Engeli kaldırmak için bağlantı gerekir.',
     accepts: 'Özel mesajlara izin ver',
     acceptsHint: 'Kapalıyken özel mesaj alamaz ve gönderemezsiniz.',
     nobodyBlocked: 'Kimseyi engellemediniz',

@@ -4,12 +4,12 @@ import { groupInto } from '@divit/domain/lists';
 import { useMemo, useState } from 'react';
 import { SectionTabs } from '../../components/Choices';
 import { LongList } from '../../components/LongList';
-import { Screen } from '../../components/Screen';
+import { PagedList } from '../../components/PagedList';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { usePagedQuery, useServerQuery } from '../../hooks/useServerQuery';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { MemberCard } from '../forum/MemberCard';
-import { PagedList } from '../forum/PagedList';
 import { ReviewCard, type Review } from './ReviewCard';
 import { moderationStrings } from './strings';
 import { useModeration } from './useModeration';
@@ -73,16 +73,15 @@ export function ModerationScreen() {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('open');
   const choices = SECTIONS.map((value) => ({ value, label: t(value) }));
   return (
-    <Screen
+    <SharedContentScreen
       scroll={false}
       title={t('title')}
       subtitle={t('subtitle', { count: REPORTS_TO_HIDE })}
-      offlineText={t('offline')}
     >
       <SectionTabs label={t('title')} choices={choices} value={section} onChange={setSection} />
       {section === 'open' && <OpenReports />}
       {section === 'hidden' && <HiddenPosts />}
       {section === 'suspended' && <SuspendedTeachers />}
-    </Screen>
+    </SharedContentScreen>
   );
 }

@@ -4,7 +4,6 @@ export const moderationStrings = defineStrings('moderation', {
   en: {
     title: 'Reports',
     subtitle: 'A post reported {{count}} times stays hidden until you review it.',
-    offline: 'You are offline. Reviewing needs a connection.',
     open: 'Open',
     hidden: 'Hidden',
     suspended: 'Suspended',
@@ -38,7 +37,6 @@ export const moderationStrings = defineStrings('moderation', {
   tr: {
     title: 'Bildirimler',
     subtitle: '{{count}} kez bildirilen gönderi, siz inceleyene kadar gizli kalır.',
-    offline: 'Çevrimdışısınız. İnceleme için bağlantı gerekir.',
     open: 'Açık',
     hidden: 'Gizli',
     suspended: 'Askıda',

@@ -50,7 +50,7 @@ export const moreStrings = defineStrings('more', {
     blockedHint: 'Size kimlerin mesaj gönderebileceği.',
     settings: 'Ayarlar',
     language: 'Dil',
-    notSaved: 'Kaydedilmeyenler',
+    notSaved: 'Kaydedilmeyen işlemler',
     notSavedHint: 'Bekleyen ya da geri çevrilen değişiklikler.',
     privacy: 'Aydınlatma metni',
     privacyHint: 'Neler saklanır, neden ve nasıl silinir.',

@@ -5,13 +5,13 @@ import { Button, GlyphButton } from '../../components/Button';
 import { SearchField } from '../../components/fields/SearchField';
 import { GoneScreen } from '../../components/GoneScreen';
 import { LongList } from '../../components/LongList';
-import { Screen } from '../../components/Screen';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { useAction } from '../../hooks/useAction';
 import { goBack } from '../../lib/goBack';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useServices } from '../../providers/session';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { useConfirmRemoval } from '../admin/useContentAdmin';
 import { courseLabel } from '../plans/courseLabel';
 import { useLinkedCourse } from '../plans/courseRoutes';
@@ -50,7 +50,7 @@ function CourseOutcomes({ course }: { course: Course }) {
   }
 
   return (
-    <Screen
+    <SharedContentScreen
       title={title}
       subtitle={count ? plans('outcomeCount', { count }) : undefined}
       scroll={false}
@@ -99,7 +99,7 @@ function CourseOutcomes({ course }: { course: Course }) {
           onClose={() => setEditing(undefined)}
         />
       )}
-    </Screen>
+    </SharedContentScreen>
   );
 }
 

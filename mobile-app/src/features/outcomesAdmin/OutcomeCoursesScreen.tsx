@@ -7,10 +7,10 @@ import { Button, GlyphButton } from '../../components/Button';
 import { SearchField } from '../../components/fields/SearchField';
 import { LongList } from '../../components/LongList';
 import { MenuCard } from '../../components/MenuCard';
-import { Screen } from '../../components/Screen';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { CourseDialog } from '../plans/CourseDialog';
 import { courseLabel } from '../plans/courseLabel';
 import { openCourseScreen } from '../plans/courseRoutes';
@@ -31,7 +31,7 @@ export function OutcomeCoursesScreen() {
   const addCourse = { label: t('addCourse'), onPress: () => setAdding(true) };
 
   return (
-    <Screen
+    <SharedContentScreen
       title={t('title')}
       subtitle={t('subtitle')}
       scroll={false}
@@ -70,6 +70,6 @@ export function OutcomeCoursesScreen() {
       {adding && (
         <CourseDialog title={t('addCourse')} onPick={openCourse} onClose={() => setAdding(false)} />
       )}
-    </Screen>
+    </SharedContentScreen>
   );
 }

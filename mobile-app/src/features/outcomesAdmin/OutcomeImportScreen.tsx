@@ -7,7 +7,7 @@ import { SummaryBand } from '../../components/Figures';
 import { Row } from '../../components/Layout';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
-import { Screen, Scroller } from '../../components/Screen';
+import { Scroller } from '../../components/Screen';
 import { EmptyCard } from '../../components/States';
 import { Words } from '../../components/Words';
 import { useAction } from '../../hooks/useAction';
@@ -15,6 +15,7 @@ import type { PickedFile } from '../../lib/files/pickedFile';
 import { goBack } from '../../lib/goBack';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { ProblemsCard } from '../plans/ProblemsCard';
 import { useFilePreview } from '../plans/useFilePreview';
 import { CourseChangeCard } from './CourseChangeCard';
@@ -66,7 +67,7 @@ export function OutcomeImportScreen() {
   });
 
   return (
-    <Screen
+    <SharedContentScreen
       title={t('importTitle')}
       subtitle={t('importSubtitle')}
       scroll={false}
@@ -102,6 +103,6 @@ export function OutcomeImportScreen() {
           <Notice text={t('formatEffect')} />
         </Scroller>
       )}
-    </Screen>
+    </SharedContentScreen>
   );
 }

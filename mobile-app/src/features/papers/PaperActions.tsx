@@ -1,6 +1,5 @@
 import type { Paper } from '@divit/domain/papers/paper';
-import type { NewRequest, RequestType } from '@divit/domain/requests/request';
-import type { StringKey } from '@divit/domain/i18n/strings';
+import type { NewRequest } from '@divit/domain/requests/request';
 import { Refusal } from '@divit/domain/validation/refusal';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
@@ -13,13 +12,8 @@ import { printJobOf } from '../../lib/printing/printing';
 import { useServices } from '../../providers/session';
 import { RequestProgress } from '../requests/RequestProgress';
 import { useSendRequest } from '../requests/useSendRequest';
-import { paperStrings } from './strings';
+import { EMAIL_LABELS, paperStrings } from './strings';
 
-const EMAIL_LABELS: Partial<Record<RequestType, StringKey<typeof paperStrings>>> = {
-  annualPlan: 'emailPlan',
-  checklist: 'emailChecklist',
-  groupReport: 'emailSample',
-};
 const PDF_FAILURE = new Refusal(0, 'pdf_failed', paperStrings.phrase('pdfAdvice'));
 
 type Outlet = 'printPaper' | 'sharePaper';

@@ -14,7 +14,7 @@ import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { PaperActions } from './PaperActions';
 import { PaperPreview } from './PaperPreview';
 import { paperStrings } from './strings';
-import { useUncheckedPaper } from './usePaper';
+import { usePaper } from './usePaper';
 
 /** The statuses with which a form itself says no. Trying again would change nothing. */
 const FORM_REFUSALS = [400, 404, 409, 413];
@@ -26,7 +26,7 @@ function OrderedPaper({ opened }: { opened: PaperOrder }) {
   const [blank, setBlank] = useState(opened.params.blank === true);
   const comesBlank = 'blank' in opened.form.params.shape;
   const order = comesBlank ? { ...opened, params: { ...opened.params, blank } } : opened;
-  const read = useUncheckedPaper(order.name, order.params);
+  const read = usePaper(order.name, order.params);
   const { data: paper, error } = read;
 
   const refusal = error instanceof Refusal && FORM_REFUSALS.includes(error.status) ? error : null;

@@ -1,17 +1,11 @@
 import type { Outcome } from '@divit/domain/outcomes/outcome';
-import {
-  buildPaper,
-  coursesOfOrder,
-  orderPaper,
-  type FormName,
-  type FormParams,
-} from '@divit/domain/papers/catalogue';
+import { buildPaper, coursesOfOrder, orderPaper } from '@divit/domain/papers/catalogue';
 import type { Paper } from '@divit/domain/papers/paper';
 import { useQueries } from '@tanstack/react-query';
 import type { Read } from '../../components/States';
-import { useOwnProfile, useRecords, useSharedContent } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../hooks/useRecords';
 import { useDesk } from '../../providers/session';
+import { usePaperContext } from './usePaperContext';
 
 function attempt<Data>(make: () => Data): { data?: Data; error?: unknown } {
   try {
@@ -21,12 +15,13 @@ function attempt<Data>(make: () => Data): { data?: Data; error?: unknown } {
   }
 }
 
-/** As `usePaper`, for a name and parameters that came from outside, such as a route's. */
-export function useUncheckedPaper(form: unknown, params: unknown): Read<Paper> {
+/**
+ * Builds a paper from what the phone holds, once any outcomes it needs are read. It is built on
+ * each render, so keep fast-changing state in a component below.
+ */
+export function usePaper(form: unknown, params: unknown): Read<Paper> {
   const { server } = useDesk();
-  const profile = useOwnProfile();
-  const { language } = profile;
-  const held = { profile, language, today: useToday(), content: useSharedContent(language) };
+  const held = usePaperContext();
 
   const courses = useRecords(
     (records) =>
@@ -53,12 +48,3 @@ export function useUncheckedPaper(form: unknown, params: unknown): Read<Paper> {
     refetch: () => Promise.all(reads.map((read) => read.refetch())),
   };
 }
-
-/**
- * Builds a paper from what the phone holds, once any outcomes it needs are read. It is built on
- * each render, so keep fast-changing state in a component below.
- */
-export const usePaper: <Name extends FormName>(
-  form: Name,
-  params: FormParams<Name>,
-) => Read<Paper> = useUncheckedPaper;

@@ -1,7 +1,7 @@
 import { courseKey } from '@divit/domain/outcomes/courses';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { PreviewAndSend } from '../papers/PreviewAndSend';
 import { PlanBrowser } from './PlanBrowser';
-import { PlanFooter } from './PlanFooter';
 import { PlanFrame } from './PlanFrame';
 import { PlanMenu } from './PlanMenu';
 import { planStrings } from './strings';
@@ -14,7 +14,7 @@ export function AnnualPlanScreen() {
       subtitle={(year) => t('subtitle', { year })}
       actions={(plan) => <PlanMenu {...plan} />}
       footer={({ course, year }) => (
-        <PlanFooter form="annualPlan" params={{ ...course, academicYear: year }} />
+        <PreviewAndSend form="annualPlan" params={{ ...course, academicYear: year }} />
       )}
     >
       {(plan) => <PlanBrowser key={courseKey(plan.course)} {...plan} />}

@@ -53,8 +53,6 @@ export const planStrings = defineStrings('plans', {
     resetMoves: 'Put moved outcomes back',
     movesReset: 'All outcomes are back in their usual weeks.',
     outcomeDeleted: 'The outcome was deleted.',
-    preview: 'Preview',
-    send: 'Send plan by e-mail',
   },
   tr: {
     title: 'Yıllık plan',
@@ -106,7 +104,5 @@ export const planStrings = defineStrings('plans', {
     resetMoves: 'Taşınanları yerine koy',
     movesReset: 'Bütün kazanımlar asıl haftalarına döndü.',
     outcomeDeleted: 'Kazanım silindi.',
-    preview: 'Önizle',
-    send: 'Planı e-postayla gönder',
   },
 });

@@ -15,6 +15,7 @@ import { Row } from '../../components/Layout';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { courseLabel } from '../plans/courseLabel';
 import { profileStrings } from './strings';
 
 const schema = z.object({ subject: subjectField, grades: z.array(gradeField).min(1) });
@@ -78,7 +79,7 @@ export function SubjectsField(field: Props) {
       <TagList
         {...field}
         label={t('subjects')}
-        nameOf={({ subject, grade }) => `${subject} · ${gradeName(grade, language)}`}
+        nameOf={(course) => courseLabel(course, language)}
         addLabel={t('addSubject')}
         onAdd={() => setAdding(true)}
       />

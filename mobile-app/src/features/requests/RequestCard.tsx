@@ -1,12 +1,12 @@
-import { showDay } from '@divit/domain/dates/dayNames';
-import { dayOf } from '@divit/domain/dates/days';
+import { showMoment } from '@divit/domain/dates/moments';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { GlyphTile } from '../../components/MenuCard';
 import { Words } from '../../components/Words';
-import { useStrings } from '../../lib/i18n/useStrings';
+import { useToday } from '../../hooks/useToday';
+import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOnline } from '../../providers/session';
 import { requestStrings } from './strings';
 import type { ListedRequest } from './useRequestHistory';
@@ -27,8 +27,7 @@ export function RequestCard({
   const t = useStrings(requestStrings);
   const online = useOnline();
   const { type, title, status, error, toEmail } = request;
-  const made = new Date(request.createdAt);
-  const when = `${showDay(dayOf(made))} ${made.toTimeString().slice(0, 5)}`;
+  const when = showMoment(request.createdAt, useToday(), useLanguage());
 
   return (
     <Card>
@@ -58,7 +57,6 @@ export function RequestCard({
         {status !== 'queued' && (
           <Button
             look={status === 'failed' ? 'secondary' : 'quiet'}
-            icon="rotate-cw"
             label={t('sendAgain')}
             onPress={onSendAgain}
           />

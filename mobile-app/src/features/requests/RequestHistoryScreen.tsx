@@ -1,10 +1,10 @@
 import type { Allowance } from '@divit/domain/requests/request';
 import { router } from 'expo-router';
 import { SummaryBand } from '../../components/Figures';
-import { LongList } from '../../components/LongList';
 import { Meter } from '../../components/Meter';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { Awaiting, EmptyCard, Skeleton } from '../../components/States';
+import { EmptyCard } from '../../components/States';
 import { Words } from '../../components/Words';
 import { useAction } from '../../hooks/useAction';
 import { useOwnProfile } from '../../hooks/useRecords';
@@ -49,7 +49,7 @@ export function RequestHistoryScreen() {
     if (refusal) await notSaved.dismiss([refusal.noteId]);
   });
 
-  const empty = history.data ? (
+  const empty = (
     <EmptyCard
       icon="send"
       title={t('emptyTitle')}
@@ -60,22 +60,18 @@ export function RequestHistoryScreen() {
         onPress: () => router.dismissTo('/documents'),
       }}
     />
-  ) : (
-    <Awaiting read={history} />
   );
 
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} scroll={false}>
-      <LongList
-        items={requests}
+      <PagedList
+        read={{ ...history, data: history.data || requests.length > 0 ? requests : undefined }}
         keyOf={({ id }) => id}
         header={allowance && <LeftToday allowance={allowance} />}
         row={(request) => (
           <RequestCard request={request} onSendAgain={() => sendAgain.run(request)} />
         )}
         empty={empty}
-        onEndReached={history.loadMore}
-        ListFooterComponent={history.loadingMore ? <Skeleton rows={1} /> : null}
       />
     </Screen>
   );

@@ -42,7 +42,7 @@ export function GreetingScreen() {
   return (
     <SafeAreaView role="main" style={styles.page}>
       <Circles />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
         <Button
           look="onNavy"
           icon="globe"
@@ -67,26 +67,23 @@ export function GreetingScreen() {
             </Row>
           ))}
         </Column>
+      </ScrollView>
+      <Column gap={16} style={[styles.column, styles.footer]}>
         {cancelled && <Notice text={t('cancelled')} />}
         {!!endedBy && !begun && (
           <Notice tone="warning" text={problemOf(endedBy, language).message} />
         )}
         <Button look="gold" label={t('signIn')} onPress={begin} />
-      </ScrollView>
+      </Column>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: BRAND.navy },
-  content: {
-    flexGrow: 1,
-    gap: 16,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH.dialog,
-    alignSelf: 'center',
-    padding: 24,
-  },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH.dialog, alignSelf: 'center', padding: 24 },
+  content: { flexGrow: 1, gap: 16, paddingBottom: 0 },
+  footer: { paddingTop: 16 },
   language: { alignSelf: 'flex-end', marginRight: -12 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   promises: { padding: 16, borderRadius: RADIUS.card, backgroundColor: BRAND.tile },

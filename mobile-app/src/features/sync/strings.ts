@@ -33,7 +33,7 @@ export const syncStrings = defineStrings('sync', {
     offline: 'Çevrim dışı. Kayıtlar telefonda saklanıyor.',
     refused: '{{count}} değişiklik kaydedilemedi.',
     setbackStrip: 'Sunucu bazı kayıtlarınızı yitirmiş. Bu telefon onları geri gönderebilir.',
-    title: 'Kaydedilmeyenler',
+    title: 'Kaydedilmeyen işlemler',
     subtitle: 'Bekleyen ve sunucunun geri çevirdiği değişiklikler.',
     sendNow: 'Şimdi eşitle',
     failedTitle: 'Son eşitleme başarısız oldu',

@@ -9,18 +9,14 @@ import { classesOfYear } from '@divit/domain/records/classesOfYear';
 import { schoolYearField } from '@divit/domain/validation/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { SummaryBand } from '../../components/Figures';
-import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SectionHead } from '../../components/SectionHead';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useFindings } from '../inspection/useFindings';
-import { openPaper } from '../papers/openPaper';
-import { RequestProgress } from '../requests/RequestProgress';
-import { useSendRequest } from '../requests/useSendRequest';
+import { PreviewAndSend } from '../papers/PreviewAndSend';
 import { FileClasses } from './FileClasses';
 import { FileParts } from './FileParts';
 import { teacherFileStrings } from './strings';
@@ -41,7 +37,6 @@ export function TeacherFileScreen() {
   const thisYear = schoolYearOf(useToday());
   const year = schoolYearField.catch(thisYear).parse(useLocalSearchParams().academicYear);
   const classes = useRecords((records) => classesOfYear(records, year));
-  const { send, busy, requestId } = useSendRequest();
   const [parts, togglePart] = useToggled(USUAL_FILE_PARTS);
   const [leftOut, toggleClass] = useToggled<string>([]);
   const [meetingClassId, setMeetingClassId] = useState<string>();
@@ -57,31 +52,12 @@ export function TeacherFileScreen() {
   const withGaps = parts.filter((part) => findings[part]?.some(({ lacking }) => lacking));
   const ticks = { chosen: parts, findings, onToggle: togglePart };
 
-  const footer = (
-    <>
-      <RequestProgress requestId={requestId} />
-      <Row wrap>
-        <Button
-          grow
-          look="secondary"
-          label={t('preview')}
-          disabled={parts.length === 0}
-          onPress={() => openPaper('teacherFile', params)}
-        />
-        <Button
-          grow
-          icon="mail"
-          label={t('send')}
-          busy={busy}
-          disabled={parts.length === 0}
-          onPress={() => send({ type: 'teacherFile', params })}
-        />
-      </Row>
-    </>
-  );
-
   return (
-    <Screen title={t('title')} subtitle={t('subtitle', { year })} footer={footer}>
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle', { year })}
+      footer={<PreviewAndSend form="teacherFile" params={params} disabled={parts.length === 0} />}
+    >
       <SummaryBand
         figures={[
           { label: t('classes'), value: classIds.length, icon: 'users' },

@@ -3,7 +3,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const teacherFileStrings = defineStrings('teacherFile', {
   en: {
     title: 'Teacher’s file',
-    subtitle: 'Your {{year}} papers as one PDF, with a cover and contents.',
+    subtitle: 'Your {{year}} papers as one PDF.',
     classes: 'Classes',
     parts: 'Sections',
     withGaps: 'With gaps',
@@ -13,12 +13,10 @@ export const teacherFileStrings = defineStrings('teacherFile', {
     sensitiveHint: 'These stay out unless you tick them.',
     meetingClass: 'Class of your board and parents’ meetings',
     meetingClassHint: 'Those minutes carry its name.',
-    preview: 'Preview',
-    send: 'Send by e-mail',
   },
   tr: {
     title: 'Öğretmen dosyası',
-    subtitle: '{{year}} belgeleriniz, kapak ve içindekilerle tek PDF’te.',
+    subtitle: '{{year}} belgeleriniz tek PDF’te.',
     classes: 'Sınıflar',
     parts: 'Bölümler',
     withGaps: 'Eksiği olan',
@@ -28,7 +26,5 @@ export const teacherFileStrings = defineStrings('teacherFile', {
     sensitiveHint: 'Siz işaretlemedikçe dosyaya girmez.',
     meetingClass: 'ŞÖK ve veli toplantılarınızın sınıfı',
     meetingClassHint: 'O tutanaklara bu sınıfın adı yazılır.',
-    preview: 'Önizle',
-    send: 'E-postayla gönder',
   },
 });

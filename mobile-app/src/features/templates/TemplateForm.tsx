@@ -10,6 +10,7 @@ import { Scroller } from '../../components/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { BilingualText } from '../admin/BilingualText';
+import { adminStrings } from '../admin/strings';
 import { PlaceholderList } from './PlaceholderList';
 import { templateStrings } from './strings';
 import { TemplatePreview } from './TemplatePreview';
@@ -41,6 +42,7 @@ export function TemplateForm({ title, held, template, onSave }: Props) {
       scroll={false}
       title={title}
       subtitle={useTemplateChoices().find(({ value }) => value === template.key)?.label}
+      offlineText={useStrings(adminStrings)('offline')}
       form={form}
       onSave={onSave}
     >

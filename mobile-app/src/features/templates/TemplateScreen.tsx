@@ -2,10 +2,10 @@ import { blankTemplate, TEMPLATE_KEYS } from '@divit/domain/content/templates';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { GoneScreen } from '../../components/GoneScreen';
-import { Screen } from '../../components/Screen';
 import { Awaiting } from '../../components/States';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useServices } from '../../providers/session';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { useContentAdmin } from '../admin/useContentAdmin';
 import { templateStrings } from './strings';
 import { TemplateForm } from './TemplateForm';
@@ -19,9 +19,9 @@ export function TemplateScreen() {
   const title = t(id ? 'edit' : 'add');
   if (!read.data)
     return (
-      <Screen title={title}>
+      <SharedContentScreen title={title}>
         <Awaiting read={read} />
-      </Screen>
+      </SharedContentScreen>
     );
 
   const key = TEMPLATE_KEYS.find((known) => known === paper);

@@ -9,12 +9,12 @@ import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
 import { SelectField } from '../../components/fields/SelectField';
 import { LongList } from '../../components/LongList';
-import { Screen } from '../../components/Screen';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { useAction } from '../../hooks/useAction';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
+import { SharedContentScreen } from '../admin/SharedContentScreen';
 import { adminStrings } from '../admin/strings';
 import { useConfirmRemoval, useContentAdmin } from '../admin/useContentAdmin';
 import { AgendaRow } from '../groupReport/AgendaRow';
@@ -41,7 +41,7 @@ export function TemplatesScreen() {
   const add = { label: t('add'), onPress: () => openTemplate({ paper }) };
 
   return (
-    <Screen
+    <SharedContentScreen
       scroll={false}
       title={useStrings(adminStrings)('templates')}
       subtitle={t('subtitle')}
@@ -79,6 +79,6 @@ export function TemplatesScreen() {
           />
         )}
       </WhenRead>
-    </Screen>
+    </SharedContentScreen>
   );
 }

@@ -7,12 +7,12 @@ import { Button } from '../../../components/Button';
 import { Pills } from '../../../components/Choices';
 import { Row } from '../../../components/Layout';
 import { LongList } from '../../../components/LongList';
-import { Screen } from '../../../components/Screen';
 import { Awaiting, EmptyCard } from '../../../components/States';
 import { useToday } from '../../../hooks/useToday';
 import { commonStrings } from '../../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../../lib/i18n/useStrings';
 import { useServices } from '../../../providers/session';
+import { SharedContentScreen } from '../../admin/SharedContentScreen';
 import { adminStrings } from '../../admin/strings';
 import { useContentAdmin } from '../../admin/useContentAdmin';
 import { EntryCard } from '../EntryCard';
@@ -70,11 +70,10 @@ export function OfficialCalendarScreen() {
   );
 
   return (
-    <Screen
+    <SharedContentScreen
       scroll={false}
       title={useStrings(adminStrings)('calendar')}
       subtitle={t('subtitle')}
-      offlineText={t('offline')}
       footer={read.data && footer}
     >
       {read.data ? (
@@ -102,6 +101,6 @@ export function OfficialCalendarScreen() {
           onClose={() => setSettingUp(false)}
         />
       )}
-    </Screen>
+    </SharedContentScreen>
   );
 }

@@ -3,7 +3,9 @@ import { OFFICIAL_ENTRY_KINDS, officialEntrySchema } from '@divit/domain/content
 import type { ContentItem } from '@divit/domain/content/sharedContent';
 import { Pills } from '../../../components/Choices';
 import { CheckRow } from '../../../components/fields/CheckRow';
+import { Field } from '../../../components/fields/Field';
 import { Bound } from '../../../components/forms/Bound';
+import { BoundDay } from '../../../components/forms/BoundDay';
 import { FormDialog } from '../../../components/forms/FormDialog';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { commonStrings } from '../../../lib/i18n/commonStrings';
@@ -11,7 +13,6 @@ import { useStrings } from '../../../lib/i18n/useStrings';
 import { BilingualText } from '../../admin/BilingualText';
 import { RemoveContentButton } from '../../admin/RemoveContentButton';
 import { useContentAdmin } from '../../admin/useContentAdmin';
-import { BoundDay } from '../BoundDay';
 import { useTypeChoices } from '../entrySigns';
 import { calendarStrings } from '../strings';
 
@@ -33,9 +34,11 @@ export function OfficialEntryDialog({ entry, isNew, onClose }: Props) {
       onClose={onClose}
     >
       <BilingualText control={control} name="title" label={t('entryTitle')} />
-      <Bound control={control} name="kind">
-        {(field) => <Pills {...field} label={t('kind')} choices={kinds} />}
-      </Bound>
+      <Field label={t('kind')}>
+        <Bound control={control} name="kind">
+          {(field) => <Pills {...field} label={t('kind')} choices={kinds} />}
+        </Bound>
+      </Field>
       {watch('kind') === 'holiday' && (
         <Bound control={control} name="halfDay">
           {({ value = false, onChange }) => (

@@ -6,6 +6,7 @@ import {
 } from '@divit/domain/calendar/yearDates';
 import type { OfficialEntry } from '@divit/domain/content/officialCalendar';
 import { schoolYearOf, type SchoolYear } from '@divit/domain/dates/schoolYear';
+import { BoundDay } from '../../../components/forms/BoundDay';
 import { FormDialog } from '../../../components/forms/FormDialog';
 import { Notice } from '../../../components/Notice';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -13,7 +14,6 @@ import { useToday } from '../../../hooks/useToday';
 import { useStrings } from '../../../lib/i18n/useStrings';
 import { useOverlays } from '../../../providers/overlays';
 import { useDesk } from '../../../providers/session';
-import { BoundDay } from '../BoundDay';
 import { officialCalendarStrings } from './strings';
 
 const FIELDS = [

@@ -2,8 +2,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 
 export const officialCalendarStrings = defineStrings('calendarAdmin', {
   en: {
-    subtitle: 'Every teacher’s calendar, plans and duty lists follow these dates.',
-    offline: 'You are offline. Changing the official calendar needs a connection.',
+    subtitle: 'All plans and duty lists follow these dates.',
     teachingWeeks: 'Teaching weeks',
     holidays: 'Holidays',
     commemorations: 'Days and weeks',
@@ -25,8 +24,7 @@ export const officialCalendarStrings = defineStrings('calendarAdmin', {
     sacrifice: 'First day of the Feast of the Sacrifice',
   },
   tr: {
-    subtitle: 'Tüm öğretmenlerin takvimi, planları ve nöbetleri bu tarihlere uyar.',
-    offline: 'Çevrim dışısınız. Resmî takvimi değiştirmek için bağlantı gerekir.',
+    subtitle: 'Plan ve nöbetler bu tarihlere uyar.',
     teachingWeeks: 'Ders haftası',
     holidays: 'Tatil',
     commemorations: 'Gün ve hafta',

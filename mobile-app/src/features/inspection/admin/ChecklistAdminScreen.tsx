@@ -2,17 +2,16 @@ import { inListOrder, itemsAfterMove, positionAfter } from '@divit/domain/conten
 import type { ContentItem } from '@divit/domain/content/sharedContent';
 import { targetNames } from '@divit/domain/inspection/targets';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, GlyphButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Layout';
 import { LongList } from '../../../components/LongList';
-import { Screen } from '../../../components/Screen';
+import { SplitCard } from '../../../components/SplitCard';
 import { Awaiting, EmptyCard } from '../../../components/States';
-import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 import { useAction } from '../../../hooks/useAction';
 import { useLanguage, useStrings } from '../../../lib/i18n/useStrings';
 import { useServices } from '../../../providers/session';
+import { SharedContentScreen } from '../../admin/SharedContentScreen';
 import { adminStrings } from '../../admin/strings';
 import { useContentAdmin } from '../../admin/useContentAdmin';
 import { inspectionStrings } from '../strings';
@@ -41,18 +40,8 @@ export function ChecklistAdminScreen() {
 
   function row(item: Item, at: number) {
     const named = { item: item.label[language] };
-    return (
-      <Card style={styles.row}>
-        <Tappable
-          accessibilityHint={t('edit')}
-          onPress={() => setOpened({ item, isNew: false })}
-          style={styles.words}
-        >
-          <Words type="strong" ink="action">{`${at + 1}. ${named.item}`}</Words>
-          <Words type="small" ink="muted">
-            {item.targetScreen ? t('linksTo', { target: nameOf(item.targetScreen) }) : outside}
-          </Words>
-        </Tappable>
+    const arrows = (
+      <>
         <GlyphButton
           icon="arrow-up"
           label={t('moveUp', named)}
@@ -65,16 +54,29 @@ export function ChecklistAdminScreen() {
           disabled={move.busy || at === items.length - 1}
           onPress={() => move.run(at, at + 1)}
         />
-      </Card>
+      </>
+    );
+    return (
+      <SplitCard
+        accessibilityHint={t('edit')}
+        onPress={() => setOpened({ item, isNew: false })}
+        beside={arrows}
+      >
+        <Column gap={2} grow>
+          <Words type="strong">{`${at + 1}. ${named.item}`}</Words>
+          <Words type="small" ink="muted">
+            {item.targetScreen ? t('linksTo', { target: nameOf(item.targetScreen) }) : outside}
+          </Words>
+        </Column>
+      </SplitCard>
     );
   }
 
   return (
-    <Screen
+    <SharedContentScreen
       scroll={false}
       title={useStrings(adminStrings)('inspection')}
       subtitle={t('subtitle')}
-      offlineText={t('offline')}
       footer={items.length > 0 && <Button icon="plus" label={t('add')} onPress={add} />}
     >
       {read.data ? (
@@ -94,11 +96,6 @@ export function ChecklistAdminScreen() {
         <Awaiting read={read} />
       )}
       {opened && <ChecklistItemDialog {...opened} onClose={() => setOpened(undefined)} />}
-    </Screen>
+    </SharedContentScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  words: { flex: 1, padding: 12 },
-});

@@ -3,7 +3,6 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 export const checklistAdminStrings = defineStrings('inspectionAdmin', {
   en: {
     subtitle: 'Every teacher ticks these items, in this order.',
-    offline: 'You are offline. Changing the checklist needs a connection.',
     add: 'Add item',
     edit: 'Edit item',
     empty: 'The checklist is empty',
@@ -16,7 +15,6 @@ export const checklistAdminStrings = defineStrings('inspectionAdmin', {
   },
   tr: {
     subtitle: 'Her öğretmen bu maddeleri bu sırayla görür.',
-    offline: 'Çevrim dışısınız. Listeyi değiştirmek için bağlantı gerekir.',
     add: 'Madde ekle',
     edit: 'Maddeyi düzenle',
     empty: 'Denetim listesi boş',

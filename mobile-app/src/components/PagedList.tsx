@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
-import { LongList } from '../../components/LongList';
-import { Awaiting, ErrorCard, Skeleton, type Read } from '../../components/States';
-import { useAction } from '../../hooks/useAction';
-import { useOnline } from '../../providers/session';
+import { useAction } from '../hooks/useAction';
+import { useOnline } from '../providers/session';
+import { LongList } from './LongList';
+import { Awaiting, ErrorCard, Skeleton, type Read } from './States';
 
 type Props<Item> = Omit<ComponentProps<typeof LongList<Item>>, 'items'> & {
   read: Read<Item[]> & { loadMore: () => void; loadingMore: boolean };

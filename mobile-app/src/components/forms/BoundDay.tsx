@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { DayField, type DayFieldProps } from '../../components/fields/DayField';
+import { DayField, type DayFieldProps } from '../fields/DayField';
 
 type Props<Input extends FieldValues, Output> = Omit<DayFieldProps, 'value' | 'onChange'> & {
   control: Control<Input, unknown, Output>;
