@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../lib/i18n/commonStrings';
 import { useStrings } from '../lib/i18n/useStrings';
 import { BRAND } from '../theme/palette';
 import { COLUMN_WIDTH, RADIUS, themedStyles } from '../theme/theme';
 import { GlyphButton } from './Button';
+import { DialogWindow } from './DialogWindow';
 import { Column, Row } from './Layout';
 import { Words } from './Words';
 
@@ -31,14 +32,7 @@ export function DialogFrame({
   const t = useStrings(commonStrings);
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <DialogWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, { marginTop: top + 16, marginBottom: bottom + 16 }]}>
@@ -59,7 +53,7 @@ export function DialogFrame({
           ) : (
             <View style={[styles.body, styles.shrinks]}>{children}</View>
           )}
-          {footer && (
+          {!!footer && (
             <Column gap={8} style={styles.footer}>
               {footer}
             </Column>
@@ -67,7 +61,7 @@ export function DialogFrame({
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </DialogWindow>
   );
 }
 

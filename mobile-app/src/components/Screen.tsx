@@ -78,6 +78,8 @@ export function Screen({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The room that a footer leaves for the bars may lie behind the keyboard.
+      keyboardVerticalOffset={footer ? -belowAll : 0}
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <Column gap={8} grow style={column}>
@@ -107,7 +109,7 @@ export function Screen({
           )}
         </ClearanceContext>
       </Column>
-      {footer && (
+      {!!footer && (
         <View style={[styles.footer, { paddingBottom: belowAll + 12 }]}>
           <Column gap={8} style={column}>
             {footer}
