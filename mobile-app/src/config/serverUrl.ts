@@ -1,11 +1,8 @@
 /** Pupils' records must travel encrypted, so only a development build may use plain http. */
-export function checkServerUrl(url: string | undefined, isRelease: boolean): string {
+export function usableServerUrl(url: string | undefined, isRelease: boolean): string | null {
   const allowed = isRelease ? /^https:\/\/\S+$/ : /^https?:\/\/\S+$/;
-  if (!url || !allowed.test(url)) {
-    throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https address of your Divit server.');
-  }
-  return url.replace(/\/+$/, '');
+  return url && allowed.test(url) ? url.replace(/\/+$/, '') : null;
 }
 
-export const configuredServerUrl = (): string =>
-  checkServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, !__DEV__);
+export const configuredServerUrl = (): string | null =>
+  usableServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, !__DEV__);

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { uuid } from 'expo-modules-core';
 import { httpTransport } from './api/httpTransport';
 import { pickDocument } from './files/pickDocument';
+import { deviceLanguage } from './i18n/deviceLanguage';
 import type { Services } from './services';
 import { socketIoOpener } from './socket/socketIo';
 
 /** The real services that need no phone. */
 export function portableServices(serverUrl: string) {
-  const { locale } = Intl.DateTimeFormat().resolvedOptions();
   return {
     serverUrl,
     transport: httpTransport(serverUrl),
@@ -16,6 +16,6 @@ export function portableServices(serverUrl: string) {
     pickFile: pickDocument,
     clock: () => new Date(),
     newId: uuid.v4,
-    deviceLanguage: locale.startsWith('tr') ? 'tr' : 'en',
+    deviceLanguage: deviceLanguage(),
   } satisfies Partial<Services>;
 }

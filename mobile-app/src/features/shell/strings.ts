@@ -11,6 +11,9 @@ export const shellStrings = defineStrings('shell', {
     withUnread_one: '{{tab}}, 1 unread message',
     fetching: 'Fetching your records…',
     signOut: 'Sign out',
+    noServerTitle: 'This copy of Divit has no server',
+    noServerAdvice:
+      'Ask whoever gave you the app for a new copy. It must be built with EXPO_PUBLIC_SERVER_URL set to the https address of your Divit server.',
   },
   tr: {
     classes: 'Sınıflar',
@@ -21,5 +24,8 @@ export const shellStrings = defineStrings('shell', {
     withUnread: '{{tab}}, {{count}} okunmamış mesaj',
     fetching: 'Kayıtlarınız alınıyor…',
     signOut: 'Çıkış yap',
+    noServerTitle: 'Divit’in bu sürümünde sunucu adresi yok',
+    noServerAdvice:
+      'Uygulamayı size verenden yeni bir sürüm isteyin. Derlenirken EXPO_PUBLIC_SERVER_URL ayarına Divit sunucunuzun https adresi yazılmalıdır.',
   },
 });
