@@ -30,9 +30,7 @@ test('acceptance check 12: deleting her data takes her classes, and her posts sh
 
   for (const device of [phone, tablet]) {
     await expect(device.text('This account has been deleted.')).toBeVisible();
-    await expect
-      .poll(() => device.page.evaluate('Object.keys(localStorage)'))
-      .toEqual(['divit/token-server']);
+    await expect.poll(() => device.page.evaluate('Object.keys(localStorage)')).toEqual([]);
   }
   expect(await server.query('select from classes where owner_id = $1', [teacher.id])).toEqual([]);
   const forum = await open(colleague, { path: '/forum' });

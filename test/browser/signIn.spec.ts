@@ -83,9 +83,7 @@ test('leaving a half-filled profile asks first, and signing out leaves nothing o
   await expect(phone.text('Sign out?')).toBeVisible();
   await phone.tap('Sign out');
   await expect(phone.byRole('button', 'Sign in')).toBeVisible();
-  await expect
-    .poll(() => phone.page.evaluate('Object.keys(localStorage)'))
-    .toEqual(['divit/token-server']);
+  await expect.poll(() => phone.page.evaluate('Object.keys(localStorage)')).toEqual([]);
 });
 
 test('a new address for documents is confirmed by its code', async ({ open, server }) => {

@@ -64,7 +64,7 @@ test('after deletion no table, log or phone holds anything of hers but the forum
   expect(server.logLines.join()).not.toMatch(
     new RegExp([secret, name, posted, owner.email].join('|'), 'i'),
   );
-  await expect.poll(() => [...otherPhone.storage.values.keys()]).toEqual(['divit/token-server']);
+  await expect.poll(() => [...otherPhone.storage.values.keys()]).toEqual([]);
   expect([otherPhone.desk, await otherPhone.services.vault.read()]).toEqual([null, null]);
 
   const returning = callerAt(server.url, await owner.anotherToken());

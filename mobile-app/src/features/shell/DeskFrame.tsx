@@ -17,14 +17,15 @@ import { shellStrings } from './strings';
 function FirstSyncScreen() {
   const t = useStrings(shellStrings);
   const session = useSession();
-  const { courier } = useDesk();
+  const { courier, ledger, undecidedCount } = useDesk();
   const error = useSelector(() => courier.fault.get());
+  // She cannot see from here what is unsent, so any such entries wait for her return.
+  const signOut = () =>
+    ledger.waitingCount() + undecidedCount() > 0 ? session.leave('keep') : session.signOut();
   return (
     <Screen root title="Divit" subtitle={t('fetching')}>
       <Awaiting read={{ error, refetch: () => courier.syncNow() }} />
-      {!!error && (
-        <Button look="quiet" label={t('signOut')} onPress={() => session.leave('keep')} />
-      )}
+      {!!error && <Button look="quiet" label={t('signOut')} onPress={signOut} />}
     </Screen>
   );
 }

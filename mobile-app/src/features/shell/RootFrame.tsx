@@ -1,7 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { OverlayOutlet } from '../../components/OverlayOutlet';
 import { createOverlays, OverlayContext } from '../../providers/overlays';
@@ -14,6 +14,13 @@ export function RootFrame() {
   const session = useSession();
   const signedIn = useSelector(() => session.desk.get() !== null);
   const [overlays] = useState(createOverlays);
+
+  // A question or a toast can name a pupil, and a session can end while one is open.
+  useEffect(() => {
+    if (signedIn) return;
+    overlays.question.get()?.answer(false);
+    overlays.note.set(null);
+  }, [signedIn, overlays]);
 
   return (
     <PaletteContext value={useColorScheme() === 'dark' ? DARK : LIGHT}>

@@ -22,7 +22,8 @@ export async function openKeptReads(locker: Locker): Promise<QueryClient> {
 
   // In the order last read, so the first is the one to let go.
   const kept = new Map<string, { data: unknown; size: number }>();
-  const stored = [...(await locker.readFolder(FOLDER))] as [string, KeptRead | undefined][];
+  const folder = await locker.readFolder(FOLDER).catch(() => []);
+  const stored = [...folder] as [string, KeptRead | undefined][];
   for (const [hash, read] of stored.sort(([, a], [, b]) => (a?.at ?? 0) - (b?.at ?? 0))) {
     if (!Array.isArray(read?.key)) continue;
     client.setQueryData(read.key, read.data, { updatedAt: 0 });

@@ -7,10 +7,8 @@ import type { PickedFile } from '../files/pickedFile';
 import { commonStrings } from '../i18n/commonStrings';
 import type { HttpMethod, QueryValues, ServerCall, ServerReply, Transport } from './transport';
 
-/** The code of the Refusal that stands for "no answer from Divit's server". */
-export const UNREACHABLE = 'unreachable';
-
-const unreachable = () => new Refusal(0, UNREACHABLE, commonStrings.phrase('unreachable'));
+/** Stands for "no answer from Divit's server". */
+export const unreachable = () => new Refusal(0, 'unreachable', commonStrings.phrase('unreachable'));
 
 export type Credentials = {
   token: () => string;
@@ -26,6 +24,12 @@ function refusalIn({ status, body }: ServerReply): Refusal {
     ([name, text]) => [name, () => text] as const,
   );
   return new Refusal(status, problem.code, () => problem.message, fields);
+}
+
+/** A filter or a proxy can answer 200 in the server's place, and nothing has been done then. */
+function isFromDivit({ body, headers }: ServerReply): boolean {
+  if (ArrayBuffer.isView(body)) return !String(headers['content-type']).startsWith('text/html');
+  return typeof body === 'object' && body !== null && 'data' in body;
 }
 
 /** The API as features use it. Every failure is a Refusal. */
@@ -49,7 +53,7 @@ export function serverCalls(
       if (refusal.status === 401) credentials?.onRejected(refusal);
       throw refusal;
     }
-    if (typeof reply.body !== 'object' || reply.body === null) throw unreachable();
+    if (!isFromDivit(reply)) throw unreachable();
     const renewed = reply.headers[RENEWED_TOKEN_HEADER];
     if (typeof renewed === 'string') credentials?.onRenewed(renewed);
     return reply.body as Body;

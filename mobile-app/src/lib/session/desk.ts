@@ -1,13 +1,13 @@
 import type { Language } from '@divit/domain/i18n/language';
 import { CONTENT_CHANGED, RECORDS_CHANGED, type Edit } from '@divit/domain/sync/protocol';
-import { observablePrimitive } from '@legendapp/state';
 import { openKeptReads } from '../api/keptReads';
 import { serverCalls, type Credentials } from '../api/serverCalls';
 import type { CoreServices } from '../services';
-import { Locker } from '../storage/locker';
 import { upgradeLocker } from '../storage/upgrade';
 import { Courier } from '../sync/courier';
 import { Ledger } from '../sync/ledger';
+import { openLockerOf } from './heldToken';
+import { followReach } from './reach';
 
 // Every phone hears of an administrator's edit at once, so they spread their syncs over this long.
 const CONTENT_SPREAD_MS = 3000;
@@ -19,8 +19,8 @@ export async function openDesk(
   language: () => Language,
   credentials: Credentials,
 ) {
-  const { storage, serverUrl, newId, clock } = services;
-  const locker = await Locker.open(storage, `divit/${serverUrl}/${userId}/`, newId);
+  const { newId, clock } = services;
+  const locker = await openLockerOf(services, userId);
   await upgradeLocker(locker);
 
   const ledger = new Ledger(locker, { clock, newId, language });
@@ -28,23 +28,14 @@ export async function openDesk(
   const server = serverCalls(services.transport, language, credentials);
   const courier = new Courier(ledger, server, services);
 
-  // Hopeful at first, so that no offline strip flashes while the socket connects.
-  const online$ = observablePrimitive(true);
-  /** Counts the socket's connections. What follows it can catch up on what it missed. */
-  const connections$ = observablePrimitive(0);
+  const { online$, connections$, onUp, onDown, stopPolling } = followReach(courier);
+  online$.onChange(({ value: isBack }) => {
+    if (isBack) void reads.invalidateQueries();
+  });
   const socket = services.openSocket({
     handshake: () => ({ token: credentials.token(), language: language() }),
-    onUp() {
-      if (!online$.peek()) void reads.invalidateQueries();
-      online$.set(true);
-      connections$.set((count) => count + 1);
-      void courier.syncNow();
-    },
-    onDown(turnedAway) {
-      online$.set(false);
-      // The sync's answer tells whether the session or the account has ended.
-      if (turnedAway) void courier.syncNow();
-    },
+    onUp,
+    onDown,
   });
   socket.on(RECORDS_CHANGED, () => void courier.syncNow());
   socket.on(CONTENT_CHANGED, () => {
@@ -68,8 +59,12 @@ export async function openDesk(
       await ledger.edit('kind' in edits ? [edits] : edits);
       courier.syncSoon();
     },
+    /** How many entries wait for her word under "Not saved". This phone has the only copy. */
+    undecidedCount: (): number =>
+      ledger.notSaved.items.get().length + (courier.setback.get()?.changes.length ?? 0),
     close(): void {
       courier.stop();
+      stopPolling();
       socket.close();
       void reads.cancelQueries();
     },

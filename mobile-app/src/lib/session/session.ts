@@ -1,16 +1,16 @@
-import type { CodeProof, TokenClaims } from '@divit/domain/account/signIn';
+import type { CodeProof } from '@divit/domain/account/signIn';
 import { languageSchema, type Language } from '@divit/domain/i18n/language';
 import { i18n } from '@divit/domain/i18n/strings';
+import { Refusal } from '@divit/domain/validation/refusal';
 import { observablePrimitive } from '@legendapp/state';
-import { jwtDecode } from 'jwt-decode';
 import { serverCalls, type ServerCalls } from '../api/serverCalls';
 import type { CoreServices } from '../services';
 import { Watched } from '../sync/watched';
 import { openDesk, type Desk } from './desk';
+import { HeldToken, ownerOfToken } from './heldToken';
+import { sessionStrings } from './strings';
 
 const LANGUAGE_KEY = 'divit/language';
-// The server that gave the token. iOS keeps a token through a reinstall, which this does not survive.
-const TOKEN_SERVER_KEY = 'divit/token-server';
 
 /** Who is signed in on this phone, and in which language. */
 export class Session<Given extends CoreServices = CoreServices> {
@@ -21,23 +21,24 @@ export class Session<Given extends CoreServices = CoreServices> {
   /** For the routes that need no token. */
   readonly server: ServerCalls;
 
+  private readonly held: HeldToken;
   private language: Language;
 
   constructor(readonly services: Given) {
+    this.held = new HeldToken(services);
     this.language = services.deviceLanguage;
     this.server = serverCalls(services.transport, () => this.language);
   }
 
   /** Needs no connection: a teacher who starts offline stays signed in. */
   async start(): Promise<void> {
-    const { storage, vault, serverUrl } = this.services;
     try {
-      const stored = Object.fromEntries(await storage.multiGet([LANGUAGE_KEY, TOKEN_SERVER_KEY]));
+      const stored = Object.fromEntries(await this.services.storage.multiGet([LANGUAGE_KEY]));
       this.language = languageSchema.safeParse(stored[LANGUAGE_KEY]).data ?? this.language;
-      const token = stored[TOKEN_SERVER_KEY] === serverUrl && (await vault.read());
+      const token = await this.held.recall();
       if (token) await this.enter(token);
-    } catch (error) {
-      this.endedBy.set(error);
+    } catch {
+      this.endedBy.set(new Refusal(0, 'storage_unreadable', sessionStrings.phrase('unreadable')));
     }
     await i18n.changeLanguage(this.language);
     this.started$.set(true);
@@ -50,40 +51,36 @@ export class Session<Given extends CoreServices = CoreServices> {
   async chooseLanguage(language: Language): Promise<void> {
     this.language = language;
     await i18n.changeLanguage(language);
-    await this.services.storage.multiSet([[LANGUAGE_KEY, language]]);
+    // On a full phone the choice holds until the app is closed.
+    await this.services.storage.multiSet([[LANGUAGE_KEY, language]]).catch(() => undefined);
   }
 
   async signIn(proof: CodeProof & { createAccount?: boolean }): Promise<void> {
-    const { storage, vault, serverUrl, deviceName } = this.services;
+    const { vault, deviceName } = this.services;
+    await this.held.makeRoom();
     const { token } = await this.server.send<{ token: string }>('POST', '/auth/signin', {
       ...proof,
       deviceName,
     });
     await vault.write(token);
-    await storage.multiSet([[TOKEN_SERVER_KEY, serverUrl]]);
     await this.enter(token);
   }
 
   private async enter(firstToken: string): Promise<void> {
     let token = firstToken;
-    const desk = await openDesk(
-      this.services,
-      jwtDecode<TokenClaims>(token).sub,
-      () => this.language,
-      {
-        token: () => token,
-        // A late answer to one teacher must not touch the session of the next.
-        onRenewed: (renewed) => {
-          token = renewed;
-          if (this.desk.get() === desk) this.services.vault.write(renewed).catch(() => undefined);
-        },
-        onRejected: (refusal) => {
-          if (this.desk.get() !== desk) return;
-          this.endedBy.set(refusal);
-          void this.leave(refusal.code === 'account_deleted' ? 'wipe' : 'keep');
-        },
+    const desk = await openDesk(this.services, ownerOfToken(token), () => this.language, {
+      token: () => token,
+      // A late answer to one teacher must not touch the session of the next.
+      onRenewed: (renewed) => {
+        token = renewed;
+        if (this.desk.get() === desk) this.services.vault.write(renewed).catch(() => undefined);
       },
-    );
+      onRejected: (refusal) => {
+        if (this.desk.get() !== desk) return;
+        this.endedBy.set(refusal);
+        void this.leave(refusal.code === 'account_deleted' ? 'wipe' : 'keep');
+      },
+    });
     this.endedBy.set(null);
     this.desk.set(desk);
   }
@@ -91,10 +88,11 @@ export class Session<Given extends CoreServices = CoreServices> {
   /** Ends the session on this phone alone. Kept records wait for the same teacher to return. */
   async leave(records: 'keep' | 'wipe'): Promise<void> {
     const desk = this.desk.get();
-    desk?.close();
+    if (!desk) return;
+    desk.close();
     this.desk.set(null);
-    const wiping = records === 'wipe' ? [desk?.locker.wipe(), this.services.clearFiles()] : [];
-    await Promise.all([...wiping, this.services.vault.clear()]);
+    if (records === 'wipe') await this.held.forgetWith(desk.locker);
+    else await Promise.all([this.services.vault.clear(), this.services.clearFiles()]);
   }
 
   signOut(): Promise<void> {

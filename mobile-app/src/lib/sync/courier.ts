@@ -1,5 +1,10 @@
-import type { Change, SyncAnswer, SyncRequest } from '@divit/domain/sync/protocol';
-import type { ServerCalls } from '../api/serverCalls';
+import {
+  syncAnswerSchema,
+  type Change,
+  type SyncAnswer,
+  type SyncRequest,
+} from '@divit/domain/sync/protocol';
+import { unreachable, type ServerCalls } from '../api/serverCalls';
 import type { CoreServices } from '../services';
 import type { Ledger } from './ledger';
 import { intoRuns } from './outbox';
@@ -31,8 +36,15 @@ export class Courier {
     private readonly around: Pick<CoreServices, 'clock' | 'newId'>,
   ) {}
 
-  private post(request: SyncRequest): Promise<SyncAnswer> {
-    return this.server.send<SyncAnswer>('POST', '/sync', request);
+  /** An edit leaves the outbox only on its own verdict, so an answer that lacks one is no answer. */
+  private async post(request: SyncRequest): Promise<SyncAnswer> {
+    const answer = syncAnswerSchema.safeParse(
+      await this.server.send('POST', '/sync', request),
+    ).data;
+    const judged = new Set(answer?.verdicts.map(({ seq }) => seq));
+    if (answer && (answer.restored || request.changes.every(({ seq }) => judged.has(seq))))
+      return answer;
+    throw unreachable();
   }
 
   private async exchange(): Promise<void> {

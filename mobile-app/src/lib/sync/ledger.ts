@@ -12,10 +12,11 @@ import { RecordSet, type RowWrite } from '@divit/domain/records/recordSet';
 import { checkCanRequest } from '@divit/domain/requests/request';
 import type { Change, Edit, SyncAnswer } from '@divit/domain/sync/protocol';
 import { cleanText } from '@divit/domain/text/text';
-import { parseOrRefuse, Refusal } from '@divit/domain/validation/refusal';
+import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { batch } from '@legendapp/state';
 import type { CoreServices } from '../services';
 import type { Locker } from '../storage/locker';
+import { storageFull } from '../storage/storageFull';
 import { liveRecords } from './liveRecords';
 import { namesAround, NotSavedList, type RefusedChange } from './notSaved';
 import { intoRuns, nextBatch, readOutbox, slipName, type Slip } from './outbox';
@@ -157,7 +158,7 @@ export class Ledger {
       await this.locker.write(slips.map((slip) => [slipName(slip), slip])).catch(async () => {
         // Storage may have taken some of them, and those must not come back at the next start.
         await this.locker.remove(slips.map(slipName)).catch(() => undefined);
-        throw new Refusal(507, 'storage_full', strings.phrase('storageFull'));
+        throw storageFull();
       });
     } catch (error) {
       this.replay(this.outbox.get().filter((slip) => !slips.includes(slip)));

@@ -15,6 +15,7 @@ import type { Locker } from '../storage/locker';
 
 const FOLDER = 'buckets/';
 const CHECKPOINT = 'checkpoint';
+const NOTHING_HELD = [null, new Map<string, unknown>()] as const;
 
 const bucketSchema = z.object({
   tag: z.string().max(80),
@@ -34,11 +35,14 @@ export class Snapshot {
   /** Buckets that storage does not have as they are here. */
   private readonly unsaved = new Set<string>();
 
-  /** Fills `records` from storage. A damaged bucket is left out, so the next sync brings it anew. */
+  /** Fills `records` from storage. What is damaged or unreadable is left out, so the next sync brings it anew. */
   async load(locker: Locker, records: RecordSet): Promise<void> {
-    const checkpoint = syncRequestSchema.shape.checkpoint.safeParse(await locker.read(CHECKPOINT));
-    this.checkpoint = checkpoint.data ?? null;
-    for (const [name, stored] of await locker.readFolder(FOLDER)) {
+    const [checkpoint, buckets] = await Promise.all([
+      locker.read(CHECKPOINT),
+      locker.readFolder(FOLDER),
+    ]).catch(() => NOTHING_HELD);
+    this.checkpoint = syncRequestSchema.shape.checkpoint.safeParse(checkpoint).data ?? null;
+    for (const [name, stored] of buckets) {
       try {
         const bucket = bucketSchema.parse(stored);
         if (name === PROFILE_BUCKET) teacherProfileSchema.parse(bucket.contents);
