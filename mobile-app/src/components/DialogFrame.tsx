@@ -31,6 +31,7 @@ export function DialogFrame({
   const styles = useStyles();
   const t = useStrings(commonStrings);
   const { top, bottom } = useSafeAreaInsets();
+  const body = [styles.body, !!footer && styles.aboveFooter];
   return (
     <DialogWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -46,12 +47,12 @@ export function DialogFrame({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.shrinks}
-              contentContainerStyle={styles.body}
+              contentContainerStyle={body}
             >
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.body, styles.shrinks]}>{children}</View>
+            <View style={[body, styles.shrinks]}>{children}</View>
           )}
           {!!footer && (
             <Column gap={8} style={styles.footer}>
@@ -85,5 +86,6 @@ const useStyles = themedStyles((palette) => ({
   head: { paddingLeft: 16, paddingRight: 6, paddingVertical: 8 },
   shrinks: { flexGrow: 0, flexShrink: 1 },
   body: { gap: 12, paddingHorizontal: 16, paddingBottom: 16 },
-  footer: { paddingHorizontal: 16, paddingBottom: 16 },
+  aboveFooter: { paddingBottom: 4 },
+  footer: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 16 },
 }));
