@@ -1,10 +1,10 @@
-import type { Outcome } from '@divit/domain/outcomes/outcome';
 import { buildPaper, coursesOfOrder, orderPaper } from '@divit/domain/papers/catalogue';
 import type { Paper } from '@divit/domain/papers/paper';
 import { useQueries } from '@tanstack/react-query';
 import type { Read } from '../../components/States';
 import { useRecords } from '../../hooks/useRecords';
 import { useDesk } from '../../providers/session';
+import { sharedOutcomesRead } from '../plans/useCourseOutcomes';
 import { usePaperContext } from './usePaperContext';
 
 function attempt<Data>(make: () => Data): { data?: Data; error?: unknown } {
@@ -28,11 +28,7 @@ export function usePaper(form: unknown, params: unknown): Read<Paper> {
       attempt(() => coursesOfOrder(orderPaper(form, params), { ...held, records })).data ?? [],
   );
   const reads = useQueries({
-    queries: courses.map((course) => ({
-      queryKey: ['/outcomes', course],
-      queryFn: () => server.get<Outcome[]>('/outcomes', course),
-      meta: { keep: true },
-    })),
+    queries: courses.map((course) => sharedOutcomesRead(server, course)),
   });
   const awaited = reads.filter(({ data }) => data === undefined);
 

@@ -5,14 +5,26 @@ import type { Outcome, OutcomeFields } from '@divit/domain/outcomes/outcome';
 import { coursePlanOf, ownOutcomesOf } from '@divit/domain/plans/ownPlan';
 import { planWeekOn, scheduleYear, taughtIn } from '@divit/domain/plans/schedule';
 import type { Course } from '@divit/domain/validation/fields';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRecords, useSharedContent } from '../../hooks/useRecords';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import type { ServerCalls } from '../../lib/api/serverCalls';
+import { useDesk } from '../../providers/session';
 
 /** The server's outcomes for a course. Once read, they are there with no connection. */
-export function useSharedOutcomes(course: Course | undefined) {
+export function sharedOutcomesRead(server: ServerCalls, course: Course | undefined) {
   const query = { subject: course?.subject, grade: course?.grade };
-  return useServerQuery<Outcome[]>('/outcomes', { query, keep: true, enabled: !!course });
+  return queryOptions({
+    queryKey: ['/outcomes', query],
+    queryFn: () => server.get<Outcome[]>('/outcomes', query),
+    meta: { keep: true },
+    enabled: !!course,
+  });
+}
+
+export function useSharedOutcomes(course: Course | undefined) {
+  return useQuery(sharedOutcomesRead(useDesk().server, course));
 }
 
 /** Her own outcomes for a course, or else the server's. Undefined until those have been read. */
