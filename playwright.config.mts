@@ -4,6 +4,7 @@ import { chromiumOptions } from './test/browser/support/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
+  tsconfig: 'test/browser/tsconfig.json',
   globalSetup: './test/browser/support/buildApp.ts',
   reporter: 'list',
   workers: 2,
