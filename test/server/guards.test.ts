@@ -120,3 +120,12 @@ test('a socket takes its token and its language from the handshake’s headers',
   const { error } = await socket.emitWithAck('message:send', {});
   expect(error).toMatchObject({ code: 'invalid', message: 'This is required.' });
 });
+
+test('a file keeps its Turkish name, whether or not the phone percent-encodes it', async () => {
+  const [admin, title] = [await server.admin(), '%100 Sınıf Listesi'];
+  for (const name of [`${title}.txt`, encodeURIComponent(`${title}.txt`)]) {
+    expect((await admin.upload('/admin/library-files', name, 'Liste')).data).toMatchObject({
+      title,
+    });
+  }
+});

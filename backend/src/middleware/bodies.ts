@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { MAX_BODY_BYTES } from '@divit/domain/sync/protocol';
 import { cleanLine } from '@divit/domain/text/text';
@@ -46,7 +47,8 @@ async function readUpload(request: Request, response: Response, fileSize: number
       : badField('file', strings.phrase('fileMissing'));
   });
   if (!request.file) throw badField('file', strings.phrase('fileMissing'));
-  return { name: cleanLine(request.file.originalname), bytes: request.file.buffer };
+  // React Native percent-encodes a file's name.
+  return { name: cleanLine(unescape(request.file.originalname)), bytes: request.file.buffer };
 }
 
 /** Fills `request.body` within the route's limits, and gives the uploaded file if it takes one. */
