@@ -27,7 +27,8 @@ export function buildHttpApp(backend: Backend): Express {
       exposedHeaders: [RENEWED_TOKEN_HEADER],
       maxAge: PREFLIGHT_CACHE_SECONDS,
     }),
-    compression(),
+    // The highest of zlib's fast levels.
+    compression({ level: 3 }),
     (_request, response, next) => {
       // A phone's HTTP cache would keep pupils' records after sign-out.
       response.set('cache-control', 'no-store');

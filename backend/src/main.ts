@@ -24,7 +24,11 @@ await runOrExplain(async () => {
       stopping ??= server.stop().then(() => process.exit(0));
     });
   }
-  if (settings.PROCESS_ROLE !== 'api') await server.backend.workers.paper.run('warmUp', undefined);
+  const { paper, file } = server.backend.workers;
+  await Promise.all([
+    settings.PROCESS_ROLE !== 'api' && paper.run('warmUp', undefined),
+    settings.PROCESS_ROLE !== 'worker' && file.run('warmUp', undefined),
+  ]);
   log.info({ role: settings.PROCESS_ROLE, host: settings.HOST, port: server.port }, 'ready');
   // PM2 waits for this before it stops the process that this one replaces.
   process.send?.('ready');

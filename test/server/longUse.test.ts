@@ -6,6 +6,7 @@ import { definitionOf, RECORD_KINDS } from '@divit/domain/records/catalogue';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { callerAt } from '../support/caller';
 import { classWith, remove } from '../support/edits';
+import { fullYear } from '../support/fullYear';
 import { startTestServer } from '../support/server';
 
 const [MINUTE_MS, DAY_MS] = [60_000, 86_400_000];
@@ -31,6 +32,28 @@ test('a full account has room again for as many as she deletes, and no more', as
   await teacher.save(made.slice(0, 2).map(({ data }) => remove('classes', data)));
   const { verdicts } = await teacher.sync(classes(3));
   expect(verdicts.map(({ error }) => error?.code)).toEqual([undefined, undefined, 'account_full']);
+});
+
+test('a list of many thousand marks comes whole', async () => {
+  const [teacher, edits] = [await server.teacher(), fullYear({ classes: 1, students: 41 })];
+  await teacher.save(edits);
+  const listed = (marks) =>
+    marks.map((mark) => `${mark.homeworkId} ${mark.studentId} ${mark.status}`).sort();
+  const saved = edits.filter(({ kind }) => kind === 'marks').map(({ data }) => data);
+  expect(listed(await teacher.get('/marks'))).toEqual(listed(saved));
+});
+
+test('shared content stops growing before it would be too large for a phone, and can still shrink', async () => {
+  const admin = await server.admin();
+  const [{ id, ...item }] = await admin.get('/admin/inspection-items');
+  await server.query(
+    `update content_items set item = item || jsonb_build_object('bulk', repeat('x', 1500000)) where id = $1`,
+    [id],
+  );
+  const add = () => admin.call('POST', '/admin/inspection-items', item);
+  expect(await add()).toMatchObject({ status: 429, error: { code: 'content_full' } });
+  await admin.delete(`/admin/inspection-items/${id}`);
+  expect((await add()).status).toBe(201);
 });
 
 test('one sign-in too many ends the session that has lain unused the longest', async () => {

@@ -1,7 +1,7 @@
 import { keyFieldsOf, RECORD_KINDS, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
 import type { PackedBucket } from '@divit/domain/sync/buckets';
-import { packColumns, type PackedRows } from '@divit/domain/sync/packing';
+import { packColumns, unpackRows, type PackedRows } from '@divit/domain/sync/packing';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import pg from 'pg';
@@ -33,10 +33,12 @@ function describe(kind: RecordKind) {
     table,
     fields,
     selectOwn: `select ${each(fields, (field) => `${read(field)} as "${field}"`)} from ${table} where owner_id = $1`,
-    asColumns: `json_build_object(${each(
-      fields.filter((field) => field !== 'bucket'),
-      (field) => `'${field}', json_agg(${read(field)})`,
-    )})`,
+    /** One bucket's rows of this kind as a list for each field, or no answer row if it has none. */
+    selectColumns: (bucket: string) =>
+      `select '${kind}', json_build_object(${each(
+        fields.filter((field) => field !== 'bucket'),
+        (field) => `'${field}', json_agg(${read(field)})`,
+      )}) from ${table} where owner_id = $1 and bucket = ${bucket} having count(*) > 0`,
     given: (some: readonly string[]) =>
       `json_to_recordset($2) as given(${each(some, (field) => `"${field}" ${columns[field]?.getSQLType()}`)})`,
   };
@@ -48,10 +50,7 @@ const sqlOf = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, describe(kind
 >;
 
 const SELECT_BUCKETS = `select wanted, found.* from json_array_elements_text($2) wanted,
-  lateral (${RECORD_KINDS.map(
-    (kind) => `select '${kind}', ${sqlOf[kind].asColumns} from ${sqlOf[kind].table}
-      where owner_id = $1 and bucket = wanted having count(*) > 0`,
-  ).join(' union all ')}) found`;
+  lateral (${RECORD_KINDS.map((kind) => sqlOf[kind].selectColumns('wanted')).join(' union all ')}) found`;
 
 // Each answer row is packed as it arrives, so a whole account is never in memory row by row.
 const packingTypes = new pg.TypeOverrides();
@@ -75,8 +74,17 @@ export async function selectBuckets(
   return buckets;
 }
 
-export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind) {
-  return (await db.$client.query<StoredRow>(sqlOf[kind].selectOwn, [ownerId])).rows;
+/** A kind's rows in all buckets, or in those whose names begin with `root`. */
+export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind, root = '') {
+  const { rows } = await db.$client.query<[RecordKind, PackedRows]>({
+    name: `select all ${kind}`,
+    text: `select found.* from buckets, lateral (${sqlOf[kind].selectColumns('buckets.name')}) found
+      where buckets.owner_id = $1 and starts_with(buckets.name, $2)`,
+    values: [ownerId, root],
+    rowMode: 'array',
+    types: packingTypes,
+  });
+  return rows.flatMap(([, packed]) => unpackRows(packed));
 }
 
 /** The rows that agree with one of the distinct `samples` in all of `fields`. */

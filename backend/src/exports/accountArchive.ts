@@ -1,21 +1,32 @@
+import { constants, deflateRawSync } from 'node:zlib';
 import type { Profile } from '@divit/domain/account/profile';
 import { fileNamer } from '@divit/domain/library/fileNames';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
 import type { RecordReader } from '@divit/domain/records/recordSet';
 import { recordsIn, type PackedBucket } from '@divit/domain/sync/buckets';
 import { utils, writeXLSX } from '@e965/xlsx';
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import { classSheets } from './classSheets';
+import { jsonListPieces } from './jsonList';
 
+const ZIP_METHOD_DEFLATE = 8;
 const COLUMN_WIDTHS = [11, 28, ...Array<number>(30).fill(16)].map((wch) => ({ wch }));
-
-const ROWS_PER_PIECE = 2000;
 
 type AccountContents = {
   exportedAt: string;
   profile: Profile;
   buckets: Record<string, PackedBucket>;
 };
+
+/** Deflated by zlib, which is several times as fast as fflate's own code. */
+class DeflatedFile extends ZipPassThrough {
+  override compression = ZIP_METHOD_DEFLATE;
+
+  protected override process(piece: Uint8Array, isLast: boolean): void {
+    const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    this.ondata(null, deflateRawSync(piece, { level: 1, finishFlush }), isLast);
+  }
+}
 
 function workbookOf(sheets: ReturnType<typeof classSheets>): Uint8Array {
   const book = utils.book_new();
@@ -30,17 +41,11 @@ function workbookOf(sheets: ReturnType<typeof classSheets>): Uint8Array {
   return writeXLSX(book, { type: 'buffer', bookSST: true });
 }
 
-/** `{...rest, records}` as JSON, a piece at a time: many years in one string would fill the thread's memory. */
+/** `{...rest, records}` as JSON. */
 function* jsonPieces(rest: object, records: RecordReader) {
   yield `${JSON.stringify(rest).slice(0, -1)},"records":{`;
   for (const [at, kind] of RECORD_KINDS.entries()) {
-    const rows = records.all(kind);
-    yield `${at > 0 ? ',' : ''}"${kind}":[`;
-    for (let start = 0; start < rows.length; start += ROWS_PER_PIECE) {
-      const listed = JSON.stringify(rows.slice(start, start + ROWS_PER_PIECE));
-      yield `${start > 0 ? ',' : ''}${listed.slice(1, -1)}`;
-    }
-    yield ']';
+    yield* jsonListPieces(records.all(kind), `${at > 0 ? ',' : ''}"${kind}":`);
   }
   yield '}}';
 }
@@ -54,7 +59,7 @@ export function zipAccount({ buckets, ...rest }: AccountContents): Uint8Array {
     zipped.push(bytes);
   });
   function addFile(name: string, pieces: Iterable<string | Uint8Array>) {
-    const file = new ZipDeflate(name, { level: 1 });
+    const file = new DeflatedFile(name);
     zip.add(file);
     for (const piece of pieces) file.push(Buffer.from(piece));
     file.push(new Uint8Array(), true);

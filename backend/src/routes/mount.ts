@@ -1,9 +1,11 @@
+import { Readable } from 'node:stream';
 import { accessRefusals } from '@divit/domain/account/signIn';
 import { idField } from '@divit/domain/validation/fields';
 import { missingRecord, parseOrRefuse } from '@divit/domain/validation/refusal';
 import { Router, type Request, type Response } from 'express';
 import type { Backend } from '../backend';
 import type { Contract, Download } from '../controllers/controller';
+import { ITEMS_PER_PIECE, jsonListPieces } from '../exports/jsonList';
 import { admit } from '../middleware/access';
 import { readBody } from '../middleware/bodies';
 import { languageOf } from '../middleware/language';
@@ -15,6 +17,8 @@ function send(response: Response, contract: Contract, result: unknown): void {
     response.attachment(name).type(contract.download).send(bytes);
   } else if ('page' in contract) {
     response.json(result);
+  } else if (Array.isArray(result) && result.length > ITEMS_PER_PIECE) {
+    Readable.from(jsonListPieces(result, '{"data":', '}')).pipe(response.type('json'));
   } else {
     response.status(contract.created ? 201 : 200).json({ data: result });
   }

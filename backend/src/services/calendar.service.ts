@@ -9,7 +9,7 @@ import { claimStarters } from '../content/claimStarters';
 import { inTransaction, type Database } from '../db/database';
 import { contentItems } from '../db/schema/content';
 import type { Account } from './accounts.service';
-import { markContentChanged, readContent } from './content.service';
+import { checkContentFits, markContentChanged, readContent } from './content.service';
 import { listRecords } from './records.service';
 
 export async function calendarOf(db: Database, account: Account, query: YearQuery) {
@@ -35,6 +35,7 @@ export async function addSchoolYear(backend: Backend, dates: YearDates) {
         target: [contentItems.kind, contentItems.id],
         set: { item: sql`excluded.item` },
       });
+    await checkContentFits(tx);
   });
   backend.sockets.emit(CONTENT_CHANGED);
   return entries;

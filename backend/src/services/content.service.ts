@@ -6,13 +6,26 @@ import {
   type SharedContent,
 } from '@divit/domain/content/sharedContent';
 import { localize, type Language } from '@divit/domain/i18n/language';
+import { defineStrings } from '@divit/domain/i18n/strings';
 import { CONTENT_CHANGED } from '@divit/domain/sync/protocol';
-import { missingRecord, parseOrRefuse } from '@divit/domain/validation/refusal';
-import { and, eq } from 'drizzle-orm';
+import { missingRecord, parseOrRefuse, Refusal } from '@divit/domain/validation/refusal';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Database, type Transaction } from '../db/database';
 import { contentItems, contentRevision } from '../db/schema/content';
 import { freshTag } from '../db/tags';
+
+const strings = defineStrings('contentRoom', {
+  en: {
+    full: 'Shared content can take up at most {{limit}} KB. Delete or shorten old items first.',
+  },
+  tr: {
+    full: 'Ortak içerik en fazla {{limit}} KB olabilir. Önce eski kayıtları silin ya da kısaltın.',
+  },
+});
+
+/** Every phone stores all of it as one value, and Android allows a value about 2 MB. */
+const MOST_CONTENT_KB = 1500;
 
 type Edition = Record<Language, SharedContent> & { tag: string; bilingual: BilingualContent };
 
@@ -50,6 +63,15 @@ export async function markContentChanged(tx: Transaction): Promise<void> {
     .onConflictDoUpdate({ target: contentRevision.only, set: { tag } });
 }
 
+/** Call it after adding to shared content, before the commit. */
+export async function checkContentFits(tx: Transaction): Promise<void> {
+  const bytes = sql<number>`sum(octet_length(${contentItems.item}::text))::int`;
+  const [held] = await tx.select({ bytes }).from(contentItems);
+  if (held && held.bytes > MOST_CONTENT_KB * 1000) {
+    throw new Refusal(429, 'content_full', strings.phrase('full', { limit: MOST_CONTENT_KB }));
+  }
+}
+
 const isItem = (kind: ContentKind, id: string) =>
   and(eq(contentItems.kind, kind), eq(contentItems.id, id));
 
@@ -71,6 +93,7 @@ export function addContentItem(backend: Backend, kind: ContentKind, input: objec
   const item = parseOrRefuse(contentSchemas[kind], input);
   return editContent(backend, async (tx) => {
     await tx.insert(contentItems).values({ kind, id: item.id, item }).onConflictDoNothing();
+    await checkContentFits(tx);
     return tx.select().from(contentItems).where(isItem(kind, item.id));
   });
 }
@@ -80,7 +103,9 @@ export function amendContentItem(backend: Backend, kind: ContentKind, id: string
     const [stored] = await tx.select().from(contentItems).where(isItem(kind, id));
     if (!stored) return [];
     const item = parseOrRefuse(contentSchemas[kind], { ...(stored.item as object), ...patch, id });
-    return tx.update(contentItems).set({ item }).where(isItem(kind, id)).returning();
+    await tx.update(contentItems).set({ item }).where(isItem(kind, id));
+    await checkContentFits(tx);
+    return [{ item }];
   });
 }
 

@@ -6,7 +6,7 @@ import type { Backend } from '../backend';
 import { selectAllRows } from '../db/recordRows';
 import type { Account } from './accounts.service';
 import { readContent } from './content.service';
-import { allRequestsOf } from './requestUpkeep.service';
+import { asDocRequest, selectLatestSent } from './requests/rows';
 
 export async function checklistOf(
   { db, today }: Backend,
@@ -23,5 +23,8 @@ export async function sendingsOf(
   account: Account,
   year = schoolYearOf(today()),
 ) {
-  return lastSendings(await allRequestsOf(db, account.id), year, dayAt);
+  const sent = (await selectLatestSent(db, account.id)).map((row) =>
+    asDocRequest(row, account.language),
+  );
+  return lastSendings(sent, year, dayAt);
 }

@@ -17,13 +17,19 @@ export type RecordFilter = Partial<Record<string, string>>;
 
 const ORDER_FIELDS = ['number', 'weekStart', 'position', 'date', 'createdAt'];
 
-const published = (ownerId: string, { bucket, ...row }: AnyRow): AnyRow => ({ ...row, ownerId });
+/** In place, since the row is freshly read and a list can be very long. */
+const published = (ownerId: string, row: AnyRow): AnyRow =>
+  Object.assign(row, { ownerId, bucket: undefined });
 
-/** By whichever of the usual fields the kind has. */
-function inUsualOrder(a: AnyRow, b: AnyRow): number {
-  const field = ORDER_FIELDS.find((name) => a[name] !== b[name]);
-  if (!field) return 0;
-  return (a[field] as string | number) < (b[field] as string | number) ? -1 : 1;
+/** Sorts by whichever of the usual fields the rows have. */
+function inUsualOrder(rows: AnyRow[]): AnyRow[] {
+  const fields = ORDER_FIELDS.filter((name) => name in (rows[0] ?? {}));
+  if (fields.length === 0) return rows;
+  return rows.sort((a, b) => {
+    const field = fields.find((name) => a[name] !== b[name]);
+    if (!field) return 0;
+    return (a[field] as string | number) < (b[field] as string | number) ? -1 : 1;
+  });
 }
 
 /** Default criteria sets are listed with a teacher's own, and have no owner. */
@@ -49,12 +55,18 @@ async function rowsUnder(
 ): Promise<AnyRow[]> {
   const parent = parentOf(kind);
   const parentId = parent && filter[parent.field];
-  if (!parent || !(parentId ?? filter.classId)) return selectAllRows(db, account.id, kind);
-  const parents = parentId
-    ? [await readRecord(db, account, parent.kind, parentId)]
-    : await rowsUnder(db, account, parent.kind, filter);
-  const samples = parents.map(({ id }) => ({ [parent.field]: id }));
-  return selectRowsLike(db, account.id, kind, [parent.field], samples);
+  if (parentId) {
+    await readRecord(db, account, parent.kind, parentId);
+    return selectRowsLike(db, account.id, kind, [parent.field], [filter]);
+  }
+  if (!parent || !filter.classId) return selectAllRows(db, account.id, kind);
+
+  const parentIds = new Set(
+    (await rowsUnder(db, account, parent.kind, filter)).map(({ id }) => id),
+  );
+  // Two classes can share a bucket.
+  const rows = await selectAllRows(db, account.id, kind, classBucket(filter.classId));
+  return rows.filter((row) => parentIds.has(row[parent.field]));
 }
 
 export async function listRecords(
@@ -64,9 +76,8 @@ export async function listRecords(
   filter: RecordFilter,
 ) {
   const narrowing = (definitionOf(kind).references ?? []).filter(({ field }) => filter[field]);
-  const own = (await rowsUnder(db, account, kind, filter))
+  const own = inUsualOrder(await rowsUnder(db, account, kind, filter))
     .filter((row) => narrowing.every(({ field }) => row[field] === filter[field]))
-    .sort(inUsualOrder)
     .map((row) => published(account.id, row));
   return [...(await sharedRows(db, account, kind)), ...own];
 }

@@ -4,7 +4,10 @@ import { libraryTasks } from './libraryTasks';
 import { outcomeTasks } from './outcomeTasks';
 import { serveTasks } from './serveTasks';
 
-const tasks = { readRosterFile, zipAccount, ...outcomeTasks, ...libraryTasks };
+/** Starting the thread has loaded its libraries, which is all the warming that it needs. */
+const warmUp = () => undefined;
+
+const tasks = { readRosterFile, zipAccount, warmUp, ...outcomeTasks, ...libraryTasks };
 
 export type FileTasks = typeof tasks;
 export default serveTasks(tasks);

@@ -39,6 +39,8 @@ export function openTaskPool<Offered extends Tasks>(
     minThreads: 0,
     maxThreads: threads,
     idleTimeout: Infinity,
+    // A thread that waits in Atomics never collects its garbage, so one large export would stay resident.
+    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: memoryMb },
   });
 

@@ -15,8 +15,10 @@ export const READ_POST = {
   ...STORED_POST,
   displayName: users.displayName,
   authorSuspended: sql<boolean>`${users.suspended} is true`,
+  // As a range: asked for equality, the planner takes every thread to be as long as the longest few,
+  // and reads the whole table for each post.
   replyCount: sql<number>`(select count(*)::int from ${forumPosts} reply
-    where reply.topic_id = ${forumPosts.id} and reply.hidden_reason is null)`,
+    where reply.topic_id between ${forumPosts.id} and ${forumPosts.id} and reply.hidden_reason is null)`,
 };
 export const BY_AUTHOR = eq(users.id, forumPosts.authorId);
 

@@ -1,6 +1,6 @@
 import type { Language, Phrase } from '@divit/domain/i18n/language';
 import type { DocRequest } from '@divit/domain/requests/request';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { docRequests } from '../../db/schema/requests';
 import { timeOrder } from '../../db/timeOrder';
@@ -17,6 +17,17 @@ export function selectRequests(db: Database, ownerId: string, only?: SQL) {
     .from(docRequests)
     .where(and(eq(docRequests.ownerId, ownerId), only))
     .orderBy(...NEWEST_REQUESTS.by);
+}
+
+/** Of the same document sent again and again, only each month's last. */
+export function selectLatestSent(db: Database, ownerId: string) {
+  const { type, params, title, status } = docRequests;
+  const sameness = [sql`to_char(${day}, 'YYYY-MM')`, type, title, params];
+  return db
+    .selectDistinctOn(sameness, shownColumns)
+    .from(docRequests)
+    .where(and(eq(docRequests.ownerId, ownerId), eq(status, 'sent')))
+    .orderBy(...sameness, ...NEWEST_REQUESTS.by);
 }
 
 export function asDocRequest(
