@@ -34,6 +34,9 @@ async function readJson(request: Request, response: Response): Promise<undefined
   }
 }
 
+/** React Native percent-encodes a file's name. One with a space or a Turkish letter came as it is. */
+const decodedName = (name: string) => (/^[!-~]*$/.test(name) ? unescape(name) : name);
+
 async function readUpload(request: Request, response: Response, fileSize: number): Promise<Upload> {
   const limits = { fileSize, files: 1, fields: 10, fieldSize: 10_000 };
   const parse = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
@@ -47,8 +50,7 @@ async function readUpload(request: Request, response: Response, fileSize: number
       : badField('file', strings.phrase('fileMissing'));
   });
   if (!request.file) throw badField('file', strings.phrase('fileMissing'));
-  // React Native percent-encodes a file's name.
-  return { name: cleanLine(unescape(request.file.originalname)), bytes: request.file.buffer };
+  return { name: cleanLine(decodedName(request.file.originalname)), bytes: request.file.buffer };
 }
 
 /** Fills `request.body` within the route's limits, and gives the uploaded file if it takes one. */
