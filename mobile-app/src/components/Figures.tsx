@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFittingScale } from '../hooks/useTextRoom';
 import { BRAND } from '../theme/palette';
 import { RADIUS, themedStyles } from '../theme/theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Column, Row } from './Layout';
-import { Words } from './Words';
+import { Words, LARGEST_TEXT_SCALE } from './Words';
 
 export type Figure = { label: string; value: string | number; icon?: GlyphName };
 
@@ -12,6 +13,8 @@ type TileProps = { figures: readonly Figure[]; onNavy?: boolean; slim?: boolean 
 
 function Tiles({ figures, onNavy, slim }: TileProps) {
   const styles = useStyles();
+  const fitting = useFittingScale();
+  const scale = slim ? fitting : LARGEST_TEXT_SCALE;
   return (
     <Row gap={slim ? 4 : 6} wrap style={styles.tiles}>
       {figures.map(({ label, value, icon }) => (
@@ -28,11 +31,16 @@ function Tiles({ figures, onNavy, slim }: TileProps) {
         >
           <Row gap={4}>
             {icon && <Glyph name={icon} ink={onNavy ? 'gold' : 'action'} size={15} />}
-            <Words type="cardTitle" ink={onNavy ? 'onNavy' : 'text'}>
+            <Words type="cardTitle" ink={onNavy ? 'onNavy' : 'text'} maxFontSizeMultiplier={scale}>
               {value}
             </Words>
           </Row>
-          <Words type="caption" ink={onNavy ? 'onNavyMuted' : 'muted'} center>
+          <Words
+            type="caption"
+            ink={onNavy ? 'onNavyMuted' : 'muted'}
+            center
+            maxFontSizeMultiplier={scale}
+          >
             {label}
           </Words>
         </View>

@@ -1,6 +1,7 @@
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { router } from 'expo-router';
 import { useStrings } from '../lib/i18n/useStrings';
+import { Scroller } from './Screen';
 import { EmptyCard } from './States';
 
 const strings = defineStrings('noStudents', {
@@ -20,5 +21,9 @@ const strings = defineStrings('noStudents', {
 export function NoStudentsCard() {
   const t = useStrings(strings);
   const action = { label: t('action'), onPress: () => router.setParams({ section: 'students' }) };
-  return <EmptyCard icon="users" title={t('title')} message={t('message')} action={action} />;
+  return (
+    <Scroller>
+      <EmptyCard icon="users" title={t('title')} message={t('message')} action={action} />
+    </Scroller>
+  );
 }

@@ -4,6 +4,7 @@ import { teachingWeekOf } from '@divit/domain/dates/schoolWeeks';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedContent } from '../hooks/useRecords';
+import { useFittingScale } from '../hooks/useTextRoom';
 import { useToday } from '../hooks/useToday';
 import { commonStrings } from '../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../lib/i18n/useStrings';
@@ -26,6 +27,8 @@ export function WeekPicker({ monday, onChange }: { monday: Day; onChange: (monda
     monday === mondayOf(useToday()) && t('thisWeek'),
     number && t('weekNumber', { number }),
   ];
+  const note = notes.filter(Boolean).join(' · ') || monday.slice(0, 4);
+  const fitted = { center: true, maxFontSizeMultiplier: useFittingScale() };
 
   return (
     <Card style={styles.picker}>
@@ -35,15 +38,15 @@ export function WeekPicker({ monday, onChange }: { monday: Day; onChange: (monda
         onPress={() => onChange(shiftDay(monday, -7))}
       />
       <Tappable
-        label={`${t('chooseWeek')}: ${span}`}
+        accessibilityHint={t('chooseWeek')}
         onPress={() => setPicking(true)}
         style={styles.week}
       >
-        <Words type="strong" center>
+        <Words type="strong" {...fitted}>
           {span}
         </Words>
-        <Words type="caption" ink="muted" center>
-          {notes.filter(Boolean).join(' · ') || monday.slice(0, 4)}
+        <Words type="caption" ink="muted" {...fitted}>
+          {note}
         </Words>
       </Tappable>
       <GlyphButton

@@ -29,5 +29,5 @@ const steps = StyleSheet.create(TYPE_SCALE);
 const styles = StyleSheet.create({
   wraps: { flexShrink: 1 },
   center: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

@@ -25,6 +25,6 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-export function useGutter(): number {
-  return useWindowDimensions().width >= WIDE_FROM ? 32 : 24;
-}
+export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+
+export const useGutter = (): number => (useIsWide() ? 32 : 24);

@@ -104,5 +104,11 @@ export const useInputStyles = themedStyles((palette) => ({
     color: palette.text,
   },
   opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  atFault: { borderColor: palette.danger.text },
+  focused: {
+    borderColor: palette.action,
+    outlineColor: palette.action,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  atFault: { borderColor: palette.danger.text, outlineColor: palette.danger.text },
 }));

@@ -7,6 +7,7 @@ import { Glyph } from '../Glyph';
 import { Row } from '../Layout';
 import { LARGEST_TEXT_SCALE } from '../Words';
 import { useInputStyles } from './Field';
+import { useFocusRing } from './useFocusRing';
 
 export const LONGEST_SEARCH = 100;
 
@@ -14,9 +15,10 @@ type Props = { label: string; value: string; onChange: (text: string) => void; g
 
 export function SearchField({ label, value, onChange, grow }: Props) {
   const input = useInputStyles();
+  const { ring, handlers } = useFocusRing();
   const t = useStrings(commonStrings);
   return (
-    <Row grow={grow} style={[input.box, styles.box]}>
+    <Row grow={grow} style={[input.box, styles.box, ring]}>
       <Glyph name="search" />
       <TextInput
         role="searchbox"
@@ -27,6 +29,7 @@ export function SearchField({ label, value, onChange, grow }: Props) {
         maxLength={LONGEST_SEARCH}
         autoCorrect={false}
         enterKeyHint="search"
+        {...handlers}
         value={value}
         onChangeText={onChange}
         style={[input.text, styles.text]}
@@ -38,5 +41,6 @@ export function SearchField({ label, value, onChange, grow }: Props) {
 
 const styles = StyleSheet.create({
   box: { paddingVertical: 0, paddingRight: 0 },
-  text: { flex: 1, minWidth: 0, minHeight: TOUCH },
+  // The ring goes round the whole box, icons included.
+  text: { flex: 1, minWidth: 0, minHeight: TOUCH, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -4,6 +4,7 @@ import { usePalette } from '../../theme/theme';
 import { TYPE_SCALE } from '../../theme/typeScale';
 import { LARGEST_TEXT_SCALE, Words } from '../Words';
 import { Field, useInputStyles, type FieldProps } from './Field';
+import { useFocusRing } from './useFocusRing';
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'onChange' | 'value'> & {
@@ -30,6 +31,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const styles = useInputStyles();
+  const { ring, handlers } = useFocusRing(input);
   // As the rules count: an emoji is one character.
   const { length } = limit === undefined ? value : [...value];
   const tall = lines !== undefined && { minHeight: (lines + 1) * TYPE_SCALE.input.lineHeight };
@@ -42,9 +44,10 @@ export function TextField({
         placeholderTextColor={usePalette().muted}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         {...input}
+        {...handlers}
         value={value}
         onChangeText={onChange}
-        style={[styles.box, styles.text, tall, !!error && styles.atFault, style]}
+        style={[styles.box, styles.text, tall, ring, !!error && styles.atFault, style]}
       />
       {limit !== undefined && (
         <Words
