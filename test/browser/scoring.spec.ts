@@ -97,12 +97,12 @@ test('acceptance check 7: Print gives a one-page PDF with all 35 students and th
   }
 });
 
-test('a project is given to chosen students with their topics, then changed and deleted', async ({
+test('a project is given to chosen students with their topics, then changed, copied without them and deleted', async ({
   open,
   server,
 }) => {
   const [teacher, { classId, edits }] = [await server.teacher(), classWith(NAMES)];
-  await teacher.save(edits);
+  await teacher.save([...edits, ...classWith(['Alp Eskiz'], { name: '7/B' }).edits]);
   const phone = await open(teacher, { path: `/class/${classId}?section=assessments` });
   await press(phone, 'New assessment', 'Project', 'Save');
   await expect(phone.text('Choose a criteria set.')).toBeVisible();
@@ -128,7 +128,22 @@ test('a project is given to chosen students with their topics, then changed and 
   await press(phone, 'Save', '14 Nil Model, not scored, Altın oran', 'Full marks', 'Done', 'Back');
   await expect(phone.text('1 of 1 scored')).toBeVisible();
 
-  await press(phone, /Term 2 Project 1/, 'More actions', 'Delete');
+  await press(phone, /Term 2 Project 1/, 'More actions', 'Make a copy');
+  await phone.tap('Chosen students', 'radio');
+  await phone.tap('11 Ali Kurgu', 'checkbox');
+  await phone.tap('Class: 7/A Matematik');
+  await phone.tap('7/B Matematik', 'radio');
+  await phone.tap('11 Alp Eskiz', 'checkbox');
+  await phone.tap('Save');
+  await expect
+    .poll(async () =>
+      (await teacher.get('/assessments')).map(
+        ({ participants }) => Object.keys(participants).length,
+      ),
+    )
+    .toEqual([1, 1]);
+
+  await press(phone, 'Back', 'More actions', 'Delete');
   await expect(phone.text('All of its scores will be deleted with it.')).toBeVisible();
   await phone.tap('Delete');
   await expect(phone.text('No assessments yet')).toBeVisible();
@@ -154,7 +169,7 @@ test('an exam is keyed, scored, corrected, analysed and copied to another class'
   await phone.page.keyboard.type('50\n24\n30\n5\n');
 
   await phone.tap('Exam analysis');
-  await expect(phone.labelled('Mean: 54.5')).toBeVisible();
+  await expect(phone.labelled('Average: 54.5')).toBeVisible();
   await phone.tap(/Some questions name no outcome/);
   await phone.fill('Outcome of question 2', 'Açı ölçer.');
   await phone.tap('Save');

@@ -49,7 +49,11 @@ export function HeadFields({
               label={t('class')}
               hint={t('copyHint')}
               choices={classes}
-              onChange={retitling(field.onChange)}
+              onChange={retitling((classId) => {
+                // Students chosen in one class must not follow the project into another.
+                if (classId !== field.value) setValue('chosen', []);
+                field.onChange(classId);
+              })}
             />
           )}
         </Bound>

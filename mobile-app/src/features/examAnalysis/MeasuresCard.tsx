@@ -21,6 +21,14 @@ export function MeasuresCard({ exam, findings }: { exam: Assessment; findings: E
   const { save } = useDesk();
   const [editing, setEditing] = useState(false);
   const lines = measuresFor(exam.measures, findings, useLanguage());
+  const text = lines.join('\n');
+
+  async function store(measures: string) {
+    // Suggestions that she left as they are go on following the scores.
+    if (measures !== text)
+      await save({ kind: 'assessments', op: 'update', data: { id: exam.id, measures } });
+  }
+
   return (
     <>
       <SectionHead title={t('measures')} />
@@ -46,10 +54,8 @@ export function MeasuresCard({ exam, findings }: { exam: Assessment; findings: E
           lines={10}
           limit={LONGEST_MEASURES}
           rule={measuresField}
-          initial={lines.join('\n')}
-          onSave={(measures) =>
-            save({ kind: 'assessments', op: 'update', data: { id: exam.id, measures } })
-          }
+          initial={text}
+          onSave={store}
           onClose={() => setEditing(false)}
         />
       )}

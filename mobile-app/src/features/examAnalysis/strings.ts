@@ -7,7 +7,7 @@ export const findingsStrings = defineStrings('examFindings', {
     emptyTitle: 'Nobody is scored yet',
     emptyMessage: 'The analysis appears as soon as you enter the first student’s points.',
     enterScores: 'Enter scores',
-    mean: 'Mean',
+    mean: 'Average',
     median: 'Median',
     highest: 'Highest',
     lowest: 'Lowest',

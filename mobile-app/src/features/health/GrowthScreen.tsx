@@ -3,8 +3,7 @@ import { bmiOf, measurementsOf } from '@divit/domain/pupils/growth';
 import type { Measurement } from '@divit/domain/records/kinds/measurements';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ActionMenu } from '../../components/ActionMenu';
-import { Button } from '../../components/Button';
+import { Button, GlyphButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GoneScreen } from '../../components/GoneScreen';
 import { Column, Row } from '../../components/Layout';
@@ -13,12 +12,10 @@ import { pupilLabel } from '../../components/PupilLine';
 import { Screen } from '../../components/Screen';
 import { EmptyCard } from '../../components/States';
 import { Words } from '../../components/Words';
-import { useQuickSave } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
-import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
-import { useOverlays } from '../../providers/overlays';
 import { BmiFigure, showSize } from './bodySize';
+import { MeasurementActions } from './MeasurementActions';
 import { MeasurementDialog } from './MeasurementDialog';
 import { healthStrings } from './strings';
 import { Trend } from './Trend';
@@ -48,28 +45,13 @@ function TrendCard({ taken }: { taken: Measurement[] }) {
 
 function MeasurementCard({
   measurement,
-  onEdit,
+  onMenu,
 }: {
   measurement: Measurement;
-  onEdit: () => void;
+  onMenu: () => void;
 }) {
-  const [t, common, language] = [
-    useStrings(healthStrings),
-    useStrings(commonStrings),
-    useLanguage(),
-  ];
-  const save = useQuickSave();
-  const { toast } = useOverlays();
+  const [t, language] = [useStrings(healthStrings), useLanguage()];
   const date = showDay(measurement.date);
-
-  async function remove() {
-    if (!(await save({ kind: 'measurements', op: 'delete', data: { id: measurement.id } }))) return;
-    toast({
-      text: t('deleted'),
-      onUndo: () => void save({ kind: 'measurements', op: 'create', data: measurement }),
-    });
-  }
-
   return (
     <Card>
       <Row>
@@ -80,14 +62,7 @@ function MeasurementCard({
           </Words>
         </Column>
         <BmiFigure size={measurement} />
-        <ActionMenu
-          title={date}
-          label={t('actionsFor', { date })}
-          actions={[
-            { label: common('edit'), icon: 'edit-2', onPress: onEdit },
-            { label: common('delete'), icon: 'trash-2', danger: true, onPress: remove },
-          ]}
-        />
+        <GlyphButton icon="more-vertical" label={t('actionsFor', { date })} onPress={onMenu} />
       </Row>
     </Card>
   );
@@ -99,6 +74,8 @@ export function GrowthScreen() {
   const pupil = useRecords((records) => records.get('students', studentId));
   const taken = useRecords((records) => measurementsOf(records, studentId));
   const [editing, setEditing] = useState<{ existing?: Measurement } | null>(null);
+  const [menuId, setMenuId] = useState<string>();
+  const inMenu = taken.find(({ id }) => id === menuId);
   if (!pupil) return <GoneScreen />;
 
   const add = { label: t('add'), onPress: () => setEditing({}) };
@@ -113,9 +90,7 @@ export function GrowthScreen() {
         items={[...taken].reverse()}
         keyOf={({ id }) => id}
         header={taken.length > 1 && <TrendCard taken={taken} />}
-        row={(existing) => (
-          <MeasurementCard measurement={existing} onEdit={() => setEditing({ existing })} />
-        )}
+        row={(one) => <MeasurementCard measurement={one} onMenu={() => setMenuId(one.id)} />}
         empty={
           <EmptyCard
             icon="activity"
@@ -125,6 +100,13 @@ export function GrowthScreen() {
           />
         }
       />
+      {inMenu && (
+        <MeasurementActions
+          measurement={inMenu}
+          onEdit={() => setEditing({ existing: inMenu })}
+          onClose={() => setMenuId(undefined)}
+        />
+      )}
       {editing && (
         <MeasurementDialog studentId={studentId} {...editing} onClose={() => setEditing(null)} />
       )}

@@ -11,6 +11,7 @@ import { SubmitBar } from '../../components/forms/SubmitBar';
 import { GoneScreen } from '../../components/GoneScreen';
 import { Column, Row } from '../../components/Layout';
 import { Meter } from '../../components/Meter';
+import { Notice } from '../../components/Notice';
 import { pupilChoices, PupilLine } from '../../components/PupilLine';
 import { Screen } from '../../components/Screen';
 import { useConfirmLeaving, useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -38,7 +39,7 @@ function MeasuringRound({ roster, first }: { roster: Pupil[]; first: Pupil }) {
     roster.filter(({ id }) => !records.under('measurements', id).some(({ date }) => date === day)),
   );
   const [pupilId, setPupilId] = useState((waiting[0] ?? first).id);
-  const pupil = roster.find(({ id }) => id === pupilId) ?? first;
+  const pupil = roster.find(({ id }) => id === pupilId) ?? waiting[0] ?? first;
   const [previous, next] = [-1, 1].map((step) => roster[roster.indexOf(pupil) + step]);
 
   const taken = useRecords((records) => measurementsOf(records, pupil.id));
@@ -75,25 +76,32 @@ function MeasuringRound({ roster, first }: { roster: Pupil[]; first: Pupil }) {
       title={t('measureClass')}
       subtitle={progress}
       footer={
-        <Row style={{ alignItems: 'flex-end' }}>
-          <GlyphButton
-            look="secondary"
-            icon="chevron-left"
-            label={t('previous')}
-            disabled={!previous}
-            onPress={() => turnTo(previous?.id)}
-          />
-          <Column gap={8} grow>
-            <SubmitBar {...submission} label={t(next ? 'saveAndNext' : 'saveAndFinish')} />
-          </Column>
-          <GlyphButton
-            look="secondary"
-            icon="chevron-right"
-            label={t('skip')}
-            disabled={!next}
-            onPress={() => turnTo(next?.id)}
-          />
-        </Row>
+        <>
+          {!!submission.failure && <Notice tone="danger" text={submission.failure} />}
+          <Row>
+            <GlyphButton
+              look="secondary"
+              icon="chevron-left"
+              label={t('previous')}
+              disabled={!previous}
+              onPress={() => turnTo(previous?.id)}
+            />
+            <Column gap={8} grow>
+              <SubmitBar
+                submit={submission.submit}
+                busy={submission.busy}
+                label={t(next ? 'saveAndNext' : 'saveAndFinish')}
+              />
+            </Column>
+            <GlyphButton
+              look="secondary"
+              icon="chevron-right"
+              label={t('skip')}
+              disabled={!next}
+              onPress={() => turnTo(next?.id)}
+            />
+          </Row>
+        </>
       }
     >
       <Meter label={progress} share={done / roster.length} />
