@@ -4,13 +4,18 @@ import type { Tone } from '../theme/palette';
 import { Card } from './Card';
 import { Tappable, type TappableProps } from './Tappable';
 
-type Props = Omit<TappableProps, 'style'> & { tone?: Tone; /** Icon buttons. */ beside: ReactNode };
+type Props = Omit<TappableProps, 'style'> & {
+  /** For a class list, where as many rows as can should show. */
+  dense?: boolean;
+  tone?: Tone;
+  /** Icon buttons. */ beside: ReactNode;
+};
 
 /** A card that is one large target, with smaller buttons beside that target and not inside it. */
-export function SplitCard({ tone, beside, ...target }: Props) {
+export function SplitCard({ tone, dense, beside, ...target }: Props) {
   return (
-    <Card tone={tone} style={styles.card}>
-      <Tappable {...target} style={styles.target} />
+    <Card tone={tone} style={[styles.card, dense && styles.denseCard]}>
+      <Tappable {...target} style={[styles.target, dense && styles.denseTarget]} />
       {beside}
     </Card>
   );
@@ -26,4 +31,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingLeft: 12,
   },
+  denseCard: { paddingRight: 8 },
+  denseTarget: { gap: 10, paddingVertical: 8, paddingLeft: 8, paddingRight: 4 },
 });

@@ -10,10 +10,12 @@ import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { SchoolClassCard } from '../classes/SchoolClassCard';
+import { useGoToClasses } from '../classes/useGoToClasses';
 import { archiveStrings } from './strings';
 
 export function ArchiveScreen() {
   const t = useStrings(archiveStrings);
+  const goToClasses = useGoToClasses();
   const today = useToday();
   const classes = useRecords((records) => classesByAge(records, today).archived);
   return (
@@ -22,7 +24,13 @@ export function ArchiveScreen() {
       title={t('archive')}
       subtitle={t('archiveSubtitle')}
       footer={
-        <Button icon="trending-up" label={t('carryUp')} onPress={() => router.push('/new-year')} />
+        classes.length > 0 && (
+          <Button
+            icon="trending-up"
+            label={t('carryUp')}
+            onPress={() => router.push('/new-year')}
+          />
+        )
       }
     >
       <LongList
@@ -36,7 +44,14 @@ export function ArchiveScreen() {
             <SchoolClassCard schoolClass={schoolClass} />
           </Column>
         )}
-        empty={<EmptyCard icon="archive" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyCard
+            icon="archive"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={goToClasses}
+          />
+        }
       />
     </Screen>
   );

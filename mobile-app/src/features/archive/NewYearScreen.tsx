@@ -15,6 +15,7 @@ import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk, useServices } from '../../providers/session';
 import { ClassDialog } from '../classes/ClassDialog';
+import { useGoToClasses } from '../classes/useGoToClasses';
 import { CarryCard } from './CarryCard';
 import { archiveStrings } from './strings';
 
@@ -23,6 +24,7 @@ export function NewYearScreen() {
   const { save, ledger } = useDesk();
   const { newId } = useServices();
   const { toast } = useOverlays();
+  const goToClasses = useGoToClasses();
   const year = yearToPrepare(useToday());
   // Both by the id of the class that is carried.
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
@@ -44,21 +46,23 @@ export function NewYearScreen() {
     <Screen
       scroll={false}
       title={t('newYear')}
-      subtitle={t('newYearSubtitle', { year })}
+      subtitle={carries.length > 0 ? t('newYearSubtitle', { year }) : undefined}
       footer={
-        <Button
-          icon="trending-up"
-          label={t(ticked.length > 0 ? 'carryCount' : 'carryUp', { count: ticked.length })}
-          disabled={ticked.length === 0}
-          busy={carryUp.busy}
-          onPress={carryUp.run}
-        />
+        carries.length > 0 && (
+          <Button
+            icon="trending-up"
+            label={t(ticked.length > 0 ? 'carryCount' : 'carryUp', { count: ticked.length })}
+            disabled={ticked.length === 0}
+            busy={carryUp.busy}
+            onPress={carryUp.run}
+          />
+        )
       }
     >
       <LongList
         items={carries}
         keyOf={({ from }) => from.id}
-        header={<Notice text={t('whatMoves')} />}
+        header={carries.length > 0 && <Notice text={t('whatMoves')} />}
         row={(carry) => (
           <CarryCard
             carry={carry}
@@ -67,7 +71,14 @@ export function NewYearScreen() {
             onChange={() => setChanging(carry)}
           />
         )}
-        empty={<EmptyCard icon="trending-up" title={t('noneTitle')} message={t('noneMessage')} />}
+        empty={
+          <EmptyCard
+            icon="trending-up"
+            title={t('noneTitle')}
+            message={t('noneMessage')}
+            action={goToClasses}
+          />
+        }
       />
       {changing && (
         <ClassDialog

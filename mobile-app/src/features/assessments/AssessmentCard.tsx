@@ -10,6 +10,7 @@ import { GlyphTile } from '../../components/MenuCard';
 import { Meter } from '../../components/Meter';
 import { Words } from '../../components/Words';
 import { useRecords } from '../../hooks/useRecords';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useKindChoice } from '../criteria/kinds';
 import { assessmentStrings } from './strings';
@@ -19,13 +20,14 @@ export function AssessmentCard({ assessment }: { assessment: Assessment }) {
   const language = useLanguage();
   const kind = useKindChoice()(assessment.kind);
   const { done, of, average } = useRecords((records) => progressOf(resultsOf(records, assessment)));
+  const cramped = useIsCramped();
   const finished = done > 0 && done === of;
   const progress = t('progress', { done, of });
 
   return (
     <Card onPress={() => router.push(`/assessment/${assessment.id}`)}>
       <Row gap={12}>
-        <GlyphTile icon={kind.icon} />
+        {!cramped && <GlyphTile icon={kind.icon} />}
         <Column gap={0} grow>
           <Words type="strong">{assessment.title}</Words>
           <Words type="small" ink="muted">{`${kind.label} · ${showDay(assessment.date)}`}</Words>

@@ -4,10 +4,9 @@ import { byDateHeld } from '@divit/domain/scoring/naming';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ActionDialog } from '../../components/ActionMenu';
-import { Button } from '../../components/Button';
 import { Pills } from '../../components/Choices';
 import { LongList } from '../../components/LongList';
-import { useBottomClearance } from '../../components/Screen';
+import { SectionBar } from '../../components/SectionBar';
 import { EmptyCard } from '../../components/States';
 import { useRecords } from '../../hooks/useRecords';
 import { commonStrings } from '../../lib/i18n/commonStrings';
@@ -20,7 +19,6 @@ export function AssessmentsSection({ schoolClass: { id: classId } }: { schoolCla
   const t = useStrings(assessmentStrings);
   const everyKind = { value: null, label: useStrings(commonStrings)('all') };
   const kinds = ASSESSMENT_KINDS.map(useKindChoice());
-  const marginBottom = useBottomClearance();
   const [filter, setFilter] = useState<AssessmentKind | null>(null);
   const [askingKind, setAskingKind] = useState(false);
 
@@ -62,7 +60,7 @@ export function AssessmentsSection({ schoolClass: { id: classId } }: { schoolCla
           />
         }
       />
-      {shown.length > 0 && <Button icon="plus" {...add} style={{ marginBottom }} />}
+      {shown.length > 0 && <SectionBar main={{ ...add, icon: 'plus' }} />}
       {askingKind && (
         <ActionDialog
           title={t('add')}

@@ -2,9 +2,10 @@ import type { Bilingual } from '@divit/domain/i18n/language';
 import { MOST_CRITERIA } from '@divit/domain/records/kinds/criteriaSets';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHead } from '../../components/SectionHead';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useServices } from '../../providers/session';
@@ -12,8 +13,6 @@ import { CriterionRow } from './CriterionRow';
 import { DragList } from './DragList';
 import { criteriaStrings } from './strings';
 import type { TypedCriteria } from './types';
-
-const ROOM_FOR_ONE_LINE = 350;
 
 type Props = {
   blankLabel: string | Bilingual;
@@ -28,8 +27,7 @@ export function CriteriaEditor({ blankLabel, labelField }: Props) {
   const { toast } = useOverlays();
   const { control, getValues } = useFormContext<TypedCriteria>();
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'criteria' });
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = typeof blankLabel !== 'string' || width / fontScale < ROOM_FOR_ONE_LINE;
+  const stacked = useIsCramped() || typeof blankLabel !== 'string';
 
   function moveAndTell(from: number, to: number) {
     move(from, to);

@@ -39,7 +39,7 @@ export function CriterionRow({ index, stacked, actions, children }: Props) {
               inputMode="numeric"
               value={value}
               onChange={onChange}
-              style={[styles.maximum, !!fault && atFault]}
+              style={[styles.maximum, stacked && styles.wider, !!fault && atFault]}
             />
           )}
         />
@@ -58,4 +58,5 @@ export function CriterionRow({ index, stacked, actions, children }: Props) {
 const styles = StyleSheet.create({
   ownLine: { paddingRight: 16, paddingBottom: 10 },
   maximum: { width: 60, marginLeft: 6, paddingHorizontal: 2, textAlign: 'center' },
+  wider: { width: 88 },
 });

@@ -35,7 +35,7 @@ export const healthStrings = defineStrings('health', {
     weight: 'Kilo (kg)',
     add: 'Ölçüm ekle',
     edit: 'Ölçümü düzenle',
-    actionsFor: '{{date}} için işlemler',
+    actionsFor: 'İşlemler: {{date}}',
     deleted: 'Ölçüm silindi.',
     trend: 'Zaman içinde {{name}}: {{values}}',
     progress: 'Ölçülen: {{done}} / {{all}}',

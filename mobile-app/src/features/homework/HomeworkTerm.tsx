@@ -1,12 +1,12 @@
 import { classHomework, missedMost, type HomeworkStanding } from '@divit/domain/homework/tally';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
-import { Button, GlyphButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ClassTermPills, useClassTerm } from '../../components/ClassTermPills';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { PupilLine } from '../../components/PupilLine';
+import { SectionBar } from '../../components/SectionBar';
 import { SectionHead } from '../../components/SectionHead';
 import { EmptyCard } from '../../components/States';
 import { useRecords } from '../../hooks/useRecords';
@@ -46,15 +46,6 @@ export function HomeworkTerm({ schoolClass, onShowWeek }: Props) {
 
   return (
     <>
-      <Row spread>
-        <Button look="secondary" icon="chevron-left" label={t('backToWeek')} onPress={onShowWeek} />
-        <GlyphButton
-          look="secondary"
-          icon="printer"
-          label={t('printTotals')}
-          onPress={() => openPaper('homeworkSummary', { classId, term: chosen.term })}
-        />
-      </Row>
       <LongList
         items={assignments > 0 ? standings : []}
         keyOf={({ pupil }) => pupil.id}
@@ -81,6 +72,16 @@ export function HomeworkTerm({ schoolClass, onShowWeek }: Props) {
             )}
           </>
         }
+      />
+      <SectionBar
+        main={{ icon: 'chevron-left', label: t('backToWeek'), onPress: onShowWeek }}
+        others={[
+          {
+            icon: 'printer',
+            label: t('printTotals'),
+            onPress: () => openPaper('homeworkSummary', { classId, term: chosen.term }),
+          },
+        ]}
       />
     </>
   );

@@ -6,10 +6,8 @@ import { GRID_TEXT_SCALE, useHomeworkGrid } from './gridContext';
 import { GridLine } from './GridLine';
 import { MarkCell } from './MarkCell';
 
-const DISC_FITS_FROM = 190;
-
 export function PupilMarks({ pupil }: { pupil: Pupil }) {
-  const hasDisc = useHomeworkGrid().widths.names >= DISC_FITS_FROM;
+  const { hasDisc } = useHomeworkGrid().widths;
   return (
     <GridLine
       cell={(item) => <MarkCell key={item.id} item={item} pupil={pupil} />}

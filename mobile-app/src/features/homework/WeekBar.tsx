@@ -15,14 +15,14 @@ type Props = { monday: Day; onWeek: (monday: Day) => void; actions: WeekActions 
 
 export function WeekBar({ monday, onWeek, actions }: Props) {
   const t = useStrings(homeworkStrings);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row gap={0}>
       <Column grow>
         <WeekPicker monday={monday} onChange={onWeek} />
       </Column>
       <GlyphButton {...actions.email} />
-      {width >= TWO_SHORTCUTS_FROM && <GlyphButton {...actions.term} />}
+      {width / fontScale >= TWO_SHORTCUTS_FROM && <GlyphButton {...actions.term} />}
       <ActionMenu title={t('actions')} label={t('actions')} actions={Object.values(actions)} />
     </Row>
   );

@@ -17,3 +17,8 @@ test.each([320, 360, 390, 820, 1120])(
 test('three assignments fit the smallest phone without scrolling sideways', () => {
   expect(gridWidths(320, 3, 1).whole).toBe(320);
 });
+
+test('with large text a usual phone still shows two whole assignments', () => {
+  const { names, column } = gridWidths(390, 5, 1.4);
+  expect(names + 2 * column).toBeLessThan(390);
+});

@@ -72,7 +72,7 @@ export const homeworkStrings = defineStrings('homework', {
     assignments: '{{count}} ödev',
     missedMost: 'En çok aksatanlar',
     nobodyMissed: 'Ödevini yapmayan öğrenci yok.',
-    wholeClass: 'Bütün sınıf',
+    wholeClass: 'Tüm sınıf',
     emptyTermTitle: 'Bu aralıkta ödev yok',
     emptyTermMessage: 'Haftalara ödev ekledikçe toplamlar burada görünür.',
   },

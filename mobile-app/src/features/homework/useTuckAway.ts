@@ -7,7 +7,8 @@ const TUCK_AFTER = 120;
 
 /** On a short screen a bar gives its room to the rows, from when they scroll until they are back at the top. */
 export function useTuckAway(hasRows: boolean) {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_SCREEN;
   const [tucked, setTucked] = useState(false);
   if (tucked && !hasRows) setTucked(false);
 

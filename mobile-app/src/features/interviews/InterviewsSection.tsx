@@ -6,16 +6,15 @@ import {
 } from '@divit/domain/pupils/interviews';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button, GlyphButton } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Row, Column } from '../../components/Layout';
 import { LongList } from '../../components/LongList';
 import { NoStudentsCard } from '../../components/NoStudentsCard';
 import { pupilLabel, PupilLine } from '../../components/PupilLine';
+import { SectionBar } from '../../components/SectionBar';
+import { SplitCard } from '../../components/SplitCard';
 import { EmptyCard } from '../../components/States';
-import { Tappable } from '../../components/Tappable';
 import { useRecords } from '../../hooks/useRecords';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { openPaper } from '../papers/openPaper';
@@ -30,31 +29,31 @@ function InterviewCard({
   const { classId } = pupil;
   const name = `${pupilLabel(pupil)}, ${topic}`;
   return (
-    <Card>
-      <Row top>
-        <Tappable
-          label={t('open', { name })}
-          onPress={() => router.push(`/interview?classId=${classId}&id=${id}`)}
-          style={styles.summary}
-        >
-          <PupilLine pupil={pupil} hint={topic} />
-          <Row gap={6} wrap>
-            <Badge
-              tone="neutral"
-              text={`${showDay(date)} · ${interviewModeName(mode, useLanguage())}`}
-            />
-            {followUpDate !== null && (
-              <Badge icon="clock" text={t('followUpOn', { date: showDay(followUpDate) })} />
-            )}
-          </Row>
-        </Tappable>
+    <SplitCard
+      dense
+      label={t('open', { name })}
+      onPress={() => router.push(`/interview?classId=${classId}&id=${id}`)}
+      beside={
         <GlyphButton
           icon="printer"
           label={t('print', { name })}
           onPress={() => openPaper('interviewForm', { classId, interviewId: id })}
         />
-      </Row>
-    </Card>
+      }
+    >
+      <Column gap={6} grow>
+        <PupilLine pupil={pupil} hint={topic} />
+        <Row gap={4} wrap>
+          <Badge
+            tone="neutral"
+            text={`${showDay(date)} · ${interviewModeName(mode, useLanguage())}`}
+          />
+          {followUpDate !== null && (
+            <Badge icon="clock" text={t('followUpOn', { date: showDay(followUpDate) })} />
+          )}
+        </Row>
+      </Column>
+    </SplitCard>
   );
 }
 
@@ -70,25 +69,25 @@ export function InterviewsSection({ schoolClass: { id: classId } }: { schoolClas
     onPress: () => openPaper('interviewForm', { classId, blank: true }),
   };
   return (
-    <LongList
-      items={interviews}
-      keyOf={({ id }) => id}
-      row={(interview) => <InterviewCard interview={interview} />}
-      header={
-        interviews.length > 0 && (
-          <Row wrap>
-            <Button grow icon="plus" {...add} />
-            <Button grow look="secondary" icon="printer" {...blank} />
-          </Row>
-        )
-      }
-      empty={
-        <EmptyCard icon="message-square" title={t('none')} message={t('noneMessage')} action={add}>
-          <Button look="quiet" icon="printer" {...blank} />
-        </EmptyCard>
-      }
-    />
+    <>
+      <LongList
+        items={interviews}
+        keyOf={({ id }) => id}
+        row={(interview) => <InterviewCard interview={interview} />}
+        empty={
+          <EmptyCard
+            icon="message-square"
+            title={t('none')}
+            message={t('noneMessage')}
+            action={add}
+          >
+            <Button look="secondary" icon="printer" {...blank} />
+          </EmptyCard>
+        }
+      />
+      {interviews.length > 0 && (
+        <SectionBar main={{ ...add, icon: 'plus' }} others={[{ ...blank, icon: 'printer' }]} />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flex: 1, gap: 8 } });

@@ -4,7 +4,7 @@ export const interviewStrings = defineStrings('interviews', {
   en: {
     add: 'New interview',
     edit: 'Interview',
-    blank: 'Blank form',
+    blank: 'Print a blank form',
     none: 'No interviews yet',
     noneMessage: 'Note what you agreed with a parent, and print the form for both of you to sign.',
     student: 'Student',
@@ -24,7 +24,7 @@ export const interviewStrings = defineStrings('interviews', {
   tr: {
     add: 'Yeni görüşme',
     edit: 'Veli görüşmesi',
-    blank: 'Boş form',
+    blank: 'Boş form yazdır',
     none: 'Henüz görüşme yok',
     noneMessage: 'Veliyle kararlaştırdıklarınızı not edin, birlikte imzalamak için formu yazdırın.',
     student: 'Öğrenci',

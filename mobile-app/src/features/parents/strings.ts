@@ -6,7 +6,7 @@ export const parentStrings = defineStrings('parents', {
     relation: 'Relation',
     relationExample: 'Mother, father, aunt…',
     phone: 'Parent’s phone',
-    search: 'Search students or parents',
+    search: 'Search by name',
     print: 'Print or e-mail the list',
     show: 'Show',
     all: 'All ({{count}})',

@@ -1,13 +1,12 @@
 import type { Day } from '@divit/domain/dates/days';
 import { participationTotals, showPlusMinus } from '@divit/domain/participation/totals';
 import type { Pupil } from '@divit/domain/records/kinds/students';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
 import type { ClassTerm } from '../../components/ClassTermPills';
-import { pupilLabel, PupilLine } from '../../components/PupilLine';
-import { Tappable } from '../../components/Tappable';
+import { pupilLabel } from '../../components/PupilLine';
+import { Words } from '../../components/Words';
 import { useRecords } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { PupilCard } from '../students/PupilCard';
 import { SignButtons } from './SignButtons';
 import { participationStrings } from './strings';
 
@@ -20,20 +19,15 @@ export function ParticipationRow({ pupil, today, chosen, onCorrect }: Props) {
   );
   const totals = `${chosen.nameOf(chosen.term)}: ${inTerm}`;
   return (
-    <Card style={styles.row}>
-      <Tappable
-        label={t('correctNamed', { name: pupilLabel(pupil), totals })}
-        onPress={onCorrect}
-        style={styles.name}
-      >
-        <PupilLine pupil={pupil} hint={inTerm} />
-      </Tappable>
-      <SignButtons pupil={pupil} today={today} />
-    </Card>
+    <PupilCard
+      pupil={pupil}
+      label={t('correctNamed', { name: pupilLabel(pupil), totals })}
+      onPress={onCorrect}
+      beside={<SignButtons pupil={pupil} today={today} />}
+    >
+      <Words type="small" ink="muted">
+        {inTerm}
+      </Words>
+    </PupilCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
-  name: { flex: 1, justifyContent: 'center' },
-});

@@ -7,6 +7,7 @@ import { ClassTermPills, useClassTerm, type ClassTerm } from '../../components/C
 import { SummaryBand } from '../../components/Figures';
 import { LongList } from '../../components/LongList';
 import { NoStudentsCard } from '../../components/NoStudentsCard';
+import { SectionBar } from '../../components/SectionBar';
 import { Words } from '../../components/Words';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -63,7 +64,6 @@ export function ParticipationSection({ schoolClass }: { schoolClass: SchoolClass
           <>
             <ClassTermPills {...chosen} />
             <ClassTotals roster={roster} today={today} chosen={chosen} />
-            <RandomPick classId={schoolClass.id} roster={roster} />
           </>
         }
         ListFooterComponent={
@@ -72,6 +72,9 @@ export function ParticipationSection({ schoolClass }: { schoolClass: SchoolClass
           </Words>
         }
       />
+      <RandomPick classId={schoolClass.id} roster={roster}>
+        {(pick) => <SectionBar main={pick} />}
+      </RandomPick>
       {corrected && (
         <CorrectionDialog pupil={corrected} today={today} onClose={() => setCorrectedId(null)} />
       )}

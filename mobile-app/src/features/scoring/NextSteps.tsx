@@ -1,9 +1,10 @@
 import type { Assessment } from '@divit/domain/records/kinds/assessments';
 import { firstOpenSpot, type ScoreSpot } from '@divit/domain/scoring/entry';
 import { progressOf, type PupilResult } from '@divit/domain/scoring/results';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Button, GlyphButton } from '../../components/Button';
+import { Row, Column } from '../../components/Layout';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { useIsWide } from '../../theme/theme';
 import { openExamFindings, openScoreSheet } from './links';
 import { scoringStrings } from './strings';
 
@@ -18,21 +19,24 @@ export function NextSteps({ assessment, results, onOpen }: Props) {
   const t = useStrings(scoringStrings);
   const spot = firstOpenSpot(results, assessment.criteriaSnapshot);
   const begun = progressOf(results).done > 0;
+  const AnalysisButton = useIsWide() || !spot ? Button : GlyphButton;
   return (
-    <Row wrap>
+    <Row wrap={!spot}>
+      {spot ? (
+        <Column grow>
+          <Button label={t(begun ? 'resume' : 'start')} onPress={() => onOpen(spot)} />
+        </Column>
+      ) : (
+        <Button grow label={t('classSheet')} onPress={() => openScoreSheet(assessment)} />
+      )}
       {assessment.kind === 'exam' && begun && (
-        <Button
-          grow
+        <AnalysisButton
+          grow={!spot}
           look="secondary"
           icon="bar-chart-2"
           label={t('analysis')}
           onPress={() => openExamFindings(assessment)}
         />
-      )}
-      {spot ? (
-        <Button grow label={t(begun ? 'resume' : 'start')} onPress={() => onOpen(spot)} />
-      ) : (
-        <Button grow label={t('classSheet')} onPress={() => openScoreSheet(assessment)} />
       )}
     </Row>
   );

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FieldFault } from '../../components/fields/Field';
 import { Column, Row } from '../../components/Layout';
 import { Words } from '../../components/Words';
+import { useFittingScale } from '../../hooks/useTextRoom';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { CriteriaStrip } from './CriteriaStrip';
 import { PadHead } from './PadHead';
@@ -33,6 +34,7 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
   const criteria = assessment.criteriaSnapshot;
   const name = criterionName(assessment.kind, criterion, useLanguage());
   const max = criterion.maxScore;
+  const largestScale = useFittingScale();
   const entry = useScoreEntry(target);
   const mark = result.score?.mark ?? null;
 
@@ -89,7 +91,12 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
               entry={entry}
               onNext={next}
             />
-            <Button look="secondary" label={t('giveMaximum', { max })} onPress={giveMaximum} />
+            <Button
+              look="secondary"
+              label={t('giveMaximum', { max })}
+              largestScale={largestScale}
+              onPress={giveMaximum}
+            />
           </Row>
           {!!entry.fault && <FieldFault text={entry.fault} />}
         </Column>

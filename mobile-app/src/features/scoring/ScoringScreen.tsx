@@ -46,7 +46,7 @@ function ProgressBand({ results }: { results: readonly PupilResult[] }) {
 function Scoring({ assessment, schoolClass }: ClassAssessment) {
   const { records } = useDesk().ledger;
   const content = useSharedContent();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const list = useRef<FlashListRef<PupilResult>>(null);
   const [spot, setSpot] = useState<ScoreSpot | null>(null);
 
@@ -89,7 +89,7 @@ function Scoring({ assessment, schoolClass }: ClassAssessment) {
         ))
       }
     >
-      {(!pad || height >= ROOM_FOR_BAND_AND_PAD) && <ProgressBand results={results} />}
+      {(!pad || height / fontScale >= ROOM_FOR_BAND_AND_PAD) && <ProgressBand results={results} />}
       <LongList
         ref={list}
         items={results}

@@ -1,7 +1,8 @@
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import { awaitingTurn, pickNext } from '@divit/domain/seating/chance';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { MenuAction } from '../../components/ActionMenu';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { SummaryBand } from '../../components/Figures';
@@ -15,8 +16,15 @@ import { useStrings } from '../../lib/i18n/useStrings';
 import { SignButtons } from '../participation/SignButtons';
 import { seatingStrings } from './strings';
 
-/** A button that draws a student who has not had a turn, and shows the name large. */
-export function RandomPick({ classId, roster }: { classId: string; roster: readonly Pupil[] }) {
+type Props = {
+  classId: string;
+  roster: readonly Pupil[];
+  /** Places the button. */
+  children: (pick: MenuAction) => ReactNode;
+};
+
+/** Draws a student who has not had a turn, and shows the name large. */
+export function RandomPick({ classId, roster, children }: Props) {
   const t = useStrings(seatingStrings);
   const today = useToday();
   const save = useQuickSave();
@@ -34,7 +42,7 @@ export function RandomPick({ classId, roster }: { classId: string; roster: reado
 
   return (
     <>
-      <Button look="secondary" icon="target" label={t('pick')} onPress={() => pickAfter(round)} />
+      {children({ icon: 'target', label: t('pick'), onPress: () => pickAfter(round) })}
       {open && pupil && (
         <Dialog
           title={t('pick')}

@@ -2,10 +2,11 @@ import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { emptyRoom, shuffleSeats } from '@divit/domain/seating/moves';
 import { seatedCount } from '@divit/domain/seating/room';
 import { useState } from 'react';
-import { Button, GlyphButton } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Button } from '../../components/Button';
 import { NoStudentsCard } from '../../components/NoStudentsCard';
 import { Scroller } from '../../components/Screen';
+import { SectionBar } from '../../components/SectionBar';
+import { Words } from '../../components/Words';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { openPaper } from '../papers/openPaper';
 import { DesksDialog } from './DesksDialog';
@@ -25,29 +26,15 @@ export function SeatingSection({ schoolClass: { id: classId } }: { schoolClass: 
   return (
     <>
       <Scroller>
-        <Row wrap>
-          <Button
-            grow
-            icon="shuffle"
-            label={t('shuffle')}
-            onPress={() => rearrange(shuffleSeats(room, Math.random), t('shuffled'))}
-          />
-          <Button
-            grow
-            look="secondary"
-            icon="grid"
-            label={t('desks')}
-            onPress={() => setSettingDesks(true)}
-          />
-          <GlyphButton
-            look="secondary"
-            icon="printer"
-            label={t('printPlan')}
-            onPress={() => openPaper('seatingPlan', { classId })}
-          />
-        </Row>
         <RoomMap {...seating} />
-        <RandomPick classId={classId} roster={room.roster} />
+        {room.unseated.length === 0 && (
+          <Words type="small" ink="muted" center>
+            {t('allSeated')}
+          </Words>
+        )}
+        <RandomPick classId={classId} roster={room.roster}>
+          {(pick) => <Button look="secondary" {...pick} />}
+        </RandomPick>
         {seatedCount(room) > 0 && (
           <Button
             look="quiet"
@@ -56,7 +43,23 @@ export function SeatingSection({ schoolClass: { id: classId } }: { schoolClass: 
           />
         )}
       </Scroller>
-      <SeatingTray {...seating} />
+      <SectionBar
+        main={{
+          icon: 'shuffle',
+          label: t('shuffle'),
+          onPress: () => rearrange(shuffleSeats(room, Math.random), t('shuffled')),
+        }}
+        others={[
+          { icon: 'grid', label: t('desks'), onPress: () => setSettingDesks(true) },
+          {
+            icon: 'printer',
+            label: t('printPlan'),
+            onPress: () => openPaper('seatingPlan', { classId }),
+          },
+        ]}
+      >
+        <SeatingTray {...seating} />
+      </SectionBar>
       {settingDesks && (
         <DesksDialog
           room={room}

@@ -1,4 +1,5 @@
 import { completionPercent } from '@divit/domain/homework/tally';
+import { showPlusMinus } from '@divit/domain/participation/totals';
 import { standingOf } from '@divit/domain/pupils/standing';
 import { standingStrings } from '@divit/domain/pupils/standingStrings';
 import { showPercent } from '@divit/domain/text/numbers';
@@ -30,7 +31,7 @@ export function PupilSummaryScreen() {
 
   const { classId, number } = pupil;
   const completion = completionPercent(standing.homework);
-  const { plus, minus } = standing.participation;
+
   return (
     <Screen
       title={pupil.fullName}
@@ -59,7 +60,11 @@ export function PupilSummaryScreen() {
             label: label('homework'),
             value: completion === null ? '–' : showPercent(completion, language),
           },
-          { icon: 'star', label: label('participation'), value: `+${plus}  −${minus}` },
+          {
+            icon: 'star',
+            label: label('participation'),
+            value: showPlusMinus(standing.participation),
+          },
         ]}
       />
       <HomeworkStandingCard {...standing} />

@@ -15,6 +15,7 @@ import { classStrings } from '../classes/strings';
 import { openImport } from '../rosterImport/openImport';
 import { AddStudentDialog } from './AddStudentDialog';
 import { EditStudentDialog } from './EditStudentDialog';
+import { RosterBar } from './RosterBar';
 import { RosterRow } from './RosterRow';
 import { RosterTools, type RosterFilter } from './RosterTools';
 import { studentStrings } from './strings';
@@ -55,13 +56,7 @@ export function StudentsSection({ schoolClass: { id: classId } }: { schoolClass:
         header={
           pupils.length > 0 && (
             <>
-              <RosterTools
-                classId={classId}
-                count={present.length}
-                filter={filter}
-                onFilter={setFilter}
-                onAdd={add}
-              />
+              <RosterTools count={present.length} filter={filter} onFilter={setFilter} />
               {shared.length > 0 && (
                 <Notice
                   tone="warning"
@@ -92,6 +87,7 @@ export function StudentsSection({ schoolClass: { id: classId } }: { schoolClass:
           )
         }
       />
+      {pupils.length > 0 && <RosterBar classId={classId} onAdd={add} />}
       {open.add && <AddStudentDialog classId={classId} onClose={close} />}
       {open.edit && <EditStudentDialog pupil={open.edit} onClose={close} />}
       {open.menu && (

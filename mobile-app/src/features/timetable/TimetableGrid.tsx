@@ -19,6 +19,7 @@ type Props = {
   lessons: readonly TaughtLesson[];
   periods: number;
   chosen: SchoolClass;
+  /** A cell has room for little more than a name, so only when names do not tell classes apart. */
   showsSubjects: boolean;
   onTap: (day: number, period: number) => unknown;
 };

@@ -4,7 +4,6 @@ import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { LAST_PERIOD } from '@divit/domain/records/kinds/lessons';
 import { classAt, lessonsOfWeek, periodsNeeded } from '@divit/domain/timetable/week';
 import { classesOfYear } from '@divit/domain/records/classesOfYear';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
 import { Pills } from '../../components/Choices';
@@ -16,16 +15,16 @@ import { Words } from '../../components/Words';
 import { useQuickSave } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
+import { useGoToClasses } from '../classes/useGoToClasses';
 import { openPaper } from '../papers/openPaper';
 import { timetableStrings } from './strings';
 import { TimetableGrid } from './TimetableGrid';
 
 export function TimetableScreen() {
   const t = useStrings(timetableStrings);
-  const common = useStrings(commonStrings);
+  const goToClasses = useGoToClasses();
   const save = useQuickSave();
   const { toast } = useOverlays();
   const academicYear = schoolYearOf(useToday());
@@ -42,11 +41,7 @@ export function TimetableScreen() {
           icon="clock"
           title={t('emptyTitle')}
           message={t('emptyMessage')}
-          action={{
-            icon: 'users',
-            label: common('goHome'),
-            onPress: () => router.dismissTo('/classes'),
-          }}
+          action={goToClasses}
         />
       </Screen>
     );
@@ -118,7 +113,7 @@ export function TimetableScreen() {
         lessons={lessons}
         periods={periods}
         chosen={chosen}
-        showsSubjects={showsSubjects}
+        showsSubjects={distinct(classes.map(({ name }) => name)).length < classes.length}
         onTap={tapCell}
       />
       {periods < LAST_PERIOD && (

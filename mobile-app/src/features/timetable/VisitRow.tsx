@@ -28,7 +28,7 @@ export function VisitRow({ schoolClass, periods, day }: ClassVisit & { day: Day 
 
   return (
     <Row gap={6} style={styles.visit}>
-      <Words type="label" ink="gold" center style={styles.periods}>
+      <Words type="label" ink="onNavy" center style={styles.periods}>
         {runs.join('\n')}
       </Words>
       {outcomes.length > 0 ? (
