@@ -10,6 +10,7 @@ import { useStrings } from '../../lib/i18n/useStrings';
 import { DeskContext, useDesk, useSession } from '../../providers/session';
 import { LibraryKeeper } from '../library/useLibraryFiles';
 import { MessagingHost } from '../messages/MessagingHost';
+import { OutcomesKeeper } from '../plans/OutcomesKeeper';
 import { ProfileSetupScreen } from '../profile/ProfileSetupScreen';
 import { PlainStack } from './PlainStack';
 import { shellStrings } from './strings';
@@ -48,6 +49,7 @@ function DeskScreens() {
   return (
     <MessagingHost>
       <LibraryKeeper />
+      <OutcomesKeeper />
       <PlainStack>
         <Stack.Screen name="(tabs)" />
       </PlainStack>
