@@ -1,6 +1,7 @@
 import { termsOf } from '@divit/backend/content/terms/index';
 import { deletionSchema, type SignedInDevice } from '@divit/domain/account/ownership';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
+import { packBucket } from '@divit/domain/sync/buckets';
 import { RECORDS_CHANGED } from '@divit/domain/sync/protocol';
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { forgetMember } from './forum';
@@ -32,7 +33,7 @@ export const accountRoutes: MemoryRoutes = {
     return zipAccount({
       exportedAt: state.clock().toISOString(),
       profile: account.profile,
-      records,
+      buckets: { all: packBucket(records) },
     });
   },
   'DELETE /me'({ state, account: { profile }, body }) {
