@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFittingScale } from '../hooks/useTextRoom';
 import { BRAND } from '../theme/palette';
@@ -9,41 +9,43 @@ import { Words, LARGEST_TEXT_SCALE } from './Words';
 
 export type Figure = { label: string; value: string | number; icon?: GlyphName };
 
-type TileProps = { figures: readonly Figure[]; onNavy?: boolean; slim?: boolean };
+type Look = { onNavy?: boolean; slim?: boolean };
 
-function Tiles({ figures, onNavy, slim }: TileProps) {
+// A tap on a mark or a score changes one or two of a band's figures.
+const Tile = memo(function Tile({ label, value, icon, onNavy, slim }: Figure & Look) {
   const styles = useStyles();
   const fitting = useFittingScale();
   const scale = slim ? fitting : LARGEST_TEXT_SCALE;
   return (
-    <Row gap={slim ? 4 : 6} wrap style={styles.tiles}>
-      {figures.map(({ label, value, icon }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[
-            styles.tile,
-            onNavy ? styles.navyTile : styles.insetTile,
-            slim && styles.slimTile,
-          ]}
-        >
-          <Row gap={4}>
-            {icon && <Glyph name={icon} ink={onNavy ? 'gold' : 'action'} size={15} />}
-            <Words type="cardTitle" ink={onNavy ? 'onNavy' : 'text'} maxFontSizeMultiplier={scale}>
-              {value}
-            </Words>
-          </Row>
-          <Words
-            type="caption"
-            ink={onNavy ? 'onNavyMuted' : 'muted'}
-            center
-            maxFontSizeMultiplier={scale}
-          >
-            {label}
-          </Words>
-        </View>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, onNavy ? styles.navyTile : styles.insetTile, slim && styles.slimTile]}
+    >
+      <Row gap={4}>
+        {icon && <Glyph name={icon} ink={onNavy ? 'gold' : 'action'} size={15} />}
+        <Words type="cardTitle" ink={onNavy ? 'onNavy' : 'text'} maxFontSizeMultiplier={scale}>
+          {value}
+        </Words>
+      </Row>
+      <Words
+        type="caption"
+        ink={onNavy ? 'onNavyMuted' : 'muted'}
+        center
+        maxFontSizeMultiplier={scale}
+      >
+        {label}
+      </Words>
+    </View>
+  );
+});
+
+function Tiles({ figures, ...look }: Look & { figures: readonly Figure[] }) {
+  return (
+    <Row gap={look.slim ? 4 : 6} wrap style={useStyles().tiles}>
+      {figures.map((figure) => (
+        <Tile key={figure.label} {...figure} {...look} />
       ))}
     </Row>
   );

@@ -23,6 +23,9 @@ type Props = HeadingActions & {
   onScrollRows: ScrollViewProps['onScroll'];
 };
 
+// A row has many cells, so fewer than usual are drawn out of sight.
+const DRAWN_AHEAD = 120;
+
 const keyOfPupil = ({ id }: Pupil) => id;
 const rowOfPupil = ({ item }: { item: Pupil }) => <PupilMarks pupil={item} />;
 
@@ -73,6 +76,7 @@ export function HomeworkGrid({ items, roster, footer, onScrollRows, ...headingAc
             <View style={styles.rows}>
               <FlashList
                 data={roster}
+                drawDistance={DRAWN_AHEAD}
                 keyExtractor={keyOfPupil}
                 renderItem={rowOfPupil}
                 onScroll={onScrollRows}

@@ -1,6 +1,7 @@
 import type { Assessment } from '@divit/domain/records/kinds/assessments';
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { GlyphButton } from '../../components/Button';
 import { useQuickSave } from '../../hooks/useAction';
@@ -15,7 +16,7 @@ import { scoringStrings } from './strings';
 
 type Props = { assessment: Assessment; /** The student on the pad. */ pupil?: Pupil };
 
-export function ScoringMenu({ assessment, pupil }: Props) {
+export const ScoringMenu = memo(function ScoringMenu({ assessment, pupil }: Props) {
   const t = useStrings(scoringStrings);
   const about = useStrings(assessmentStrings);
   const common = useStrings(commonStrings);
@@ -68,4 +69,4 @@ export function ScoringMenu({ assessment, pupil }: Props) {
       />
     </>
   );
-}
+});

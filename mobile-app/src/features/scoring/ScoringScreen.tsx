@@ -23,6 +23,8 @@ import { ScoringMenu } from './ScoringMenu';
 import { scoringStrings } from './strings';
 
 const ROOM_FOR_BAND_AND_PAD = 700;
+// About two rows, each of some twenty figures.
+const DRAWN_AHEAD = 220;
 
 function ProgressBand({ results }: { results: readonly PupilResult[] }) {
   const t = useStrings(scoringStrings);
@@ -93,6 +95,7 @@ function Scoring({ assessment, schoolClass }: ClassAssessment) {
       <LongList
         ref={list}
         items={results}
+        drawDistance={DRAWN_AHEAD}
         keyOf={({ pupil }) => pupil.id}
         keyboardShouldPersistTaps="always"
         header={
