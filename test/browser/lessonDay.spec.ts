@@ -91,7 +91,7 @@ test('pluses take one tap and can be corrected, and the random pick remembers tu
   await phone.tap('Minus for 12 Beren Misal, 0 today');
   await expect(phone.labelled('Today: +3 / −1')).toBeVisible();
   await phone.tap('Undo');
-  await phone.tap(/^Correct 11 Ali Kurgu/);
+  await phone.tap(/^11 Ali Kurgu/);
   await phone.tap('Decrease Pluses');
   await phone.tap('Done');
   await expect(phone.labelled('Term 2: +2 / −0')).toBeVisible();

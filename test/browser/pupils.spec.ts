@@ -82,14 +82,14 @@ test('an interview takes the parent from the roster, and can be edited, printed 
   await phone.fill('Topic', 'Devamsızlık');
   await phone.tap('Save');
 
-  await phone.tap(/^Open interview/);
+  await phone.tap(/^12 Ece Taslak/);
   await phone.fill('Agreed actions', '<b>Ö&Ç</b>');
   await phone.tap('Save');
   await phone.tap(/^Print interview/);
   await expect(paperOf(phone)).toContainText(/Annesi.*Devamsızlık.*<b>Ö&Ç<\/b>.*Derya TASLAK/s);
 
   await phone.tap('Back');
-  await phone.tap(/^Open interview/);
+  await phone.tap(/^12 Ece Taslak/);
   await phone.tap('Delete');
   await expect(phone.text('Delete this interview?')).toBeVisible();
   await phone.tap('Delete');

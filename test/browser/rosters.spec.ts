@@ -143,7 +143,7 @@ test('parents’ phones are typed in place, kept on leaving the section, and pri
   await teacher.save(edits);
   const phone = await open(teacher, { path: `/class/${classId}?section=parents` });
   await phone.tap('No phone yet (3)', 'radio');
-  await phone.tap('11 Ali Kurgu');
+  await phone.tap(/^11 Ali Kurgu/);
   await phone.fill('Parent’s name', 'Ayşe Kurgu');
   await phone.fill('Parent’s phone', '0500');
   await phone.tap('Next student');
@@ -179,7 +179,7 @@ test('in a new year 7/A is carried up to 8/A, and still prints from the archive 
   await phone.tap('Carry classes up');
   await phone.tap('Carry up 1 class');
   await phone.tap(/^8\/A/);
-  await expect(phone.byRole('button', '11 Ali Kurgu')).toBeVisible();
+  await expect(phone.byRole('button', /^11 Ali Kurgu/)).toBeVisible();
 
   await phone.tap('Back');
   await phone.tap(/^Archive/);

@@ -1,5 +1,5 @@
 import { showDay } from '@divit/domain/dates/dayNames';
-import { measurementsOf, showBmi } from '@divit/domain/pupils/growth';
+import { measurementsOf } from '@divit/domain/pupils/growth';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { rosterOf, type Pupil } from '@divit/domain/records/kinds/students';
 import { router } from 'expo-router';
@@ -29,7 +29,7 @@ function GrowthRow({ pupil }: { pupil: Pupil }) {
   return (
     <PupilCard
       pupil={pupil}
-      spoken={latest ? `${lines}, ${t('bmi')} ${showBmi(latest, language)}` : lines}
+
       onPress={() => router.push(`/growth?studentId=${pupil.id}`)}
       trailing={
         <>

@@ -31,7 +31,7 @@ function InterviewCard({
   return (
     <SplitCard
       dense
-      label={t('open', { name })}
+
       onPress={() => router.push(`/interview?classId=${classId}&id=${id}`)}
       beside={
         <GlyphButton

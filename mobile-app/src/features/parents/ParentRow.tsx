@@ -1,5 +1,5 @@
 import type { Pupil } from '@divit/domain/records/kinds/students';
-import { contactLine, parentLabel } from '@divit/domain/rosters/rosterView';
+import { parentLabel } from '@divit/domain/rosters/rosterView';
 import { dialledPhone, spacedPhone } from '@divit/domain/validation/phone';
 import { Linking } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -23,7 +23,7 @@ export function ParentRow({ pupil, onEdit }: { pupil: Pupil; onEdit: () => void 
   return (
     <PupilCard
       pupil={pupil}
-      spoken={phone ? contactLine(pupil) : t('noPhone')}
+
       onPress={onEdit}
       beside={
         phone ? (

@@ -2,7 +2,6 @@ import type { Day } from '@divit/domain/dates/days';
 import { participationTotals, showPlusMinus } from '@divit/domain/participation/totals';
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import type { ClassTerm } from '../../components/ClassTermPills';
-import { pupilLabel } from '../../components/PupilLine';
 import { Words } from '../../components/Words';
 import { useRecords } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -17,11 +16,11 @@ export function ParticipationRow({ pupil, today, chosen, onCorrect }: Props) {
   const inTerm = useRecords((records) =>
     showPlusMinus(participationTotals(records, pupil.id, chosen.span)),
   );
-  const totals = `${chosen.nameOf(chosen.term)}: ${inTerm}`;
+
   return (
     <PupilCard
       pupil={pupil}
-      label={t('correctNamed', { name: pupilLabel(pupil), totals })}
+      hint={t('correct')}
       onPress={onCorrect}
       beside={<SignButtons pupil={pupil} today={today} />}
     >

@@ -2,16 +2,14 @@ import type { Pupil } from '@divit/domain/records/kinds/students';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Layout';
-import { NumberDisc, pupilLabel } from '../../components/PupilLine';
+import { NumberDisc } from '../../components/PupilLine';
 import { SplitCard } from '../../components/SplitCard';
 import { Words } from '../../components/Words';
 
 type Props = {
   pupil: Pupil;
-  /** What a screen reader says after her name, in place of the lines below it. */
-  spoken?: string;
-  /** Her number and name, unless given. */
-  label?: string;
+  /** Tells a screen reader what a tap does. */
+  hint?: string;
   onPress: () => void;
   /** Figures at the end of the card. */
   trailing?: ReactNode;
@@ -21,17 +19,9 @@ type Props = {
 };
 
 /** A student's row, the same in every section. */
-export function PupilCard({
-  pupil,
-  spoken,
-  label = pupilLabel(pupil),
-  onPress,
-  trailing,
-  beside,
-  children,
-}: Props) {
+export function PupilCard({ pupil, hint, onPress, trailing, beside, children }: Props) {
   return (
-    <SplitCard dense label={label} accessibilityHint={spoken} onPress={onPress} beside={beside}>
+    <SplitCard dense accessibilityHint={hint} onPress={onPress} beside={beside}>
       <NumberDisc number={pupil.number} />
       <Column gap={0} grow style={styles.lines}>
         <Words type="strong" ink={pupil.active ? 'text' : 'muted'} style={styles.name}>

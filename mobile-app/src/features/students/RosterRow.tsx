@@ -16,7 +16,7 @@ export function RosterRow({ pupil, sharesNumber, onEdit, onMenu }: Props) {
   return (
     <PupilCard
       pupil={pupil}
-      spoken={sharesNumber ? t('sameNumber') : contact}
+      hint={t('edit')}
       onPress={onEdit}
       beside={
         <GlyphButton

@@ -61,7 +61,7 @@ export const todayStrings = defineStrings('today', {
     next: 'Sıradaki: {{day}} · {{classes}}',
     invitation: 'Günün derslerini burada görmek için ders programınızı doldurun.',
     duty: 'Nöbet: {{place}}',
-    openHomework: '{{name}} ödevleri, {{periods}}. ders',
+    openHomework: 'Ödev: {{name}}, {{periods}}. ders',
     homework: 'Ödev',
     showWhole: 'Kazanımların tamamını göster',
     showBrief: 'Kazanımları kısalt',
