@@ -69,12 +69,12 @@ test('35 students with three missing are checked in 7 taps on a small phone, und
   const { teacher, path } = await teacherOf(server, manyNames(35), [...'ABCDEFGH']);
   const phone = await open(teacher, { path, width: 320, height: 568 });
   const { page } = phone;
-  await phone.tap('Mark the rest done: B');
+  await phone.tap(/^Mark the rest done: B,/);
   await phone.tap('Undo');
   await expectTotals(phone, { Done: 0 });
 
   await page.evaluate("globalThis.taps = 0; addEventListener('pointerup', () => taps++, true)");
-  await phone.tap('Mark the rest done: A');
+  await phone.tap(/^Mark the rest done: A,/);
   for (const name of ['Ada103', 'Ada118', 'Ada135']) {
     const cell = cellOf(phone, `${name} Kurgu, A`);
     await scrollDownTo(phone, cell);
@@ -106,7 +106,7 @@ test('taps made with no signal outlive a restart, reach her other device and are
 
   phone.goOffline();
   await cellOf(phone, 'Beren Misal, Okuma').dblclick();
-  await phone.tap('Mark the rest done: Okuma');
+  await phone.tap(/^Mark the rest done: Okuma,/);
   await phone.tap('E-mail checklist');
   await phone.tap('Send');
   await expect(phone.page.getByRole('dialog').getByRole('status')).toContainText(/queued/i);

@@ -57,7 +57,7 @@ test('acceptance check 1: a new account starts empty, and its first class is typ
     rows.evaluateAll((all) =>
       all
         .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map((row) => row.ariaLabel),
+        .map((row) => row.innerText.replace('\n', ' ')),
     );
   await phone.tap('Name', 'radio');
   await expect.poll(fromTheTop).toEqual(['40 Can Model', '31 Çağla Taslak', '12 Zeynep Kurgu']);

@@ -52,7 +52,7 @@ test('a tap in a 40 × 8 grid, and the sync after it, redraw that cell and the t
   // The button under the column carries that column's count of unchecked students.
   expect(Tappable.mock.calls.map(([{ label }]) => label)).toEqual([
     '12 Ada102 Kurgu, C: Done',
-    'Mark the rest done: C',
+    /^Mark the rest done: C,/,
   ]);
   const words = Words.mock.calls
     .map(([{ children }]) => children)

@@ -9,7 +9,7 @@ export function SubmitBar({ label, submit, busy, failure }: Props) {
   const t = useStrings(commonStrings);
   return (
     <>
-      {!!failure && <Notice tone="danger" text={failure} />}
+      {!!failure && <Notice slim tone="danger" text={failure} />}
       <Button label={label ?? t('save')} busy={busy} onPress={submit} />
     </>
   );

@@ -77,7 +77,7 @@ function MeasuringRound({ roster, first }: { roster: Pupil[]; first: Pupil }) {
       subtitle={progress}
       footer={
         <>
-          {!!submission.failure && <Notice tone="danger" text={submission.failure} />}
+          {!!submission.failure && <Notice slim tone="danger" text={submission.failure} />}
           <Row>
             <GlyphButton
               look="secondary"

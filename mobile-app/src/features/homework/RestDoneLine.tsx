@@ -21,7 +21,7 @@ function RestDoneButton({ item, roster }: Props & { item: HomeworkItem }) {
   const left = useRecords((records) => countMarks(records, [item], roster).notChecked);
   return (
     <Tappable
-      label={t('restDoneFor', { title: item.title })}
+      label={t('restDoneFor', { title: item.title, left })}
       disabled={left === 0}
       onPress={() => marking.finishColumn(item)}
       style={[styles.cell, { width: widths.column }]}

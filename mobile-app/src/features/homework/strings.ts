@@ -15,7 +15,7 @@ export const homeworkStrings = defineStrings('homework', {
     deleteTitle: 'Delete this assignment?',
     deleteMessage: '“{{title}}” will be deleted with all its marks.',
     restDone: 'Mark the rest done',
-    restDoneFor: 'Mark the rest done: {{title}}',
+    restDoneFor: 'Mark the rest done: {{title}}, {{left}} left',
     markedMissing: '{{name}}: Missing',
     markedDone: '{{count}} students marked done',
     markedDone_one: '1 student marked done',
@@ -53,7 +53,7 @@ export const homeworkStrings = defineStrings('homework', {
     deleteTitle: 'Bu ödev silinsin mi?',
     deleteMessage: '“{{title}}” ödevi, bütün işaretleriyle birlikte silinecek.',
     restDone: 'Kalanların hepsi yaptı',
-    restDoneFor: 'Kalanların hepsi yaptı: {{title}}',
+    restDoneFor: 'Kalanların hepsi yaptı: {{title}}, kalan {{left}}',
     markedMissing: '{{name}}: Yapmadı',
     markedDone: '{{count}} öğrenci “Yaptı” olarak işaretlendi',
     howTo:
