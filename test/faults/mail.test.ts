@@ -1,3 +1,4 @@
+import { inTransaction } from '@divit/backend/db/database';
 import { DELIVERY_TRIES } from '@divit/backend/jobs/deliverRequest';
 import { freeAbandonedJobs, recordPulse } from '@divit/backend/jobs/pulse';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
@@ -8,7 +9,12 @@ import { startServerProcess } from '../support/serverProcess';
 
 let server, worker;
 const startWorker = async (settings = {}) => {
-  worker = await startServerProcess({ ...server.environment, PROCESS_ROLE: 'worker', ...settings });
+  worker = await startServerProcess({
+    ...server.environment,
+    PROCESS_ROLE: 'worker',
+    PGAPPNAME: 'worker',
+    ...settings,
+  });
 };
 
 beforeAll(async () => {
@@ -140,6 +146,46 @@ test('a worker killed in mid-send loses its job after a silent minute, while a l
   await startWorker();
   expect([(await settled()).status, copies()]).toEqual(['sent', 1]);
   expect((await server.inbox.next(teacher.email)).messageId).toBe(held.mails[0].messageId);
+});
+
+test('housekeeping is on the worker’s schedule, and clears old codes and sessions but not fresh ones', async () => {
+  const [idle, active] = [await server.teacher(), await server.teacher()];
+  await server.nobody.post('/auth/code', { email: idle.email });
+  await server.query(`update challenges set expires_at = now() - interval '1 minute'`);
+  await server.query(
+    `update sessions set last_used_at = now() - interval '181 days' where user_id = $1`,
+    [idle.id],
+  );
+  await server.nobody.post('/auth/code', { email: active.email });
+
+  await server.query(
+    'select graphile_worker.add_job(identifier) from graphile_worker._private_known_crontabs',
+  );
+  await expect
+    .poll(() => server.query('select from sessions where user_id = $1', [idle.id]))
+    .toEqual([]);
+  expect(await server.query('select email from challenges')).toEqual([{ email: active.email }]);
+  expect((await active.call('GET', '/me')).status).toBe(200);
+});
+
+test('a worker whose database connections are cut as it closes a job goes on to take the next', async () => {
+  const held = holdDocuments(server.inbox);
+  const first = await ask();
+  await expect.poll(() => held.mails).toHaveLength(1);
+
+  const itsOwn = `pg_stat_activity where application_name = 'worker' and datname = current_database()`;
+  await inTransaction(server.backend.db, async ({ $client }) => {
+    await $client.query('select from graphile_worker._private_jobs for update');
+    held.release();
+    await expect
+      .poll(() => server.query(`select from ${itsOwn} and wait_event_type = 'Lock'`))
+      .not.toEqual([]);
+    await server.query(`select pg_terminate_backend(pid, 5000) from ${itsOwn}`);
+  });
+
+  const next = await ask();
+  expect((await next.settled()).status).toBe('sent');
+  expect([(await first.now()).status, first.copies()]).toEqual(['sent', 1]);
 });
 
 test('a worker that is asked to stop finishes the mail in hand', async () => {

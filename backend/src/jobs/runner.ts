@@ -11,7 +11,7 @@ import { freeAbandonedJobs, PULSE_MS, recordPulse } from './pulse';
 const JOBS_AT_ONCE = 4;
 const HOURLY_HOUSEKEEPING = '17 * * * * housekeeping ?max=1&jobKey=housekeeping';
 
-export type JobRunner = { stop: () => Promise<void> };
+type JobRunner = { stop: () => Promise<void> };
 
 function openQueue(backend: Backend, inHand: Set<Job>): Promise<Runner> {
   const asTask =
@@ -33,6 +33,8 @@ function openQueue(backend: Backend, inHand: Set<Job>): Promise<Runner> {
     pgPool: backend.db.$client,
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
+    // Unbatched, the queue closes a job without awaiting it, and a cut connection ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: HOURLY_HOUSEKEEPING,
     logger: new Logger(() => (level, _, meta) => {
       if (level === 'error' && !meta?.failure)
