@@ -3,6 +3,7 @@ import { accessRefusals, type CodeProof } from '@divit/domain/account/signIn';
 import { eq } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
+import { prepareForCascades } from '../db/recordRows';
 import { challenges, users } from '../db/schema/accounts';
 import { accountRoom } from '../realtime/rooms';
 import { accountByEmail, lockAccount } from './accounts.service';
@@ -21,6 +22,7 @@ async function erase(
   const partnerIds = await forgetMember(tx, userId, { eraseText: eraseForumText });
   await forgetRequests(tx, userId);
   await tx.delete(challenges).where(eq(challenges.email, email));
+  await prepareForCascades(tx);
   // Her records and sessions go with this row, by their foreign keys.
   await tx.delete(users).where(eq(users.id, userId));
   return { userId, partnerIds };

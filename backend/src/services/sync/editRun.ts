@@ -7,7 +7,7 @@ import { bucketOf, classBucket, rootOfBucket } from '@divit/domain/sync/buckets'
 import { Refusal } from '@divit/domain/validation/refusal';
 import type { Backend } from '../../backend';
 import type { Transaction } from '../../db/database';
-import { deleteRows, upsertRows, type StoredRow } from '../../db/recordRows';
+import { deleteRows, prepareForCascades, upsertRows, type StoredRow } from '../../db/recordRows';
 import type { Account } from '../accounts.service';
 import { readContent } from '../content.service';
 import { retagBuckets } from './manifest';
@@ -38,6 +38,7 @@ async function storeWrites(
 
     for (const { bucket } of kept) touched.names.add(bucket);
     if (removed.length > 0 && dependantsOf(kind).some(({ borrowed }) => !borrowed)) {
+      await prepareForCascades(tx);
       // The database cascades into buckets that were never loaded.
       for (const { id, bucket } of removed) {
         touched.roots.add(kind === 'classes' ? classBucket(String(id)) : rootOfBucket(bucket));
