@@ -30,8 +30,16 @@ const strings = defineStrings('requestIntake', {
 export const REQUESTS_PER_SYNC = 2 * REQUESTS_PER_DAY;
 export const tooManyAtOnce = () => new Refusal(429, 'rate_limited', strings.phrase('tooMany'));
 
-/** A burst of requests must leave database connections and the event loop to everyone else. */
-export const inRequestsTurn = takingTurns(2);
+const inTurn = takingTurns(1);
+
+/**
+ * A burst of requests must leave database connections and the event loop to everyone else.
+ * A teacher's file waits for a thread, so it has a line of its own.
+ */
+export function inRequestsTurn<Result>(requests: readonly unknown[], work: () => Promise<Result>) {
+  const slow = requests.some((request) => (request as NewRequest | null)?.type === 'teacherFile');
+  return inTurn(work, slow ? 'slow' : 'quick');
+}
 
 const countOn = (db: Database, ownerId: string, day: Day) =>
   db.$count(docRequests, and(eq(docRequests.ownerId, ownerId), eq(docRequests.day, day)));
@@ -84,7 +92,7 @@ export async function placeRequest(
   request: NewRequest,
   language: Language,
 ) {
-  const row = await inRequestsTurn(() =>
+  const row = await inRequestsTurn([request], () =>
     withAccountLocked(backend.db, ownerId, (tx, locked) =>
       acceptRequest(backend, tx, locked, request),
     ),

@@ -86,9 +86,8 @@ export async function exchangeChanges(
     return inTransaction(db, async (tx) => exchange(tx, await readAccount(tx, id)), 'snapshot');
   }
   const write = () => withAccountLocked(db, id, exchange);
-  const answer = await (changes.some(({ kind }) => kind === 'requests')
-    ? inRequestsTurn(write)
-    : write());
+  const requests = changes.filter(({ kind }) => kind === 'requests').map(({ data }) => data);
+  const answer = await (requests.length > 0 ? inRequestsTurn(requests, write) : write());
   announceChange(backend, id, caller.sessionId);
   return answer;
 }

@@ -1,5 +1,6 @@
 import { zipAccount } from '../exports/accountArchive';
 import { readRosterFile } from '../files/readRosterFile';
+import { coursesOfUnparsed, packUnparsed } from '../papers/packPaper';
 import { libraryTasks } from './libraryTasks';
 import { outcomeTasks } from './outcomeTasks';
 import { serveTasks } from './serveTasks';
@@ -7,7 +8,15 @@ import { serveTasks } from './serveTasks';
 /** Starting the thread has loaded its libraries, which is all the warming that it needs. */
 const warmUp = () => undefined;
 
-const tasks = { readRosterFile, zipAccount, warmUp, ...outcomeTasks, ...libraryTasks };
+const tasks = {
+  readRosterFile,
+  zipAccount,
+  coursesOfUnparsed,
+  packUnparsed,
+  warmUp,
+  ...outcomeTasks,
+  ...libraryTasks,
+};
 
 export type FileTasks = typeof tasks;
 export default serveTasks(tasks);

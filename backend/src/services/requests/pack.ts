@@ -38,10 +38,11 @@ async function packOrder(
     const source = { ...owner, records: recordsIn(buckets) };
     return packPaper(request, source, await outcomesOf(coursesOfOrder(order, source)));
   }
-  // A whole account is too much to parse and build on the API's event loop.
+  // A whole account is too much to parse and build on the API's event loop. The file thread takes it:
+  // the paper thread may be busy rendering, and an API process need not load the renderers at all.
   const unparsed = { ...owner, request, buckets };
-  const courses = order.form.courses ? await workers.paper.run('coursesOfUnparsed', unparsed) : [];
-  return workers.paper.run('packUnparsed', {
+  const courses = order.form.courses ? await workers.file.run('coursesOfUnparsed', unparsed) : [];
+  return workers.file.run('packUnparsed', {
     order: unparsed,
     outcomes: await outcomesOf(courses),
   });
