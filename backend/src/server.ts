@@ -31,7 +31,7 @@ export type ServerParts = {
   launchWorker: WorkerLaunch;
 };
 
-export type RunningServer = {
+type RunningServer = {
   backend: Backend;
   /** Null for a process that only works on jobs. */
   port: number | null;

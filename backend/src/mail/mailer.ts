@@ -1,7 +1,7 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { isLoopback, type Settings } from '../config/settings';
 
-export type OutgoingMail = Pick<SendMailOptions, 'attachments' | 'messageId'> & {
+type OutgoingMail = Pick<SendMailOptions, 'attachments' | 'messageId'> & {
   to: string;
   subject: string;
   text: string;

@@ -19,7 +19,7 @@ export function packPaper(
 }
 
 /** A request with its records still in buckets, which cross to a thread at little cost. */
-export type UnparsedOrder = Omit<HeldSource, 'records'> & {
+type UnparsedOrder = Omit<HeldSource, 'records'> & {
   request: NewRequest;
   buckets: Record<string, PackedBucket>;
 };

@@ -22,7 +22,7 @@ const CODES_PER_NETWORK: Rate = { name: 'codes-by-network', times: 600, seconds:
 
 /** A code is good only for its purpose, and for the account that asked for it. */
 type CodeScope = { purpose: CodePurpose; userId?: string };
-export type CodeOrder = CodeScope & { email: string; language: Language; ip: string };
+type CodeOrder = CodeScope & { email: string; language: Language; ip: string };
 
 function digest({ secret }: Backend, text: string): string {
   return createHmac('sha256', secret).update(`code:${text}`).digest('hex');

@@ -25,7 +25,7 @@ type PackedFile = {
 };
 
 /** All that a request for library files fixes when it is accepted. Plain JSON. */
-export type LibraryParcel = { titles: string[]; values: PlaceholderValues; files: PackedFile[] };
+type LibraryParcel = { titles: string[]; values: PlaceholderValues; files: PackedFile[] };
 export type LibraryAttachment = { filename: string; content: Buffer; contentType: string };
 
 /** Reads only the profile and the templates of `source`, so no class needs to be loaded. */

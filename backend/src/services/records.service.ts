@@ -13,7 +13,7 @@ import { logBatch } from './sync/batchLog';
 import { runEdits } from './sync/editRun';
 import { readBucketTags } from './sync/manifest';
 
-export type RecordFilter = Partial<Record<string, string>>;
+type RecordFilter = Partial<Record<string, string>>;
 
 const ORDER_FIELDS = ['number', 'weekStart', 'position', 'date', 'createdAt'];
 

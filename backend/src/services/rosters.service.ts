@@ -4,7 +4,7 @@ import type { Backend } from '../backend';
 import type { TableFile } from '../files/readTables';
 import type { Rate } from './rates.service';
 
-export const ROSTER_PREVIEWS: Rate = { name: 'roster-previews', times: 120, seconds: 600 };
+const ROSTER_PREVIEWS: Rate = { name: 'roster-previews', times: 120, seconds: 600 };
 
 /** Reads a class list and keeps nothing of it: the phone makes the classes, through its outbox. */
 export async function previewRosterFile(

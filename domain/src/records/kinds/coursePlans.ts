@@ -24,13 +24,13 @@ const strings = defineStrings('coursePlanRules', {
 export const MOST_WEEKLY_HOURS = 40;
 export const LONGEST_HABIT = 2000;
 /** They live on the phone, whose storage is small. */
-export const OWN_OUTCOME_CHARACTERS = 300_000;
+const OWN_OUTCOME_CHARACTERS = 300_000;
 
 export const weeklyHoursField = wholeField(1, MOST_WEEKLY_HOURS);
 export const habitField = proseField(LONGEST_HABIT);
 
 /** A teacher's own way of teaching one subject and grade. */
-export const coursePlanFields = courseSchema.extend({
+const coursePlanFields = courseSchema.extend({
   weeklyHours: weeklyHoursField.nullable().default(null),
   methods: habitField.default(''),
   materials: habitField.default(''),
@@ -57,7 +57,7 @@ export const coursePlanKind: KindDefinition<typeof coursePlanFields, CoursePlan>
 
 const charactersOf = (outcome: OutcomeFields) => Object.values(outcome).join('').length;
 
-export const ownOutcomesFields = courseSchema.extend({
+const ownOutcomesFields = courseSchema.extend({
   outcomes: z
     .array(outcomeFieldsSchema.check(weeksInOrder))
     .min(1)

@@ -7,7 +7,7 @@ import type { KindDefinition, Stamped } from '../definition';
 
 export const MOST_LOCATIONS = 100;
 export const MOST_DUTIES = 500;
-export const MOST_ADMINISTRATOR_DUTIES = 25;
+const MOST_ADMINISTRATOR_DUTIES = 25;
 /** A double-shift school keeps a list for each. */
 export const DUTY_SHIFTS = ['allDay', 'morning', 'afternoon'] as const;
 export type DutyShift = (typeof DUTY_SHIFTS)[number];

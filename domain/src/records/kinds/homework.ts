@@ -25,7 +25,7 @@ export const homeworkItemKind: KindDefinition<typeof homeworkItemFields, Homewor
 export const MARK_STATUSES = ['notChecked', 'done', 'partial', 'missing'] as const;
 export type MarkStatus = (typeof MARK_STATUSES)[number];
 
-export const markFields = z.object({
+const markFields = z.object({
   homeworkId: idField,
   studentId: idField,
   status: z.enum(MARK_STATUSES),

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { idField, schoolYearField } from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
-export const inspectionTickFields = z.object({
+const inspectionTickFields = z.object({
   academicYear: schoolYearField,
   itemId: idField,
   done: z.boolean().default(false),
   notApplicable: z.boolean().default(false),
 });
-export type InspectionTick = z.output<typeof inspectionTickFields>;
+type InspectionTick = z.output<typeof inspectionTickFields>;
 
 export const inspectionTickKind: KindDefinition<typeof inspectionTickFields, InspectionTick> = {
   fields: inspectionTickFields,

@@ -6,7 +6,7 @@ export const LAST_SCHOOL_DAY = 5;
 export const LAST_PERIOD = 12;
 
 /** One cell of the weekly timetable. */
-export const lessonFields = z.object({
+const lessonFields = z.object({
   academicYear: schoolYearField,
   day: wholeField(1, LAST_SCHOOL_DAY),
   period: wholeField(1, LAST_PERIOD),

@@ -5,7 +5,7 @@ import type { KindDefinition } from '../definition';
 export const MOST_IN_A_DAY = 99;
 
 /** One student's pluses and minuses on one day. */
-export const participationFields = z.object({
+const participationFields = z.object({
   studentId: idField,
   date: dayField,
   plus: wholeField(0, MOST_IN_A_DAY).default(0),

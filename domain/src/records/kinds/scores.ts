@@ -21,7 +21,7 @@ const strings = defineStrings('scoreRules', {
 export const SCORE_MARKS = ['absent', 'cheated'] as const;
 export type ScoreMark = (typeof SCORE_MARKS)[number];
 
-export const scoreFields = z.object({
+const scoreFields = z.object({
   assessmentId: idField,
   studentId: idField,
   /** Merged per criterion; null clears one. */
