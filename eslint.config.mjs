@@ -21,7 +21,7 @@ const boundary = (folder, barred, message) => ({
           },
           { regex: barred, message },
           {
-            regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/inter)$',
+            regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/public-sans)$',
             message: 'Import by subpath, or the bundle takes in every locale and font.',
           },
         ],
