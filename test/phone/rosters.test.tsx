@@ -32,10 +32,12 @@ test('a student who shares a number is flagged, made inactive, brought back and 
   expect(await screen.findByText('Inactive students')).toBeOnTheScreen();
   await tap('Actions for 11 Can Taslak');
   await tap('Bring back to the class');
-  await tap(/^11 Can Taslak/);
+  await tap('Can Taslak');
   await fill('School number', '12');
   await tap('Save');
-  expect(await screen.findByRole('button', { name: '12 Can Taslak' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Actions for 12 Can Taslak' }),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/Same number|Inactive students/)).toBeNull();
 });
 
