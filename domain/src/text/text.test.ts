@@ -24,6 +24,7 @@ test.each([
   ['ışık', 'IŞIK'],
   ['isik', 'Işık'],
   ['ölçme', 'ÖLÇME'],
+  ['sınıflandırır', 'sını\ufb02andırır'],
   ['kurgu  kamil', 'Kâmil Kurgu'],
 ])('searching for %s finds %s', (query, text) => {
   expect(searchFor(query)(text)).toBe(true);

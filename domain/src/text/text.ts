@@ -29,10 +29,10 @@ export function capitals(text: string, language: Language = 'tr'): string {
   return text.toLocaleUpperCase(TURKISH_SPELLING.test(text) ? 'tr' : language);
 }
 
-/** The form in which IŞIK, ışık and isik are one word. */
+/** The form in which IŞIK, ışık and isik are one word, and a PDF's ligature is its letters. */
 export function foldText(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/ı/g, 'i');
