@@ -35,13 +35,22 @@ export function defineStrings<Key extends string>(
 ): Strings<WithoutSingulars<Key>> {
   for (const language of LANGUAGES) i18n.addResourceBundle(language, namespace, texts[language]);
 
-  const say = (lng: Language, key: string, values?: StringValues): string =>
+  const translate = (lng: Language, key: string, values?: StringValues): string =>
     i18n.t(key, {
       lng,
       ns: namespace,
       replace: values,
       ...(typeof values?.count === 'number' && { count: values.count }),
     });
+
+  // Papers and lists ask for the same plain labels on every page and row, and i18next is slow.
+  const labels = { tr: new Map<string, string>(), en: new Map<string, string>() };
+  function say(language: Language, key: string, values?: StringValues): string {
+    if (values) return translate(language, key, values);
+    const label = labels[language].get(key) ?? translate(language, key);
+    labels[language].set(key, label);
+    return label;
+  }
 
   return {
     namespace,
