@@ -13,6 +13,7 @@ import { sampleClassroom } from './classroom';
 import { addSampleCommunity } from './community';
 import { TEST_LOGINS } from './logins';
 import { addSampleOutcomes } from './outcomes/index';
+import { addSampleRequests, sampleMinutes } from './paperwork';
 import { samplePupilRecords } from './pupils';
 import { seededRandom } from './random';
 import { sampleSchoolWeek } from './school';
@@ -24,6 +25,7 @@ const SAMPLERS = [
   sampleScoring,
   samplePupilRecords,
   sampleSchoolWeek,
+  sampleMinutes,
 ];
 
 type TokenFor = (email: string, isAdmin: boolean) => Promise<string> | string;
@@ -80,6 +82,7 @@ export async function addSampleData(
         changes: changes.splice(0, 2000),
       });
     }
+    await addSampleRequests(logins, serverUrl);
   }
   await Promise.all(Object.values(logins).map((login) => login.send('POST', '/auth/signout')));
 }
