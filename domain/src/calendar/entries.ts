@@ -1,5 +1,5 @@
 import type { OfficialEntry } from '../content/officialCalendar';
-import type { DaySpan } from '../dates/days';
+import { compareDays, type DaySpan } from '../dates/days';
 import type { PersonalEntry } from '../records/kinds/calendarEntries';
 import { compareText } from '../text/text';
 
@@ -14,7 +14,7 @@ export const touches = ({ from, to }: DaySpan, { date, endDate }: Dated): boolea
   date <= to && (endDate ?? date) >= from;
 
 export const byDateAndTitle = (a: Dated, b: Dated): number =>
-  a.date === b.date ? compareText(a.title, b.title) : a.date < b.date ? -1 : 1;
+  compareDays(a.date, b.date) || compareText(a.title, b.title);
 
 /** Every entry with a day in the span. A national day, both holiday and commemoration, comes once. */
 export function entriesWithin(

@@ -32,6 +32,9 @@ export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
+/** Earliest first. ISO instants may be given too. */
+export const compareDays = (a: Day, b: Day): number => Number(a > b) - Number(a < b);
+
 export function spanHolds({ from, to }: DaySpan, day: Day): boolean {
   return from <= day && day <= to;
 }

@@ -1,6 +1,14 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import { countFrom, distinct } from '../lists';
-import { mondayOf, shiftDay, spanHolds, weekdayOf, type Day, type DaySpan } from './days';
+import {
+  compareDays,
+  mondayOf,
+  shiftDay,
+  spanHolds,
+  weekdayOf,
+  type Day,
+  type DaySpan,
+} from './days';
 import { firstYearOf, schoolYearOf, schoolYearSpan, type SchoolYear } from './schoolYear';
 
 const FULL_DAYS_OF_A_TEACHING_WEEK = 2;
@@ -23,7 +31,7 @@ export function officialTerms(calendar: readonly OfficialEntry[], year: SchoolYe
     .filter((entry) => entry.kind === 'term')
     .map(spanOfEntry)
     .filter((term) => schoolYearOf(term.to) === year)
-    .sort((a, b) => (a.from < b.from ? -1 : 1));
+    .sort((a, b) => compareDays(a.from, b.from));
 }
 
 /** The year cut in two where the second term starts, so that every day falls in one half. */

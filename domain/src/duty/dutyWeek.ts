@@ -1,10 +1,10 @@
 import { yearMonthOf, type YearMonth } from '../calendar/months';
 import type { OfficialEntry } from '../content/officialCalendar';
-import { shiftDay, type Day, type DaySpan } from '../dates/days';
+import { compareDays, shiftDay, type Day, type DaySpan } from '../dates/days';
 import { closuresOn, FRIDAY } from '../dates/schoolWeeks';
 import { countFrom, distinct, groupInto } from '../lists';
 import { DUTY_SHIFTS, type Duty, type DutyList } from '../records/kinds/dutyLists';
-import { compareText, foldText } from '../text/text';
+import { foldText } from '../text/text';
 import { isSameName } from './names';
 
 type Week = Pick<DutyList, 'weekStart'>;
@@ -25,7 +25,7 @@ export const byShift = (a: DutyList, b: DutyList): number =>
   DUTY_SHIFTS.indexOf(a.shift) - DUTY_SHIFTS.indexOf(b.shift);
 
 export const latestWeekFirst = (lists: readonly DutyList[]): DutyList[] =>
-  [...lists].sort((a, b) => compareText(b.weekStart, a.weekStart) || byShift(a, b));
+  [...lists].sort((a, b) => compareDays(b.weekStart, a.weekStart) || byShift(a, b));
 
 /** A holiday's names stay in the list, unseen, so that the next week's copy still has them. */
 export function dutyDays(calendar: readonly OfficialEntry[], { weekStart }: Week): DutyDay[] {

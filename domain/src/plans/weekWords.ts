@@ -1,6 +1,6 @@
 import type { OfficialEntry } from '../content/officialCalendar';
 import { showSpan } from '../dates/dayNames';
-import { shiftDay, type DaySpan } from '../dates/days';
+import { compareDays, shiftDay, type DaySpan } from '../dates/days';
 import { spanOfEntry } from '../dates/schoolWeeks';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
@@ -61,7 +61,7 @@ export function entriesWithin(
 ): OfficialEntry[] {
   return calendar
     .filter((entry) => entry.kind === kind && entry.date <= to && spanOfEntry(entry).to >= from)
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+    .sort((a, b) => compareDays(a.date, b.date));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { OfficialEntry } from '../content/officialCalendar';
-import type { Day } from '../dates/days';
+import { compareDays, type Day } from '../dates/days';
 import { termHalves } from '../dates/schoolWeeks';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
@@ -30,7 +30,7 @@ type Source = { records: RecordReader; content: { calendar: readonly OfficialEnt
 type Planned = Pick<Assessment, 'classId' | 'kind' | 'date'> & { id?: string };
 
 export function byDateHeld(a: Assessment, b: Assessment): number {
-  return compareText(a.date, b.date) || compareText(a.title, b.title) || compareText(a.id, b.id);
+  return compareDays(a.date, b.date) || compareText(a.title, b.title) || compareText(a.id, b.id);
 }
 
 /** Its term, and which of its kind it is in that term. */

@@ -5,9 +5,10 @@ import { defineStrings } from '../../../i18n/strings';
 import { fromTheLeft, landmarkStrings } from '../../../seating/landmarks';
 import { pupilAt, roomOf, seatRows, type Desks, type Room } from '../../../seating/room';
 import { idField } from '../../../validation/fields';
+import { classPaper } from '../../classPaper';
 import { defineForm } from '../../form';
 import type { Block, PaperCell, PaperColumn, StyledCell, TableBlock } from '../../paper';
-import { classTitle, formTeacherSigner, sheetHead } from '../../parts';
+import { formTeacherSigner } from '../../parts';
 
 const FLOOR: StyledCell = { text: '', open: true };
 const AISLE_WIDTH = 12;
@@ -20,15 +21,13 @@ const LONGEST_WHOLE_NAME = 28;
 
 const strings = defineStrings('seatingPlanForm', {
   en: {
-    name: '{{name}} Seating Plan',
-    title: '{{name}} SEATING PLAN',
+    name: 'Seating Plan',
     empty: 'EMPTY',
     unseated: 'Not yet seated: {{names}}',
     closing: 'Students: {{students}} · Date: {{date}}',
   },
   tr: {
-    name: '{{name}} Oturma Planı',
-    title: '{{name}} OTURMA PLANI',
+    name: 'Oturma Planı',
     empty: 'BOŞ',
     unseated: 'Yeri belirlenmeyen öğrenciler: {{names}}',
     closing: 'Sınıf Mevcudu: {{students}} · Tarih: {{date}}',
@@ -101,27 +100,18 @@ export const seatingPlan = defineForm({
     const names = room.unseated.map(({ number, fullName }) => `${fullName} (${number})`).join(', ');
     const unseated: Block[] =
       names && !blank ? [{ type: 'text', size: 'small', text: t('unseated', { names }) }] : [];
-    const title = t('title', { name: classTitle(schoolClass, language) });
 
-    return {
-      name: t('name', { name: schoolClass.name }),
-      language,
-      sheets: [
+    return classPaper(source, schoolClass, t('name'), {
+      blocks: [
+        frontOfRoom(room.desks, language),
+        blank ? deskTable({ ...room, seats: [] }, '') : deskTable(room, t('empty')),
+        ...unseated,
         {
-          orientation: 'portrait',
-          ...sheetHead(source, schoolClass.academicYear, title),
-          blocks: [
-            frontOfRoom(room.desks, language),
-            blank ? deskTable({ ...room, seats: [] }, '') : deskTable(room, t('empty')),
-            ...unseated,
-            {
-              type: 'text',
-              text: t('closing', { students: room.roster.length, date: showDay(today) }),
-            },
-          ],
-          signatures: { signers: [formTeacherSigner(source, schoolClass.grade)] },
+          type: 'text',
+          text: t('closing', { students: room.roster.length, date: showDay(today) }),
         },
       ],
-    };
+      signatures: { signers: [formTeacherSigner(source, schoolClass.grade)] },
+    });
   },
 });

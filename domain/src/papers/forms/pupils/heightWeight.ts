@@ -7,11 +7,11 @@ import { measurementsOf, showBmi } from '../../../pupils/growth';
 import type { Measurement } from '../../../records/kinds/measurements';
 import { rosterOf, type Pupil } from '../../../records/kinds/students';
 import { showNumber } from '../../../text/numbers';
-import { capitals } from '../../../text/text';
 import { idField } from '../../../validation/fields';
+import { classPaper } from '../../classPaper';
 import { defineForm } from '../../form';
 import type { PaperColumn } from '../../paper';
-import { classTitle, rosterCells, rosterColumns, sheetHead, teacherSigner } from '../../parts';
+import { rosterCells, rosterColumns, teacherSigner } from '../../parts';
 
 const strings = defineStrings('heightWeightForm', {
   en: {
@@ -72,32 +72,23 @@ export const heightWeight = defineForm({
       ];
     }
 
-    const title = `${classTitle(schoolClass, language)} ${capitals(t('name'), language)}`;
     const columns = [
       ...rosterColumns(language),
       ...termColumns(1, language),
       ...termColumns(2, language),
     ];
-    return {
-      name: `${schoolClass.name} ${t('name')}`,
-      language,
-      sheets: [
+    return classPaper(source, schoolClass, t('name'), {
+      blocks: [
         {
-          orientation: 'portrait',
-          ...sheetHead(source, schoolClass.academicYear, title),
-          blocks: [
-            {
-              type: 'table',
-              dense: true,
-              columns,
-              rows: rosterOf(records, classId).map(rowOf),
-              minRowHeight: 14,
-            },
-            { type: 'text', size: 'small', text: t('note') },
-          ],
-          signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
+          type: 'table',
+          dense: true,
+          columns,
+          rows: rosterOf(records, classId).map(rowOf),
+          minRowHeight: 14,
         },
+        { type: 'text', size: 'small', text: t('note') },
       ],
-    };
+      signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
+    });
   },
 });

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { countFrom } from '../../../lists';
 import { rosterOf } from '../../../records/kinds/students';
 import { idField } from '../../../validation/fields';
+import { classPaper } from '../../classPaper';
 import { defineForm } from '../../form';
 import { rosterCells, rosterColumns } from '../../parts';
-import { rosterPaper } from './rosterPaper';
 import { rosterPaperStrings } from './strings';
 
 /** For whatever she is collecting or ticking off that day. */
@@ -17,7 +17,7 @@ export const classList = defineForm({
     const t = rosterPaperStrings.in(language);
     const schoolClass = records.need('classes', classId);
     const roster = rosterOf(records, classId);
-    return rosterPaper(source, schoolClass, t('classList'), {
+    return classPaper(source, schoolClass, t('classList'), {
       blocks: [
         {
           type: 'table',

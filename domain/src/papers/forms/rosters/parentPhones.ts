@@ -4,9 +4,9 @@ import { rosterOf } from '../../../records/kinds/students';
 import { parentLabel } from '../../../rosters/rosterView';
 import { idField } from '../../../validation/fields';
 import { dialledPhone } from '../../../validation/phone';
+import { classPaper } from '../../classPaper';
 import { defineForm } from '../../form';
 import { DOTTED_DATE, formTeacherSigner, rosterCells, rosterColumns } from '../../parts';
-import { rosterPaper } from './rosterPaper';
 import { rosterPaperStrings } from './strings';
 
 /** Blank, it goes round at a parents' meeting to be filled in. */
@@ -18,7 +18,7 @@ export const parentPhones = defineForm({
     const schoolClass = records.need('classes', classId);
     const roster = rosterOf(records, classId);
     const date = blank ? DOTTED_DATE : showDay(today);
-    return rosterPaper(source, schoolClass, t('parentPhones'), {
+    return classPaper(source, schoolClass, t('parentPhones'), {
       blocks: [
         {
           type: 'table',

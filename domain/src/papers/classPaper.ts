@@ -1,11 +1,11 @@
-import type { SchoolClass } from '../../../records/kinds/classes';
-import { capitals } from '../../../text/text';
-import type { PaperOwner } from '../../form';
-import type { Paper, Sheet } from '../../paper';
-import { classTitle, sheetHead } from '../../parts';
+import type { SchoolClass } from '../records/kinds/classes';
+import { capitals } from '../text/text';
+import type { PaperOwner } from './form';
+import type { Paper, Sheet } from './paper';
+import { classTitle, sheetHead } from './parts';
 
 /** One upright sheet under a class's name and its own academic year. */
-export function rosterPaper(
+export function classPaper(
   owner: PaperOwner,
   schoolClass: SchoolClass,
   formName: string,
