@@ -73,7 +73,7 @@ test('leaving a half-filled profile asks first, and signing out leaves nothing o
 }) => {
   const teacher = await server.teacher();
   const phone = await open(teacher, { path: '/more' });
-  await phone.tap('Profile');
+  await phone.tap(/^Profile/);
   await phone.fill('School name', 'Başka Okul');
   await phone.tap('Back');
   await phone.tap('Keep editing');

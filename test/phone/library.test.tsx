@@ -45,7 +45,7 @@ test('a dropped agenda item comes back with Undo, and her wording goes with the 
   await tap('Remove Attendance');
   expect(screen.queryByText('Attendance')).toBeNull();
   await tap('Undo');
-  await tap('Edit Attendance');
+  await tap('Attendance');
   await fill('Discussion', 'The bus times were explained.');
   await tap('Save');
   expect(await screen.findByText('The bus times were explained.')).toBeOnTheScreen();

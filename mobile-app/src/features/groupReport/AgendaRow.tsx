@@ -4,8 +4,8 @@ import { Column, Row } from '../../components/Layout';
 import { NumberDisc } from '../../components/PupilLine';
 import { SplitCard } from '../../components/SplitCard';
 import { Words } from '../../components/Words';
+import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
-import { groupReportStrings } from './strings';
 
 type Props = {
   number: number;
@@ -17,9 +17,9 @@ type Props = {
 };
 
 export function AgendaRow({ number, title, text, badge, beside, onEdit }: Props) {
-  const t = useStrings(groupReportStrings);
+  const t = useStrings(commonStrings);
   return (
-    <SplitCard label={t('editNamed', { title })} onPress={onEdit} beside={beside}>
+    <SplitCard accessibilityHint={t('edit')} onPress={onEdit} beside={beside}>
       <NumberDisc number={number} />
       <Column gap={2} grow>
         <Words type="strong">{title}</Words>

@@ -27,7 +27,7 @@ export function DetailsCard({ editor }: { editor: MeetingEditor }) {
   const when = [draft.date && showDay(draft.date), draft.time].filter(Boolean).join(' · ');
   return (
     <>
-      <Card label={t('editDetails')} onPress={() => setEditing(true)}>
+      <Card onPress={() => setEditing(true)}>
         <Row spread>
           <Words type="cardTitle">{t('details')}</Words>
           <Glyph name="edit-2" ink="action" />

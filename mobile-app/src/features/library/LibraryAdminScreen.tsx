@@ -29,13 +29,12 @@ import { useLibraryAdmin, type PendingUpload } from './useLibraryAdmin';
 type RowProps = { file: ShelvedFile; onEdit: () => void; onRemove: (title: string) => unknown };
 
 function ShelvedRow({ file, onEdit, onRemove }: RowProps) {
-  const t = useStrings(libraryAdminStrings);
   const common = useStrings(commonStrings);
   const labels = labelsIn(file, useLanguage());
   const { title } = labels;
   return (
     <SplitCard
-      label={t('editNamed', { title })}
+      accessibilityHint={common('edit')}
       onPress={onEdit}
       beside={
         <GlyphButton

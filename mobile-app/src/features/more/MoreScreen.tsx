@@ -47,7 +47,7 @@ export function MoreScreen() {
 
   return (
     <Screen tab title={t('title')} subtitle={t('subtitle')}>
-      <Tappable label={t('profile')} onPress={() => router.push('/profile')}>
+      <Tappable onPress={() => router.push('/profile')}>
         <SummaryBand>
           <Row gap={12}>
             <BrandMark size={40} />
