@@ -135,3 +135,17 @@ test('an administrator previews a file, imports it and mends an outcome, and a t
   await choices.filter({ hasText: 'Astronomi' }).click();
   await expect(device.text('Takımyıldızları tanır.')).toBeVisible();
 });
+
+test('a plan that she has never opened is there with no signal', async ({ server, open }) => {
+  const course = { subject: 'Müzik', grade: 5 };
+  const [first] = await importOutcomes(server, 3, course);
+  const device = await open(await server.teacher({ subjects: [course] }), { path: '/documents' });
+  await device.page.waitForFunction(
+    (code) => Object.values(localStorage).some((kept) => kept.includes(code)),
+    first.code,
+  );
+  await device.goOffline();
+
+  await device.tap(/Annual plan/);
+  await expect(device.text(first.code)).toBeVisible();
+});
