@@ -42,11 +42,13 @@ export function SyncNotices({ offlineText }: { offlineText?: string }) {
 
   return (
     <>
-      {!online && <Notice tone="warning" icon="wifi-off" text={offlineText ?? t('offline')} />}
-      {!!tooOld && <Notice tone="danger" text={tooOld} />}
-      {elsewhere && setBack && <Notice tone="danger" text={t('setbackStrip')} onPress={openList} />}
+      {!online && <Notice slim tone="warning" icon="wifi-off" text={offlineText ?? t('offline')} />}
+      {!!tooOld && <Notice slim tone="danger" text={tooOld} />}
+      {elsewhere && setBack && (
+        <Notice slim tone="danger" text={t('setbackStrip')} onPress={openList} />
+      )}
       {elsewhere && count > 0 && (
-        <Notice tone="danger" text={t('refused', { count })} onPress={openList} />
+        <Notice slim tone="danger" text={t('refused', { count })} onPress={openList} />
       )}
     </>
   );
