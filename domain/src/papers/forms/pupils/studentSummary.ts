@@ -90,12 +90,14 @@ export const studentSummary = defineForm({
     if (!pupils[0]) throw missingRecord();
 
     const sheets = pupils.map((pupil): Sheet => {
+      const standing = standingOf(records, pupil);
+      const parentMet = standing.interviews.at(-1)?.parentName ?? '';
       const facts = [
         { label: t('student'), value: pupil.fullName },
         { label: t('number'), value: String(pupil.number) },
         { label: t('schoolClass'), value: schoolClass.name },
         { label: t('subject'), value: schoolClass.subject },
-        { label: t('parent'), value: orDots(pupil.parentName) },
+        { label: t('parent'), value: orDots(pupil.parentName || parentMet) },
         { label: t('date'), value: showDay(today) },
       ];
       return {
@@ -103,7 +105,7 @@ export const studentSummary = defineForm({
         ...sheetHead(source, schoolClass.academicYear, capitals(t('name'), language)),
         blocks: [
           { type: 'facts', perRow: 2, facts },
-          ...tablesOf(standingOf(records, pupil), language),
+          ...tablesOf(standing, language),
         ],
         signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
       };
