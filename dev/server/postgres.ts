@@ -65,5 +65,7 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  const drop = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  // An ordinary role may not force autovacuum out, but a plain drop stops it.
+  await administer(`${drop} with (force)`).catch(() => administer(drop));
 }
