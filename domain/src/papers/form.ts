@@ -32,9 +32,6 @@ export type PaperForm<Params extends z.ZodObject = z.ZodObject> = {
   build: (source: PaperSource, params: z.output<Params>) => Paper;
 };
 
-/** For a form that reads the timetable or its weekly hours: each lesson is kept under its class. */
-export const timetableClasses = () => 'all' as const;
-
 export function defineForm<Params extends z.ZodObject>(form: PaperForm<Params>): PaperForm<Params> {
   return form;
 }

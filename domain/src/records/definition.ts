@@ -30,6 +30,8 @@ export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRo
   fixed?: readonly (keyof Row & string)[];
   /** How many one account may hold. Left out only where the key allows few. */
   limit?: number;
+  /** Keeps the rows in the bucket of the classes themselves, for a kind that is read across classes. */
+  besideClasses?: true;
   /** Splits the rows of one class, or of the account, into buckets that sync on their own. */
   shelf?: (row: Row, records: RecordReader) => string;
   /**

@@ -20,6 +20,7 @@ export type PackedBucket = Partial<Record<RecordKind, PackedRows>>;
 export const classBucket = (classId: string): string => classId.slice(-8);
 
 export function bucketOf(records: RecordReader, kind: RecordKind, row: AnyRow): string {
+  if (definitionOf(kind).besideClasses) return ACCOUNT_BUCKET;
   const classId = classIdOf(records, kind, row);
   const root = classId ? classBucket(classId) : ACCOUNT_BUCKET;
   const shelf = definitionOf(kind).shelf?.(row, records);

@@ -18,4 +18,5 @@ export const lessonKind: KindDefinition<typeof lessonFields, Lesson> = {
   fields: lessonFields,
   cellKey: ['academicYear', 'day', 'period'],
   references: [{ field: 'classId', kind: 'classes' }],
+  besideClasses: true,
 };

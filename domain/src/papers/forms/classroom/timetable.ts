@@ -14,7 +14,7 @@ import {
   type TaughtLesson,
 } from '../../../timetable/week';
 import { schoolYearField } from '../../../validation/fields';
-import { defineForm, timetableClasses } from '../../form';
+import { defineForm } from '../../form';
 import type { Fact, TableBlock } from '../../paper';
 import { orDots, principalApproval, sheetHead, teacherSigner } from '../../parts';
 
@@ -80,7 +80,6 @@ function hourFacts(lessons: TaughtLesson[], language: Language): Fact[] {
 
 export const timetable = defineForm({
   params: z.object({ academicYear: schoolYearField.optional(), blank: z.boolean().default(false) }),
-  classes: timetableClasses,
   build(source, { academicYear: year = schoolYearOf(source.today), blank }) {
     const { records, language } = source;
     const t = strings.in(language);

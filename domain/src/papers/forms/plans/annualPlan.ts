@@ -1,7 +1,7 @@
 import { templateText } from '../../../content/templateText';
 import { groupInto } from '../../../lists';
 import { foldText } from '../../../text/text';
-import { defineForm, timetableClasses, type PaperOwner } from '../../form';
+import { defineForm, type PaperOwner } from '../../form';
 import type { Block, Signer } from '../../paper';
 import {
   gradeName,
@@ -51,7 +51,6 @@ function subjectGroup(owner: PaperOwner, subject: string): Signer[] {
 
 export const annualPlan = defineForm({
   params: planParams,
-  classes: timetableClasses,
   courses: coursesToFetch,
   build(source, params) {
     const { language, profile } = source;

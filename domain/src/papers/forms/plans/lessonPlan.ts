@@ -3,7 +3,7 @@ import { planWeekField } from '../../../outcomes/outcome';
 import { comingWeek, weekNumbered } from '../../../plans/schedule';
 import { planWeekName } from '../../../plans/weekWords';
 import { badField } from '../../../validation/refusal';
-import { defineForm, timetableClasses } from '../../form';
+import { defineForm } from '../../form';
 import { gradeName } from '../../parts';
 import { lessonSheets } from './lessonSheet';
 import { lessonFormStrings as strings } from './lessonStrings';
@@ -12,7 +12,6 @@ import { coursesToFetch, courseYearOf, planParams } from './planSource';
 /** A sheet for one week, or for each week of a term. With neither named, the coming week. */
 export const lessonPlan = defineForm({
   params: planParams.extend({ week: planWeekField.optional(), term: z.literal([1, 2]).optional() }),
-  classes: timetableClasses,
   courses: coursesToFetch,
   build(source, { week: number, term, ...params }) {
     if (number && term) throw badField('term', strings.phrase('weekOrTerm'));
