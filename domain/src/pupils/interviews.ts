@@ -1,8 +1,10 @@
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
+import type { InputOf } from '../records/catalogue';
 import type { Interview } from '../records/kinds/interviews';
 import type { Pupil } from '../records/kinds/students';
 import type { RecordReader } from '../records/recordSet';
+import type { Edit } from '../sync/protocol';
 import { oldestFirst } from './byDate';
 
 const modeStrings = defineStrings('interviewModes', {
@@ -25,4 +27,16 @@ export function interviewsOfClass(records: RecordReader, classId: string): Pupil
         records.under('interviews', pupil.id).map((interview) => ({ ...interview, pupil })),
       ),
   );
+}
+
+/** A parent who is first named in an interview goes into the roster too, so she is never typed twice. */
+export function addInterview(data: InputOf<'interviews'>, roster: readonly Pupil[]): Edit[] {
+  const { studentId: id, parentName, parentRelation } = data;
+  const made: Edit = { kind: 'interviews', op: 'create', data };
+  // A phone with no name beside it may be the other parent's.
+  const hasNoParent = roster.some(
+    (pupil) => pupil.id === id && !(pupil.parentName || pupil.parentRelation || pupil.parentPhone),
+  );
+  if (!parentName || !hasNoParent) return [made];
+  return [made, { kind: 'students', op: 'update', data: { id, parentName, parentRelation } }];
 }

@@ -1,4 +1,4 @@
-import { interviewModeName } from '@divit/domain/pupils/interviews';
+import { addInterview, interviewModeName } from '@divit/domain/pupils/interviews';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import {
   INTERVIEW_MODES,
@@ -108,7 +108,7 @@ function InterviewEditor({
         save(
           existing
             ? { kind, op: 'update', data: { ...changedFields(opened, data), id: data.id } }
-            : { kind, op: 'create', data },
+            : addInterview(data, roster),
         )
       }
     >
