@@ -4,9 +4,9 @@ import { TEST_MONDAY, TEST_TODAY } from '../../../test/support/defaults';
 import { makeOutcomes, TEST_COURSE } from '../../../test/support/outcomes';
 import { paperSource } from '../../../test/support/paperSource';
 import { MINUTES_REQUEST } from '../../../test/support/requests';
-import { classIdOf } from '../records/ancestry';
 import { RECORD_KINDS } from '../records/catalogue';
 import { RecordSet } from '../records/recordSet';
+import { ACCOUNT_BUCKET, bucketOf, classBucket, rootOfBucket } from '../sync/buckets';
 import { buildPaper, classesOfOrder, FORM_NAMES, orderPaper } from './catalogue';
 
 const phone = paperSource({ edits: sampleEdits(TEST_TODAY) });
@@ -15,12 +15,14 @@ const exam = phone.records.all('assessments').find(({ kind }) => kind === 'exam'
 
 function loadedByServer(order) {
   const [classes, records] = [classesOfOrder(order), new RecordSet()];
-  const isLoaded = (classId) => !classId || classes === 'all' || classes.includes(classId);
+  const isLoaded = (bucket) =>
+    classes === 'all' ||
+    [ACCOUNT_BUCKET, ...classes.map(classBucket)].includes(rootOfBucket(bucket));
   for (const kind of RECORD_KINDS) {
     const rows = phone.records.all(kind);
     records.load(
       kind,
-      rows.filter((row) => isLoaded(classIdOf(phone.records, kind, row))),
+      rows.filter((row) => isLoaded(bucketOf(phone.records, kind, row))),
     );
   }
   return { ...phone, records };

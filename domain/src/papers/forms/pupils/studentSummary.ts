@@ -103,10 +103,7 @@ export const studentSummary = defineForm({
       return {
         orientation: 'portrait',
         ...sheetHead(source, schoolClass.academicYear, capitals(t('name'), language)),
-        blocks: [
-          { type: 'facts', perRow: 2, facts },
-          ...tablesOf(standing, language),
-        ],
+        blocks: [{ type: 'facts', perRow: 2, facts }, ...tablesOf(standing, language)],
         signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
       };
     });
