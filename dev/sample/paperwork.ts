@@ -10,13 +10,20 @@ const REQUESTS = [
 
 /** Her subject group met on the Wednesday before school began. */
 export const sampleMinutes: Sampler = ({ today, content }) => {
-  const [term] = officialTerms(content.calendar, schoolYearOf(today));
+  const academicYear = schoolYearOf(today);
+  const [term] = officialTerms(content.calendar, academicYear);
   const held = { date: term && shiftDay(term.from, -5), time: '10.00', place: 'Öğretmenler odası' };
   return [
     {
       kind: 'meeting-drafts',
       op: 'put',
-      data: { meetingType: 'subjectGroup', term: 'first', ...held },
+      data: {
+        meetingType: 'subjectGroup',
+        term: 'first',
+        academicYear,
+        circle: 'Matematik',
+        ...held,
+      },
     },
   ];
 };

@@ -19,7 +19,6 @@ test('every kind of record has a limit, but for those whose key allows only a fe
   expect(RECORD_KINDS.filter((kind) => !definitionOf(kind).limit)).toEqual([
     'seating-plans',
     'lessons',
-    'meeting-drafts',
   ]);
 });
 

@@ -97,6 +97,8 @@ export function markedRecords(marker) {
     put('meeting-drafts', {
       meetingType: 'parents',
       term: 'second',
+      academicYear: '2025-2026',
+      circle: classId,
       date,
       time: '15:30',
       ...texts('place', 'chair'),

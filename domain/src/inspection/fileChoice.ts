@@ -31,8 +31,6 @@ export const fileChoiceSchema = z.object({
   /** All of the year's classes unless given. */
   classIds: z.array(idField).max(MOST_CLASSES_NAMED).optional(),
   parts: z.array(z.enum(FILE_PARTS)).max(FILE_PARTS.length).default(USUAL_FILE_PARTS),
-  /** The class whose teachers' board and parents' meetings her minutes record. */
-  meetingClassId: idField.optional(),
 });
 export type FileChoice = z.output<typeof fileChoiceSchema>;
 

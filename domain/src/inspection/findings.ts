@@ -13,11 +13,11 @@ import type { FileScope } from './fileChoice';
 import { findingStrings as strings } from './findingStrings';
 import {
   CLASS_HOLDINGS,
-  draftedTerms,
   dutyListsOfYear,
   groupMeetingsDue,
   isClassPart,
   MEETING_OF_PART,
+  meetingsInScope,
   type ClassPart,
 } from './holdings';
 import type { Sending } from './sendings';
@@ -93,13 +93,22 @@ function ofPlans(known: YearKnowledge, target: InspectionTarget): ItemFinding[] 
 }
 
 function ofMinutes(known: YearKnowledge, part: keyof typeof MEETING_OF_PART): ItemFinding[] {
-  const { records, year, language } = known;
+  const { year, language } = known;
   const [t, nameOf] = [strings.in(language), meetingNames.in(language)];
-  const drafted = draftedTerms(records, MEETING_OF_PART[part], year);
-  const made = MEETING_TERMS.filter((term) => drafted.includes(term) || daySent(known, part, term));
-  const found = made.map((term) => {
-    const day = daySent(known, part, term) ?? '';
-    return there(t(day ? 'minutesSent' : 'minutesDrafted', { term: nameOf(term), day }));
+  const meetings = meetingsInScope(known, MEETING_OF_PART[part]);
+  const draftedFor = (term: string) =>
+    meetings
+      .filter(({ choice, drafted }) => drafted && choice.term === term)
+      .map(({ name }) => name);
+  const made = MEETING_TERMS.filter(
+    (term) => draftedFor(term).length || daySent(known, part, term),
+  );
+  const found = made.flatMap((term) => {
+    const day = daySent(known, part, term);
+    if (day) return there(t('minutesSent', { term: nameOf(term), day }));
+    return naming(draftedFor(term), language, (names) =>
+      there(t('minutesDrafted', { term: nameOf(term), names })),
+    );
   });
   if (part !== 'groupReport') return made.length > 0 ? found : [lacking(t('noMinutes'))];
 

@@ -2,10 +2,11 @@ import { shiftDay } from '../dates/days';
 import { officialTerms, termHalves } from '../dates/schoolWeeks';
 import { firstYearOf, schoolYearOf, type SchoolYear } from '../dates/schoolYear';
 import { latestWeekFirst, spanOfDutyWeek } from '../duty/dutyWeek';
+import { circleChoices, circleOf } from '../meetings/circles';
+import { findDraft } from '../meetings/drafts';
 import { compareCourses, distinctCourses } from '../outcomes/courses';
 import type { HeldSource } from '../papers/form';
 import { interviewsOfClass } from '../pupils/interviews';
-import { cellKey } from '../records/catalogue';
 import { classesOfYear } from '../records/classesOfYear';
 import type { Assessment, AssessmentKind } from '../records/kinds/assessments';
 import type { DutyList } from '../records/kinds/dutyLists';
@@ -15,6 +16,7 @@ import type { RecordReader } from '../records/recordSet';
 import { byDateHeld } from '../scoring/naming';
 import { roomOf, seatedCount } from '../seating/room';
 import type { Course } from '../validation/fields';
+import type { FileScope } from './fileChoice';
 import type { FilePart } from './targets';
 
 /** The year-end meeting is held in the last weeks of teaching or just after. */
@@ -72,16 +74,22 @@ export const MEETING_OF_PART = {
   parentsMeeting: 'parents',
 } as const;
 
-/** The terms whose minutes she has worked on. A draft dated in another year is that year's. */
-export function draftedTerms(
-  records: RecordReader,
+/** A year's meetings of one type, for each of her subject groups or of the classes in scope. */
+export function meetingsInScope(
+  source: HeldSource & Pick<FileScope, 'year' | 'classes'>,
   meetingType: MeetingKind['meetingType'],
-  year: SchoolYear,
-): MeetingKind['term'][] {
-  return MEETING_TERMS.filter((term) => {
-    const draft = records.get('meeting-drafts', cellKey(meetingType, term));
-    return draft && (!draft.date || schoolYearOf(draft.date) === year);
-  });
+) {
+  const { records, year, classes } = source;
+  const circles = circleChoices(source, meetingType, year).filter(
+    ({ name, params }) => !params.classId || classes.some((one) => one.name === name),
+  );
+  return circles.flatMap(({ name, params }) =>
+    MEETING_TERMS.map((term) => {
+      const choice = { ...params, meetingType, term, academicYear: year };
+      const { drafted } = findDraft(records, choice, year, circleOf(source, choice, year));
+      return { name, choice, drafted };
+    }),
+  );
 }
 
 /** The subject group meets at the start of each term and at the year's end. */

@@ -85,7 +85,7 @@ test('minutes drafted for last year’s meeting do not count for this one', () =
   const draft = (term, date) => put('meeting-drafts', { meetingType: 'subjectGroup', term, date });
   expect(
     said('groupReport', { edits: [draft('first', '2025-09-03'), draft('second', '2025-02-05')] }),
-  ).toEqual(['First term: your draft is ready', 'Only the sample so far: Second term']);
+  ).toEqual(['First term: draft ready for Matematik', 'Only the sample so far: Second term']);
 });
 
 test('moving an item renumbers only what it passes, and settles equal positions', () => {

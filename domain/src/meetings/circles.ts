@@ -1,4 +1,4 @@
-import { schoolYearOf, type SchoolYear } from '../dates/schoolYear';
+import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { groupInto } from '../lists';
 import type { HeldSource } from '../papers/form';
@@ -7,7 +7,7 @@ import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import type { MeetingKind } from '../records/kinds/meetingDrafts';
 import { foldText } from '../text/text';
-import type { Course } from '../validation/fields';
+import { idField, type Course } from '../validation/fields';
 import { meetingNames } from './meetingNames';
 
 /** Those who meet: the teachers of a subject or of a primary grade, or the people around a class. */
@@ -17,6 +17,8 @@ export type Circle = {
   grade: number | undefined;
   primary: boolean;
   schoolClass?: SchoolClass;
+  /** What its drafts are filed under. A class has an id for each subject that she teaches it. */
+  keys: [string, ...string[]];
 };
 
 export type MeetingChoice = MeetingKind &
@@ -26,68 +28,86 @@ export type MeetingChoice = MeetingKind &
 const SPECIALIST_SUBJECT =
   /ingilizce|english|almanca|arapca|yabanci dil|din kulturu|religio|rehberlik|ozel egitim/;
 
+const gradeGroupName = (grade: number, language: Language) =>
+  meetingNames.in(language)(grade === 0 ? 'preSchool' : 'gradeGroup', { grade });
+
 function circleOfCourse({ subject, grade }: Course, language: Language): Circle {
   const primary = isPrimaryGrade(grade);
-  if (!primary || SPECIALIST_SUBJECT.test(foldText(subject))) return { subject, grade, primary };
-  const name = meetingNames.in(language)(grade === 0 ? 'preSchool' : 'gradeGroup', { grade });
-  return { subject: name, grade, primary };
+  if (!primary || SPECIALIST_SUBJECT.test(foldText(subject)))
+    return { subject, grade, primary, keys: [subject] };
+  return { subject: gradeGroupName(grade, language), grade, primary, keys: [String(grade)] };
 }
 
-const classesThisYear = ({ records, today }: HeldSource) =>
-  classesOfYear(records, schoolYearOf(today));
+/** Puts a draft's `circle` into words. */
+export function circleName({ records, language }: HeldSource, key: string): string {
+  if (/^\d$/.test(key)) return gradeGroupName(Number(key), language);
+  if (!idField.safeParse(key).success) return key;
+  return records.get('classes', key)?.name ?? meetingNames.in(language)('deletedClass');
+}
 
-/** This year's classes, once each though she may teach one of them several subjects. */
-export function meetingClassesOf(source: HeldSource): SchoolClass[] {
-  const byName = groupInto(classesThisYear(source), ({ name }) => name);
+/** A year's classes, once each though she may teach one of them several subjects. */
+function meetingClassesOf({ records }: HeldSource, year: SchoolYear): SchoolClass[] {
+  const byName = groupInto(classesOfYear(records, year), ({ name }) => name);
   return [...byName.values()].flatMap((classes) => classes.slice(0, 1));
 }
 
-const coursesOf = (source: HeldSource): Course[] => [
-  ...source.profile.subjects,
-  ...classesThisYear(source),
+const coursesOf = ({ profile, records }: HeldSource, year: SchoolYear): Course[] => [
+  ...profile.subjects,
+  ...classesOfYear(records, year),
 ];
 
 const highest = (courses: Course[]) => [...courses].sort((a, b) => b.grade - a.grade).slice(0, 1);
-
-/** The subject groups that she belongs to, each with the course that stands for it. */
-export function subjectGroupsOf(source: HeldSource): { name: string; course: Course }[] {
-  const byName = groupInto(
-    coursesOf(source),
-    (course) => circleOfCourse(course, source.language).subject,
-  );
-  return [...byName].flatMap(([name, courses]) =>
-    highest(courses).map(({ subject, grade }) => ({ name, course: { subject, grade } })),
-  );
-}
 
 /** Whose meeting of one type it could be, each with what tells the form so. */
 export function circleChoices(
   source: HeldSource,
   meetingType: MeetingKind['meetingType'],
+  year: SchoolYear,
 ): { name: string; params: Omit<MeetingChoice, keyof MeetingKind> }[] {
-  return meetingType === 'subjectGroup'
-    ? subjectGroupsOf(source).map(({ name, course }) => ({ name, params: course }))
-    : meetingClassesOf(source).map(({ name, id }) => ({ name, params: { classId: id } }));
+  if (meetingType !== 'subjectGroup') {
+    return meetingClassesOf(source, year).map(({ name, id }) => ({
+      name,
+      params: { classId: id },
+    }));
+  }
+  const byName = groupInto(
+    coursesOf(source, year),
+    (course) => circleOfCourse(course, source.language).subject,
+  );
+  return [...byName].flatMap(([name, courses]) =>
+    highest(courses).map(({ subject, grade }) => ({ name, params: { subject, grade } })),
+  );
 }
 
-function subjectCircle(source: HeldSource, { subject, grade }: Partial<Course>): Circle {
-  const courses = coursesOf(source);
+function subjectCircle(
+  source: HeldSource,
+  { subject, grade }: Partial<Course>,
+  year: SchoolYear,
+): Circle {
+  const courses = coursesOf(source, year);
   const chosen = subject ?? courses[0]?.subject ?? '';
   const [taught] = highest(courses.filter((course) => course.subject === chosen));
   const level = grade ?? taught?.grade;
   return level === undefined
-    ? { subject: chosen, grade: undefined, primary: false }
+    ? { subject: chosen, grade: undefined, primary: false, keys: [chosen] }
     : circleOfCourse({ subject: chosen, grade: level }, source.language);
 }
 
-/** What is not chosen falls to her first subject, and to her class if she has only one. */
-export function circleOf(source: HeldSource, choice: MeetingChoice): Circle {
-  if (choice.meetingType === 'subjectGroup') return subjectCircle(source, choice);
+function classCircle({ records }: HeldSource, schoolClass: SchoolClass): Circle {
+  const { id, name, subject, grade, academicYear } = schoolClass;
+  const namesakes = classesOfYear(records, academicYear).filter((other) => other.name === name);
+  const keys: Circle['keys'] = [id, ...namesakes.map((other) => other.id)];
+  return { subject, grade, primary: isPrimaryGrade(grade), schoolClass, keys };
+}
 
-  const [first, ...others] = meetingClassesOf(source);
+/** What is not chosen falls to her first subject, and to her class if she has only one. */
+export function circleOf(source: HeldSource, choice: MeetingChoice, year: SchoolYear): Circle {
+  if (choice.meetingType === 'subjectGroup') return subjectCircle(source, choice, year);
+
+  const [first, ...others] = meetingClassesOf(source, year);
   const only = others.length === 0 ? first : undefined;
   const schoolClass = choice.classId ? source.records.need('classes', choice.classId) : only;
-  if (!schoolClass) return subjectCircle(source, choice);
-  const { subject, grade } = schoolClass;
-  return { subject, grade, primary: isPrimaryGrade(grade), schoolClass };
+  return schoolClass
+    ? classCircle(source, schoolClass)
+    : { ...subjectCircle(source, choice, year), keys: [''] };
 }

@@ -11,6 +11,7 @@ export const meetingNames = defineStrings('meetingNames', {
     yearEnd: 'Year end',
     gradeGroup: 'Grade {{grade}}',
     preSchool: 'Pre-school',
+    deletedClass: 'A deleted class',
   },
   tr: {
     subjectGroup: 'Zümre',
@@ -21,5 +22,6 @@ export const meetingNames = defineStrings('meetingNames', {
     yearEnd: 'Sene sonu',
     gradeGroup: '{{grade}}. Sınıflar',
     preSchool: 'Okul Öncesi',
+    deletedClass: 'Silinmiş sınıf',
   },
 });

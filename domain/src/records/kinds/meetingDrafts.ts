@@ -7,6 +7,7 @@ import {
   lineField,
   nameField,
   proseField,
+  schoolYearField,
 } from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
@@ -45,7 +46,8 @@ const agendaEntrySchema = z.object({
 });
 export type AgendaEntry = z.output<typeof agendaEntrySchema>;
 
-export const meetingDraftFields = meetingKindSchema.extend({
+/** When, where and who. */
+export const meetingDetailFields = z.object({
   date: dayField.nullable().default(null),
   time: lineField(5)
     .refine(
@@ -56,8 +58,16 @@ export const meetingDraftFields = meetingKindSchema.extend({
   place: lineField(120).default(''),
   /** Empty when she chairs the meeting herself. */
   chair: lineField(100).default(''),
-  /** Null stands for the colleagues in her profile. */
+  /** In a subject group, null stands for the colleagues in her profile. */
   attendees: z.array(nameField(100)).max(MAX_ATTENDEES).nullable().default(null),
+});
+
+/** A draft that names no year, or no circle, stands for each that has no draft of its own. */
+export const meetingDraftFields = meetingKindSchema.extend({
+  academicYear: schoolYearField.or(z.literal('')).default(''),
+  /** Whose meeting it is: a subject's name, a primary grade's number or a class's id. */
+  circle: lineField(100).default(''),
+  ...meetingDetailFields.shape,
   /** Null stands for the sample's agenda. */
   agenda: z
     .array(agendaEntrySchema)
@@ -74,6 +84,7 @@ export type MeetingDraft = z.output<typeof meetingDraftFields>;
 
 export const meetingDraftKind: KindDefinition<typeof meetingDraftFields, MeetingDraft> = {
   fields: meetingDraftFields,
-  cellKey: ['meetingType', 'term'],
-  shelf: ({ meetingType }) => meetingType,
+  cellKey: ['meetingType', 'term', 'academicYear', 'circle'],
+  limit: 2000,
+  shelf: ({ meetingType, academicYear = '' }) => meetingType + academicYear.slice(0, 4),
 };

@@ -3,12 +3,14 @@ import { MAX_AGENDA_ITEMS } from '@divit/domain/records/kinds/meetingDrafts';
 import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { SectionHead } from '../../components/SectionHead';
 import { EmptyCard } from '../../components/States';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { AgendaItemDialog } from './AgendaItemDialog';
 import { AgendaRow } from './AgendaRow';
+import { CopyAgendaButton } from './CopyAgendaButton';
 import { groupReportStrings } from './strings';
 import type { MeetingEditor } from './useMeeting';
 
@@ -17,7 +19,7 @@ export function AgendaEditor({ editor }: { editor: MeetingEditor }) {
   const common = useStrings(commonStrings);
   const [ordering, setOrdering] = useState(false);
   const [open, setOpen] = useState<{ item?: AgendaItem }>();
-  const { agenda, draft } = editor.meeting;
+  const { agenda, draft, textFrom } = editor.meeting;
   const add = { label: t('addItem'), onPress: () => setOpen({}) };
 
   function controlsOf(item: AgendaItem, index: number) {
@@ -59,6 +61,8 @@ export function AgendaEditor({ editor }: { editor: MeetingEditor }) {
           />
         )}
       </SectionHead>
+      {textFrom && <Notice text={t('textFrom', { year: textFrom })} />}
+      <CopyAgendaButton editor={editor} />
       {agenda.map((item, index) => (
         <AgendaRow
           key={item.entry.id}

@@ -7,7 +7,6 @@ import { BoundDay } from '../../components/forms/BoundDay';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { Words } from '../../components/Words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToday } from '../../hooks/useToday';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { groupReportStrings } from './strings';
@@ -19,7 +18,7 @@ export function DetailsDialog({ editor: { meeting, amend }, onClose }: Props) {
   const t = useStrings(groupReportStrings);
   const dateLabel = useStrings(commonStrings)('date');
   const [opened] = useState({ ...meeting.draft, attendees: meeting.attendees });
-  const form = useSchemaForm(meetingDetailsSchema(meeting, useToday()), opened);
+  const form = useSchemaForm(meetingDetailsSchema(meeting), opened);
   const { control } = form;
 
   return (

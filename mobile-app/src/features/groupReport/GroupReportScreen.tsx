@@ -3,6 +3,7 @@ import { Field } from '../../components/fields/Field';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { YearPills } from '../calendar/YearPills';
 import { documentStrings } from '../documents/strings';
 import { PreviewAndSend } from '../papers/PreviewAndSend';
 import { AgendaEditor } from './AgendaEditor';
@@ -14,7 +15,8 @@ import { useMeetingChoice } from './useMeetingChoice';
 
 export function GroupReportScreen() {
   const t = useStrings(groupReportStrings);
-  const { choice, kind, setKind, circles, circle, setCircleName } = useMeetingChoice();
+  const { choice, kind, setKind, years, setYear, circles, circle, setCircleName } =
+    useMeetingChoice();
   const editor = useMeeting(choice);
   const circleLabel = t(kind.meetingType === 'subjectGroup' ? 'group' : 'schoolClass');
 
@@ -25,6 +27,7 @@ export function GroupReportScreen() {
       footer={<PreviewAndSend form="groupReport" params={choice} />}
     >
       <Column gap={4}>
+        <YearPills years={years} value={choice.academicYear} onChange={setYear} />
         <MeetingPicker value={kind} onChange={setKind} />
         {circles.length > 1 && (
           <Field label={circleLabel}>

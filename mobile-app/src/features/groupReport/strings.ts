@@ -34,6 +34,11 @@ export const groupReportStrings = defineStrings('groupReportScreen', {
     restore: 'Go back to the sample',
     restoreTitle: 'Go back to the sample agenda?',
     restoreMessage: 'Your changes to this agenda will be lost. The meeting details stay.',
+    textFrom: 'This starts from your {{year}} text. That year’s minutes stay as they are.',
+    copy: 'Copy from another meeting',
+    copyTitle: 'Replace this agenda?',
+    replace: 'Replace',
+    copied: 'The agenda was copied.',
     noAgenda: 'This meeting has no agenda yet',
   },
   tr: {
@@ -69,6 +74,11 @@ export const groupReportStrings = defineStrings('groupReportScreen', {
     restore: 'Örneğe geri dön',
     restoreTitle: 'Örnek gündeme dönülsün mü?',
     restoreMessage: 'Bu gündemdeki değişiklikleriniz silinir. Toplantı bilgileri korunur.',
+    textFrom: '{{year}} metninizle başlıyor. O yılın tutanağı olduğu gibi kalır.',
+    copy: 'Başka toplantıdan kopyala',
+    copyTitle: 'Bu gündem değiştirilsin mi?',
+    replace: 'Değiştir',
+    copied: 'Gündem kopyalandı.',
     noAgenda: 'Bu toplantının henüz gündemi yok',
   },
 });

@@ -2,6 +2,7 @@ import { withEntryAt, type AgendaItem } from '@divit/domain/meetings/agenda';
 import type { MeetingChoice } from '@divit/domain/meetings/circles';
 import { draftEdit, type DraftPatch } from '@divit/domain/meetings/draftEdits';
 import { meetingOf } from '@divit/domain/meetings/meeting';
+import type { MeetingDraft } from '@divit/domain/records/kinds/meetingDrafts';
 import type { RecordReader } from '@divit/domain/records/recordSet';
 import { useQuickSave } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
@@ -38,6 +39,17 @@ export function useMeeting(choice: MeetingChoice) {
       if (!(await change({ agenda: entries().filter(({ id }) => id !== entry.id) }))) return;
       const onUndo = () => void change({ agenda: withEntryAt(entries(), entry, index) });
       toast({ text: t('dropped'), onUndo });
+    },
+    async copyAgenda({ agenda }: MeetingDraft) {
+      const { draft, saved } = read();
+      const question = {
+        title: t('copyTitle'),
+        message: t('restoreMessage'),
+        action: t('replace'),
+        danger: true,
+      };
+      if (saved && draft.agenda && !(await confirm(question))) return;
+      if (await change({ agenda })) toast({ text: t('copied') });
     },
     async restoreSample() {
       const question = {

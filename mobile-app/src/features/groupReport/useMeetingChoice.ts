@@ -1,5 +1,7 @@
 import { circleChoices } from '@divit/domain/meetings/circles';
-import { nearestMeetingTerm } from '@divit/domain/meetings/meeting';
+import { draftedYears } from '@divit/domain/meetings/drafts';
+import { nearestMeetingTerm, nearestMeetingYear } from '@divit/domain/meetings/meeting';
+import { plannableYears } from '@divit/domain/plans/ownPlan';
 import {
   MEETING_TERMS,
   MEETING_TYPES,
@@ -18,9 +20,14 @@ export function useMeetingChoice() {
     meetingType: MEETING_TYPES.find((type) => type === linked.meetingType) ?? 'subjectGroup',
     term: MEETING_TERMS.find((term) => term === linked.term) ?? nearestMeetingTerm(context.today),
   });
+  const [year, setYear] = useState(nearestMeetingYear(context.today));
   const [circleName, setCircleName] = useState('');
 
-  const circles = useRecords((records) => circleChoices({ ...context, records }, kind.meetingType));
+  const years = [...plannableYears(context.today), ...useRecords(draftedYears)];
+  const circles = useRecords((records) =>
+    circleChoices({ ...context, records }, kind.meetingType, year),
+  );
   const circle = circles.find(({ name }) => name === circleName) ?? circles[0];
-  return { choice: { ...kind, ...circle?.params }, kind, setKind, circles, circle, setCircleName };
+  const choice = { ...kind, ...circle?.params, academicYear: year };
+  return { choice, kind, setKind, years, setYear, circles, circle, setCircleName };
 }

@@ -39,14 +39,12 @@ export function TeacherFileScreen() {
   const classes = useRecords((records) => classesOfYear(records, year));
   const [parts, togglePart] = useToggled(USUAL_FILE_PARTS);
   const [leftOut, toggleClass] = useToggled<string>([]);
-  const [meetingClassId, setMeetingClassId] = useState<string>();
 
   const classIds = classes.map(({ id }) => id).filter((id) => !leftOut.includes(id));
   const params: FileChoice = {
     academicYear: year,
     parts,
     ...(leftOut.length > 0 && { classIds }),
-    ...(meetingClassId && { meetingClassId }),
   };
   const findings = useFindings(year, params.classIds);
   const withGaps = parts.filter((part) => findings[part]?.some(({ lacking }) => lacking));
@@ -65,14 +63,7 @@ export function TeacherFileScreen() {
           { label: t('withGaps'), value: withGaps.length, icon: 'alert-circle' },
         ]}
       />
-      <FileClasses
-        year={year}
-        classes={classes}
-        leftOut={leftOut}
-        meetingClassId={meetingClassId}
-        onToggle={toggleClass}
-        onMeetingClass={setMeetingClassId}
-      />
+      <FileClasses classes={classes} leftOut={leftOut} onToggle={toggleClass} />
       <SectionHead title={t('chosen')} hint={t('gapsHint')} />
       <FileParts {...ticks} offered={ORDINARY_PARTS} />
       <SectionHead title={t('sensitive')} hint={t('sensitiveHint')} />

@@ -11,8 +11,6 @@ export const teacherFileStrings = defineStrings('teacherFile', {
     chosen: 'What goes in',
     sensitive: 'Family and health details',
     sensitiveHint: 'These stay out unless you tick them.',
-    meetingClass: 'Class of your board and parents’ meetings',
-    meetingClassHint: 'Those minutes carry its name.',
   },
   tr: {
     title: 'Öğretmen dosyası',
@@ -24,7 +22,5 @@ export const teacherFileStrings = defineStrings('teacherFile', {
     chosen: 'Dosyaya girecekler',
     sensitive: 'Aile ve sağlık bilgileri',
     sensitiveHint: 'Siz işaretlemedikçe dosyaya girmez.',
-    meetingClass: 'ŞÖK ve veli toplantılarınızın sınıfı',
-    meetingClassHint: 'O tutanaklara bu sınıfın adı yazılır.',
   },
 });

@@ -7,6 +7,8 @@ export const meetingDrafts = pgTable(
     ...cellColumns(),
     meetingType: text().notNull(),
     term: text().notNull(),
+    academicYear: text().notNull().default(''),
+    circle: text().notNull().default(''),
     date: day(),
     time: text().notNull(),
     place: text().notNull(),
@@ -15,7 +17,14 @@ export const meetingDrafts = pgTable(
     agenda: jsonb(),
   },
   (table) => [
-    ...ownKey('meeting_drafts', table, table.meetingType, table.term),
+    ...ownKey(
+      'meeting_drafts',
+      table,
+      table.meetingType,
+      table.term,
+      table.academicYear,
+      table.circle,
+    ),
     underAccount('meeting_drafts', table),
   ],
 );

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { classWith, put } from '../../../../../test/support/edits';
+import { classWith, put, remove } from '../../../../../test/support/edits';
 import { paperSource } from '../../../../../test/support/paperSource';
 import { MEETING_KINDS } from '../../../content/templates';
 import { lastingWording, withEntry, withEntryAt } from '../../../meetings/agenda';
-import { subjectGroupsOf } from '../../../meetings/circles';
+import { circleChoices, circleName } from '../../../meetings/circles';
 import { draftEdit, meetingDetailsSchema } from '../../../meetings/draftEdits';
+import { draftsToCopy } from '../../../meetings/drafts';
 import { meetingOf } from '../../../meetings/meeting';
 import { groupReport } from './groupReport';
 
@@ -71,7 +72,10 @@ test('a primary school meets by grade, but its English teachers by subject', () 
   const source = paperSource({
     profile: { subjects: [...PRIMARY.subjects, { subject: 'İngilizce', grade: 3 }] },
   });
-  expect(subjectGroupsOf(source).map(({ name }) => name)).toEqual(['1. Sınıflar', 'İngilizce']);
+  expect(circleChoices(source, 'subjectGroup', '2025-2026').map(({ name }) => name)).toEqual([
+    '1. Sınıflar',
+    'İngilizce',
+  ]);
   expect(minutes(source).title[1]).toMatch(/^1\. SINIFLAR SENE BAŞI/);
 });
 
@@ -130,6 +134,72 @@ test('next year her draft is there, without last year’s date, year or principa
   expect(JSON.stringify(later)).toContain('2026-2027 yılını Yeni Müdür açtı.');
 });
 
+const agendaTitled = (title) => [
+  { id: randomUUID(), wording: { title, text: 'Görüşüldü.', decision: '' } },
+];
+const write = (source, choice, title) =>
+  source.apply(draftEdit(meetingOf(source, choice), { agenda: agendaTitled(title) }));
+const firstItem = (source, choice) => listsOf(minutes(source, choice))[0][0];
+
+test('a new year starts from last year’s text, and changing it leaves last year’s minutes whole', () => {
+  const source = paperSource();
+  const nextYear = { ...FIRST, academicYear: '2026-2027' };
+  write(source, FIRST, 'Geçen yıl');
+  source.apply(draftEdit(meetingOf(source, FIRST), { date: '2025-09-03' }));
+  const before = minutes(source);
+  expect(meetingOf(source, nextYear).textFrom).toBe('2025-2026');
+
+  source.apply(draftEdit(meetingOf(source, nextYear), { date: '2026-09-02', place: 'Salon' }));
+  expect(firstItem(source, nextYear)).toBe('Geçen yıl');
+  write(source, nextYear, 'Bu yıl');
+  expect(firstItem(source, nextYear)).toBe('Bu yıl');
+  expect(minutes(source)).toEqual(before);
+});
+
+test('each subject group has minutes of its own, in either language', () => {
+  const source = paperSource({ profile: PRIMARY });
+  const english = { ...FIRST, subject: 'İngilizce', grade: 3 };
+  write(source, FIRST, 'Okuma bayramı');
+  expect(firstItem(source, english)).toBe('Açılış ve yoklama');
+  write(source, english, 'Şarkılar');
+  expect(firstItem({ ...source, language: 'en' }, FIRST)).toBe('Okuma bayramı');
+});
+
+test('each class has minutes of its own, which she can still copy once it is deleted', () => {
+  const classes = [{}, { subject: 'Fen Bilimleri' }, { name: '7/B' }].map((fields) =>
+    classWith([], fields),
+  );
+  const source = paperSource({ edits: classes.flatMap(({ edits }) => edits) });
+  const [maths, science, other] = classes.map(({ classId }) => ({
+    meetingType: 'parents',
+    term: 'first',
+    classId,
+  }));
+  write(source, maths, 'Gezi');
+  expect([science, other].map((choice) => firstItem(source, choice))).toEqual([
+    'Gezi',
+    'Açılış ve yoklama',
+  ]);
+
+  const offered = () =>
+    draftsToCopy(source.records, meetingOf(source, other).draft).map(({ circle }) =>
+      circleName(source, circle),
+    );
+  expect(offered()).toEqual(['7/A']);
+  source.apply(remove('classes', { id: maths.classId }));
+  expect(offered()).toEqual(['Silinmiş sınıf']);
+});
+
+test('a draft that a phone stored with no year or circle still prints, and takes edits', () => {
+  const source = paperSource();
+  const details = { date: '2025-09-03', time: '', place: 'Salon', chair: '', attendees: null };
+  source.records.load('meeting-drafts', [{ ...FIRST, ...details, agenda: agendaTitled('Eski') }]);
+  expect(firstItem(source, FIRST)).toBe('Eski');
+  source.apply(draftEdit(meetingOf(source, FIRST), { time: '14.30' }));
+  expect(meetingOf(source, FIRST).draft).toMatchObject({ ...details, time: '14.30' });
+  expect(firstItem(source, FIRST)).toBe('Eski');
+});
+
 test('next term starts from this term’s room and people, and keeps them once edited', () => {
   const edits = [
     put('meeting-drafts', {
@@ -149,6 +219,8 @@ test('next term starts from this term’s room and people, and keeps them once e
   });
   expect(draftEdit(meetingOf(source, SECOND), { place: '' }).data).toEqual({
     ...SECOND,
+    academicYear: '2025-2026',
+    circle: 'Matematik',
     place: '',
   });
 });
@@ -160,7 +232,7 @@ test('minutes prepared in August for September carry the coming year', () => {
 
 test('a date from a past year and an impossible time are turned down', () => {
   const source = paperSource();
-  const schema = meetingDetailsSchema(meetingOf(source, FIRST), source.today);
+  const schema = meetingDetailsSchema(meetingOf(source, FIRST));
   const accepted = [
     { date: '2025-06-01' },
     { time: '25:00' },

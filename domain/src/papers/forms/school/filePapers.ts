@@ -3,18 +3,16 @@ import { monthsOfDutyWeek } from '../../../duty/dutyWeek';
 import type { FileChoice, FileScope } from '../../../inspection/fileChoice';
 import {
   CLASS_HOLDINGS,
-  draftedTerms,
   dutyListsOfYear,
   groupMeetingsDue,
+  meetingsInScope,
   scoredAssessments,
   type ClassPart,
 } from '../../../inspection/holdings';
 import { FILE_PARTS, type FilePart } from '../../../inspection/targets';
 import { distinct } from '../../../lists';
-import { subjectGroupsOf } from '../../../meetings/circles';
 import { ownOutcomesOf } from '../../../plans/ownPlan';
 import type { AssessmentKind } from '../../../records/kinds/assessments';
-import { MEETING_TERMS } from '../../../records/kinds/meetingDrafts';
 import { lessonsOfWeek } from '../../../timetable/week';
 import type { PaperForm, PaperSource } from '../../form';
 import type { Paper } from '../../paper';
@@ -70,28 +68,19 @@ const lessonPlans: Part = (file) =>
   });
 
 const groupMinutes: Part = (file) => {
-  const { records, year: academicYear } = file;
-  const meetingType = 'subjectGroup';
-  const held = [
-    ...groupMeetingsDue(file, academicYear),
-    ...draftedTerms(records, meetingType, academicYear),
-  ];
-  return subjectGroupsOf(file).flatMap(({ course }) =>
-    MEETING_TERMS.filter((term) => held.includes(term)).map((term) =>
-      paperOf(file, groupReport, { ...course, meetingType, term, academicYear }),
-    ),
-  );
+  const due = groupMeetingsDue(file, file.year);
+  return meetingsInScope(file, 'subjectGroup')
+    .filter(({ choice, drafted }) => drafted || due.includes(choice.term))
+    .map(({ choice }) => paperOf(file, groupReport, choice));
 };
 
 /** Not every teacher holds these meetings, so only those that she has drafted go in. */
 const classMinutes =
   (meetingType: 'classBoard' | 'parents'): Part =>
-  (file) => {
-    const { records, year: academicYear, meetingClassId: classId } = file;
-    return draftedTerms(records, meetingType, academicYear).map((term) =>
-      paperOf(file, groupReport, { meetingType, term, academicYear, classId }),
-    );
-  };
+  (file) =>
+    meetingsInScope(file, meetingType)
+      .filter(({ drafted }) => drafted)
+      .map(({ choice }) => paperOf(file, groupReport, choice));
 
 const dutyMonths: Part = (file) => {
   const listOfMonth = new Map(

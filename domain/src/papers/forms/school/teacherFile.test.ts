@@ -88,13 +88,15 @@ test.each([
   );
 });
 
-test('her board minutes carry the class that she names', () => {
-  const draft = put('meeting-drafts', { meetingType: 'classBoard', term: 'second' });
-  const file = fileOf(
-    { parts: ['classBoard'], meetingClassId: fullClassId },
-    { edits: [...edits, draft] },
+test('board minutes go in for each picked class that has them', () => {
+  const drafts = [fullClassId, bareClassId].map((circle) =>
+    put('meeting-drafts', { meetingType: 'classBoard', term: 'second', circle }),
   );
-  expect(contentsOf(file)).toEqual(like(/^7\/A/));
+  const boardsOf = (classIds, held = drafts) =>
+    contentsOf(fileOf({ parts: ['classBoard'], classIds }, { edits: [...edits, ...held] }));
+  expect(boardsOf()).toEqual(like(/^7\/A/, /^7\/B/));
+  expect(boardsOf([bareClassId])).toEqual(like(/^7\/B/));
+  expect(boardsOf(undefined, drafts.slice(0, 1))).toEqual(like(/^7\/A/));
 });
 
 test('last year’s file, made in September, says last year on every sheet', () => {
