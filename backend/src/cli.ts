@@ -1,6 +1,7 @@
 import { config as loadEnvFile } from 'dotenv';
 import { grantCommand } from './commands/grant';
 import { importOutcomesCommand } from './commands/importOutcomes';
+import { repeatDeletionsCommand } from './commands/repeatDeletions';
 import { runOrExplain } from './config/startupError';
 
 const USAGE = `Usage: npm run admin -- COMMAND
@@ -8,6 +9,8 @@ const USAGE = `Usage: npm run admin -- COMMAND
   grant EMAIL            Make an existing account an administrator.
   import-outcomes FILE   Replace the outcomes of each subject and grade in a CSV or XLSX file.
                          If any row is bad, each is named and nothing is imported.
+  repeat-deletions LOG   After a restore, delete again each account that the server's log says
+                         was deleted. The log must be plain text, not compressed.
 
 An outcomes file has a heading row, in English or Turkish and in any order:
   needed     subject (Ders), grade (Sınıf), text (Kazanım or Öğrenme Çıktısı)
@@ -23,6 +26,7 @@ const WRONG_USAGE = 2;
 const COMMANDS = new Map([
   ['grant', { operand: 'EMAIL', run: grantCommand }],
   ['import-outcomes', { operand: 'FILE', run: importOutcomesCommand }],
+  ['repeat-deletions', { operand: 'LOG', run: repeatDeletionsCommand }],
 ]);
 
 function refuseUsage(reason: string): void {

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { blankProfile, profilePatchSchema } from '@divit/domain/account/profile';
 import {
   accessRefusals,
+  accountIdsSchema,
   addressSchema,
   CODE_DIGITS,
   CODE_MINUTES,
@@ -36,7 +37,7 @@ export function accountFor(state: MemoryState, email: string, language: Language
     createdAt: state.clock().toISOString(),
   });
   const account = accountAt(state, email) ?? {
-    profile,
+    profile: { ...profile, deletionRequestedAt: null },
     records: new RecordSet(),
     verdicts: new Map(),
   };
@@ -93,8 +94,10 @@ export const signInRoutes: MemoryRoutes = {
     const email = provedAddress(state, attempt);
     if (!attempt.createAccount && !accountAt(state, email)) throw accessRefusals.accountMissing();
     challengesOf(state).delete(attempt.challengeId);
-    return { token: openSession(state, accountFor(state, email, language)) };
+    return { token: openSession(state, accountFor(state, email, language)), email };
   },
+  'POST /auth/erased': ({ state, body }) =>
+    parseOrRefuse(accountIdsSchema, body).ids.filter((id) => !state.accounts.has(id)),
   'POST /auth/signout'({ state, sessionId }) {
     state.sessions.delete(sessionId);
     return null;

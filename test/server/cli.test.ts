@@ -87,6 +87,7 @@ test.concurrent.each([
   [['grant'], 2, /grant takes one EMAIL/],
   [['grant', 'nobody@example.test'], 1, /^No account has the address/],
   [['import-outcomes', 'missing.csv'], 1, /missing.csv: There is no such file/],
+  [['repeat-deletions', '.'], 1, /This is a folder/],
 ])('%j ends with code %i and says why', async (words, code, said) => {
   expect(await run(words)).toEqual(ended(code, said));
 });

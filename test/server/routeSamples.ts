@@ -146,6 +146,7 @@ function accountSamples({ inbox }) {
     ['GET /terms', 'anyone'],
     ['POST /auth/code', 'anyone', address],
     ['POST /auth/signin', 'anyone', { body: (caller) => mailedProof(caller, '/auth/code') }],
+    ['POST /auth/erased', 'anyone', { body: { ids: [randomUUID()] } }],
     ['GET /me', 'teachers'],
     [
       'PUT /me',

@@ -1,6 +1,13 @@
-import { addressSchema, challengeSchema, signInSchema } from '@divit/domain/account/signIn';
+import {
+  accountIdsSchema,
+  addressSchema,
+  admissionSchema,
+  challengeSchema,
+  signInSchema,
+} from '@divit/domain/account/signIn';
 import { z } from 'zod';
 import { issueCode } from '../services/codes.service';
+import { erasedAmong } from '../services/erasures.service';
 import { endSessions, signInByCode } from '../services/sessions.service';
 import { controller } from './controller';
 
@@ -12,8 +19,13 @@ export const sendSignInCode = controller(
 );
 
 export const signIn = controller(
-  { body: signInSchema, answer: z.object({ token: z.string() }) },
-  async ({ backend, body, language }) => ({ token: await signInByCode(backend, body, language) }),
+  { body: signInSchema, answer: admissionSchema },
+  ({ backend, body, language }) => signInByCode(backend, body, language),
+);
+
+export const showErased = controller(
+  { body: accountIdsSchema, answer: accountIdsSchema.shape.ids },
+  ({ backend, body }) => erasedAmong(backend.db, body.ids),
 );
 
 export const signOut = controller({ answer: z.null() }, async ({ backend, caller }) => {

@@ -12,7 +12,7 @@ import { takingTurns } from '../workers/turns';
 export type Account = typeof users.$inferSelect;
 
 export function profileOf({ checkpoint, tally, createdAt, ...account }: Account): Profile {
-  return { ...account, createdAt: createdAt.toISOString() };
+  return { ...account, createdAt: createdAt.toISOString(), deletionRequestedAt: null };
 }
 
 function stillThere([account]: Account[]): Account {

@@ -1,17 +1,24 @@
-import type { DeletionChoice } from '@divit/domain/account/ownership';
+import { deletionSchema, type DeletionChoice } from '@divit/domain/account/ownership';
 import { accessRefusals, type CodeProof } from '@divit/domain/account/signIn';
 import { eq } from 'drizzle-orm';
+import type pg from 'pg';
+import { z } from 'zod';
 import type { Backend } from '../backend';
-import { inTransaction, type Transaction } from '../db/database';
+import { inTransaction, type Database, type Transaction } from '../db/database';
 import { prepareForCascades } from '../db/recordRows';
 import { challenges, users } from '../db/schema/accounts';
 import { accountRoom } from '../realtime/rooms';
 import { accountByEmail, lockAccount } from './accounts.service';
 import { redeemCode } from './codes.service';
+import { erasureOf, noteErasure } from './erasures.service';
 import { announceDeparture, forgetMember } from './membership.service';
 import { forgetRequests } from './requestUpkeep.service';
 
-type Erased = { userId: string; partnerIds: string[] };
+/** What the log says of a deletion. The log outlives a restore, which brings the account back. */
+export const loggedDeletionSchema = deletionSchema.extend({ erasure: z.hash('sha256') });
+export type LoggedDeletion = z.output<typeof loggedDeletionSchema>;
+
+type Erased = DeletionChoice & { userId: string; partnerIds: string[] };
 
 async function erase(
   tx: Transaction,
@@ -25,17 +32,20 @@ async function erase(
   await prepareForCascades(tx);
   // Her records and sessions go with this row, by their foreign keys.
   await tx.delete(users).where(eq(users.id, userId));
-  return { userId, partnerIds };
+  await noteErasure(tx, erasureOf(userId));
+  return { userId, partnerIds, eraseForumText };
 }
 
-/** A phone that is turned away asks why, hears that the account is gone, and wipes itself. */
-function tellPhones(backend: Backend, { userId, partnerIds }: Erased): void {
+function makeKnown(backend: Backend, { userId, partnerIds, eraseForumText }: Erased): void {
+  const deletion: LoggedDeletion = { erasure: erasureOf(userId), eraseForumText };
+  backend.log.warn(deletion, 'account deleted');
   announceDeparture(backend, partnerIds);
+  // A phone that is turned away asks why, hears that the account is gone, and wipes itself.
   backend.sockets.in(accountRoom(userId)).disconnectSockets(true);
 }
 
 export async function eraseOwnAccount(backend: Backend, userId: string, choice: DeletionChoice) {
-  tellPhones(backend, await inTransaction(backend.db, (tx) => erase(tx, userId, choice)));
+  makeKnown(backend, await inTransaction(backend.db, (tx) => erase(tx, userId, choice)));
 }
 
 /** For someone who no longer has the app. */
@@ -45,5 +55,19 @@ export async function eraseAccountByCode(backend: Backend, order: CodeProof & De
     if (!account) throw accessRefusals.accountMissing();
     return erase(tx, account.id, order);
   });
-  tellPhones(backend, erased);
+  makeKnown(backend, erased);
+}
+
+/** Carries out logged deletions on a restored database. Gives how many of the accounts were back. */
+export async function eraseAgain(db: Database<pg.Pool>, deletions: readonly LoggedDeletion[]) {
+  const accounts = await db.select({ id: users.id }).from(users);
+  const remaining = new Map(accounts.map(({ id }) => [erasureOf(id), id]));
+  for (const deletion of deletions) {
+    const userId = remaining.get(deletion.erasure);
+    remaining.delete(deletion.erasure);
+    if (userId) await inTransaction(db, (tx) => erase(tx, userId, deletion));
+    // It may have been made after the backup, and her phones must still hear that it was deleted.
+    else await noteErasure(db, deletion.erasure);
+  }
+  return accounts.length - remaining.size;
 }

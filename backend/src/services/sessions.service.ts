@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { accessRefusals, type SignInAttempt, type TokenClaims } from '@divit/domain/account/signIn';
+import {
+  accessRefusals,
+  type Admission,
+  type SignInAttempt,
+  type TokenClaims,
+} from '@divit/domain/account/signIn';
 import type { Language } from '@divit/domain/i18n/language';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
@@ -10,6 +15,7 @@ import { sessions, users } from '../db/schema/accounts';
 import { sessionRoom } from '../realtime/rooms';
 import { accountByEmail, openAccount, type Account } from './accounts.service';
 import { redeemCode } from './codes.service';
+import { erasedAmong } from './erasures.service';
 
 const DAY_SECONDS = 24 * 60 * 60;
 const LAST_USE_PRECISION_MS = 60 * 60 * 1000;
@@ -64,7 +70,10 @@ export async function identify(
   const { db, clock } = backend;
   const claims = readClaims(backend, token);
   const [found] = await lookupOn(db).execute(claims);
-  if (!found) throw accessRefusals.accountDeleted();
+  if (!found) {
+    const [erased] = await erasedAmong(db, [claims.sub]);
+    throw erased ? accessRefusals.accountDeleted() : accessRefusals.accountLost();
+  }
   if (!found.lastUsedAt || claims.exp <= nowInSeconds(backend)) throw accessRefusals.signedOut();
 
   if (clock().getTime() - found.lastUsedAt.getTime() > LAST_USE_PRECISION_MS) {
@@ -92,8 +101,8 @@ export async function signInByCode(
   backend: Backend,
   attempt: SignInAttempt,
   language: Language,
-): Promise<string> {
-  const { userId, token } = await redeemCode(
+): Promise<Admission> {
+  const { userId, ...admission } = await redeemCode(
     backend,
     { ...attempt, purpose: 'signIn' },
     async (tx, email) => {
@@ -103,6 +112,7 @@ export async function signInByCode(
       if (!account) throw accessRefusals.accountMissing();
       return {
         userId: account.id,
+        email,
         token: await startSession(backend, tx, account, attempt.deviceName),
       };
     },
@@ -117,7 +127,7 @@ export async function signInByCode(
     backend,
     surplus.map(({ id }) => id),
   );
-  return token;
+  return admission;
 }
 
 export async function endSessions({ db, sockets }: Backend, sessionIds: string[]): Promise<void> {

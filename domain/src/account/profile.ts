@@ -27,6 +27,8 @@ export const teacherProfileSchema = profileFieldsSchema.extend({
   suspended: z.boolean(),
   blocked: z.array(idField),
   createdAt: z.iso.datetime(),
+  /** Always null, since a deletion is carried out in the transaction that asks for it. */
+  deletionRequestedAt: z.iso.datetime().nullish(),
 });
 export type Profile = z.output<typeof teacherProfileSchema>;
 

@@ -10,6 +10,9 @@ export const CODE_TRIES = 5;
 /** The response header in which the server hands out a fresh token. */
 export const RENEWED_TOKEN_HEADER = 'x-renewed-token';
 
+/** The `detail` of an `account_deleted` that nobody asked for: the account is newer than the backup. */
+export const LOST_IN_RESTORE = 'lost_in_restore';
+
 const strings = defineStrings('access', {
   en: {
     codeShape: 'The code has {{digits}} digits.',
@@ -18,6 +21,8 @@ const strings = defineStrings('access', {
     accountMissing: 'There is no account for this address.',
     signedOut: 'Your session has ended. Sign in again.',
     accountDeleted: 'This account has been deleted.',
+    accountLost:
+      'The server went back to a backup from before your account was made. Your records are still on this phone. Create the account again with the same address to get them back.',
     adminsOnly: 'Only an administrator can do this.',
   },
   tr: {
@@ -27,6 +32,8 @@ const strings = defineStrings('access', {
     accountMissing: 'Bu adrese ait bir hesap yok.',
     signedOut: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
     accountDeleted: 'Bu hesap silindi.',
+    accountLost:
+      'Sunucu, hesabınız açılmadan önce alınmış bir yedeğe döndü. Kayıtlarınız bu telefonda duruyor. Geri almak için aynı adresle yeniden hesap oluşturun.',
     adminsOnly: 'Bunu yalnızca yönetici yapabilir.',
   },
 });
@@ -37,6 +44,8 @@ export const accessRefusals = {
   accountMissing: () => new Refusal(404, 'account_missing', strings.phrase('accountMissing')),
   signedOut: () => new Refusal(401, 'unauthorized', strings.phrase('signedOut')),
   accountDeleted: () => new Refusal(401, 'account_deleted', strings.phrase('accountDeleted')),
+  accountLost: () =>
+    new Refusal(401, 'account_deleted', strings.phrase('accountLost'), [], LOST_IN_RESTORE),
   adminsOnly: () => new Refusal(403, 'forbidden', strings.phrase('adminsOnly')),
 };
 
@@ -60,6 +69,13 @@ export const signInSchema = codeProofSchema.extend({
   deviceName: lineField(80).default(''),
 });
 export type SignInAttempt = z.output<typeof signInSchema>;
+
+/** `email` is the address that the code proved. */
+export const admissionSchema = z.object({ token: z.string(), email: z.string() });
+export type Admission = z.output<typeof admissionSchema>;
+
+export const ACCOUNTS_PER_QUESTION = 100;
+export const accountIdsSchema = z.object({ ids: z.array(idField).max(ACCOUNTS_PER_QUESTION) });
 
 /** `isAdmin` is for display only: the server reads the account on every call. */
 export type TokenClaims = { sub: string; sid: string; isAdmin: boolean; iat: number; exp: number };

@@ -8,6 +8,8 @@ export const problemSchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** Tells apart two cases of one code. */
+  detail: z.string().optional(),
 });
 /** A refusal as it travels and is shown. */
 export type Problem = z.output<typeof problemSchema>;
@@ -22,12 +24,14 @@ export class Refusal extends Error {
     readonly code: string,
     private readonly reason: Phrase,
     private readonly fields: readonly (readonly [string, Phrase])[] = [],
+    readonly detail?: string,
   ) {
     super(code);
   }
 
   describe(language: Language): Problem {
-    const problem = { code: this.code, message: this.reason(language) };
+    const { code, detail } = this;
+    const problem = { code, message: this.reason(language), ...(detail && { detail }) };
     if (this.fields.length === 0) return problem;
     // Reversed, so that a field's first fault is the one that stays.
     const fields = this.fields.map(([name, phrase]) => [name, phrase(language)] as const).reverse();

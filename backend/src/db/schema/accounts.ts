@@ -51,6 +51,9 @@ export const sessions = pgTable(
   (table) => [index('sessions_user').on(table.userId)],
 );
 
+/** One row for each deleted account, so that it can be told from one that a restore lost. */
+export const erasures = pgTable('erasures', { digest: text().primaryKey() });
+
 export type CodePurpose = 'signIn' | 'docEmail' | 'deletion';
 
 export const challenges = pgTable('challenges', {

@@ -23,5 +23,6 @@ export const batches = pgTable(
   (table) => [
     primaryKey({ name: 'batches_key', columns: [table.ownerId, table.checkpoint] }),
     index('batches_launch').on(table.launchId, table.lastSeq),
+    index('batches_age').on(table.createdAt),
   ],
 );

@@ -61,7 +61,10 @@ export async function isBehind({ clock }: Backend, db: Database, account: Accoun
   const timeOf = (checkpoint: string | null) => parseInt(checkpoint ?? '0', RADIX);
   // A day early, since the clock of the process that clears batches may be ahead of this one's.
   const mayBeCleared = clock().getTime() - timeOf(seen) > (BATCH_RETENTION_DAYS - 1) * DAY_MS;
-  if (mayBeCleared) return timeOf(seen) > timeOf(account.checkpoint);
+  if (mayBeCleared) {
+    const isOfLostAccount = timeOf(seen) < account.createdAt.getTime();
+    return isOfLostAccount || timeOf(seen) > timeOf(account.checkpoint);
+  }
   const logged = await db.$count(
     batches,
     and(eq(batches.ownerId, account.id), eq(batches.checkpoint, seen)),

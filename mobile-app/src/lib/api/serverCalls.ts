@@ -23,7 +23,7 @@ function refusalIn({ status, body }: ServerReply): Refusal {
   const fields = Object.entries(problem.fields ?? {}).map(
     ([name, text]) => [name, () => text] as const,
   );
-  return new Refusal(status, problem.code, () => problem.message, fields);
+  return new Refusal(status, problem.code, () => problem.message, fields, problem.detail);
 }
 
 /** A filter or a proxy can answer 200 in the server's place, and nothing has been done then. */

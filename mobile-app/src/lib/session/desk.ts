@@ -6,7 +6,7 @@ import type { CoreServices } from '../services';
 import { upgradeLocker } from '../storage/upgrade';
 import { Courier } from '../sync/courier';
 import { Ledger } from '../sync/ledger';
-import { openLockerOf } from './heldToken';
+import { openLockerOf } from './lockers';
 import { followReach } from './reach';
 
 // Every phone hears of an administrator's edit at once, so they spread their syncs over this long.

@@ -1,17 +1,15 @@
 import type { TokenClaims } from '@divit/domain/account/signIn';
 import { jwtDecode } from 'jwt-decode';
 import type { CoreServices } from '../services';
-import { Locker } from '../storage/locker';
+import type { Locker } from '../storage/locker';
 import { storageFull } from '../storage/storageFull';
+import { openLockerOf } from './lockers';
 
 // The server that gave the token. A token without it was left by a sign-out that was cut short,
 // or by an earlier install on iOS.
 const TOKEN_SERVER_KEY = 'divit/token-server';
 
 export const ownerOfToken = (token: string): string => jwtDecode<TokenClaims>(token).sub;
-
-export const openLockerOf = ({ storage, serverUrl, newId }: CoreServices, userId: string) =>
-  Locker.open(storage, `divit/${serverUrl}/${userId}/`, newId);
 
 /** The token on this phone. Its steps are ordered so that the app may be killed between any two. */
 export class HeldToken {

@@ -1,4 +1,4 @@
-import type { CodeProof } from '@divit/domain/account/signIn';
+import { LOST_IN_RESTORE, type Admission, type CodeProof } from '@divit/domain/account/signIn';
 import { languageSchema, type Language } from '@divit/domain/i18n/language';
 import { i18n } from '@divit/domain/i18n/strings';
 import { Refusal } from '@divit/domain/validation/refusal';
@@ -8,6 +8,7 @@ import type { CoreServices } from '../services';
 import { Watched } from '../sync/watched';
 import { openDesk, type Desk } from './desk';
 import { HeldToken, ownerOfToken } from './heldToken';
+import { inheritLocker, wipeErasedLockers } from './lockers';
 import { sessionStrings } from './strings';
 
 const LANGUAGE_KEY = 'divit/language';
@@ -42,6 +43,8 @@ export class Session<Given extends CoreServices = CoreServices> {
     }
     await i18n.changeLanguage(this.language);
     this.started$.set(true);
+    // With no connection, the next start or sign-in asks again.
+    wipeErasedLockers(this.services, this.server, this.desk.get()?.userId).catch(() => undefined);
   }
 
   stop(): void {
@@ -58,10 +61,13 @@ export class Session<Given extends CoreServices = CoreServices> {
   async signIn(proof: CodeProof & { createAccount?: boolean }): Promise<void> {
     const { vault, deviceName } = this.services;
     await this.held.makeRoom();
-    const { token } = await this.server.send<{ token: string }>('POST', '/auth/signin', {
+    // Before the code is spent, so that an account made after a deletion inherits nothing.
+    await wipeErasedLockers(this.services, this.server);
+    const { token, email } = await this.server.send<Admission>('POST', '/auth/signin', {
       ...proof,
       deviceName,
     });
+    await inheritLocker(this.services, ownerOfToken(token), email);
     await vault.write(token);
     await this.enter(token);
   }
@@ -78,7 +84,8 @@ export class Session<Given extends CoreServices = CoreServices> {
       onRejected: (refusal) => {
         if (this.desk.get() !== desk) return;
         this.endedBy.set(refusal);
-        void this.leave(refusal.code === 'account_deleted' ? 'wipe' : 'keep');
+        const wasErased = refusal.code === 'account_deleted' && refusal.detail !== LOST_IN_RESTORE;
+        void this.leave(wasErased ? 'wipe' : 'keep');
       },
     });
     this.endedBy.set(null);

@@ -23,6 +23,13 @@ const bucketSchema = z.object({
 });
 type Bucket = { tag: string; contents: unknown };
 
+export const STORED_PROFILE = FOLDER + PROFILE_BUCKET;
+
+export async function storedProfile(locker: Locker): Promise<Profile | undefined> {
+  const { data: bucket } = bucketSchema.safeParse(await locker.read(STORED_PROFILE));
+  return teacherProfileSchema.safeParse(bucket?.contents).data;
+}
+
 function rowsIn(name: string, bucket: Bucket | undefined) {
   if (!bucket || name === PROFILE_BUCKET || name === CONTENT_BUCKET) return [];
   return unpackBucket(bucket.contents as PackedBucket);
