@@ -1,5 +1,5 @@
 import type { HeldSource } from '../papers/form';
-import { isPrimaryGrade } from '../papers/parts';
+import { isPrimaryGrade } from '../papers/schoolStage';
 import { fillPlaceholders, placeholderValues, type PaperTopic } from './placeholders';
 import { templatesFor, type TemplateKey } from './templates';
 

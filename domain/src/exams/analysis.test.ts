@@ -3,10 +3,10 @@ import { paperSource } from '../../../test/support/paperSource';
 import { assessedClass } from '../../../test/support/scoring';
 import { resultsOf } from '../scoring/results';
 import { analyseExam } from './analysis';
-import { measuresFor } from './wording';
+import { bandName, measuresFor } from './wording';
 
 /** A script is a list of points by question, a mark, or null for a student not scored. */
-function findingsOf(criteria, scripts) {
+function findingsOf(criteria, scripts, course = { subject: 'Matematik', grade: 7 }) {
   const exam = assessedClass(
     scripts.map((_, at) => `Öğrenci ${at}`),
     { kind: 'exam', criteria },
@@ -17,7 +17,11 @@ function findingsOf(criteria, scripts) {
     return exam.score(at, Object.fromEntries(script.map((points, q) => [criteria[q].id, points])));
   });
   const { records } = paperSource({ edits: [...exam.edits, ...scores] });
-  return analyseExam(criteria, resultsOf(records, records.need('assessments', exam.assessmentId)));
+  return analyseExam(
+    criteria,
+    resultsOf(records, records.need('assessments', exam.assessmentId)),
+    course,
+  );
 }
 
 const ONE_QUESTION = [{ id: 'q', label: '1', maxScore: 100 }];
@@ -78,6 +82,19 @@ test('the edges of each grade band fall on the right side', () => {
   );
   expect(bands.map(({ count }) => count)).toEqual([2, 2, 2, 2, 2]);
   expect(median).toBe(64.5);
+});
+
+test.each([
+  [9, 'Türk Dili ve Edebiyatı', 50, 'Pekiyi İyi Orta Geçer Geçmez'],
+  [0, 'İngilizce', 50, 'Pekiyi İyi Orta Geçer Geçmez'],
+  [8, 'Matematik', 50, 'Başarılı Başarılı Başarılı Başarılı Başarısız'],
+  [5, 'TÜRKÇE', 70, 'Başarılı Başarılı Başarısız Başarısız Başarısız'],
+  [4, 'Türkçe', 50, '85–100 70–84 60–69 50–59 0–49'],
+])('grade %i %s is passed from %i, and its bands read %s', (grade, subject, mark, words) => {
+  const findings = findingsOf(ONE_QUESTION, [[mark], [mark - 1]], { subject, grade });
+  expect(findings.passPercent).toBe(50);
+  expect(findings.bands.map((band) => bandName(band, 'tr').split(' ')[0]).join(' ')).toBe(words);
+  expect(measuresFor('', findings, 'tr').join()).toContain(`${mark} puanın altında`);
 });
 
 test('exactly 50% is not taught again, and a weak question with no outcome still is', () => {

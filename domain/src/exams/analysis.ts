@@ -2,19 +2,12 @@ import { groupInto, sumOf } from '../lists';
 import type { ScoredCriterion } from '../records/kinds/assessments';
 import type { Score } from '../records/kinds/scores';
 import { meanOf, totalsOf, type PupilResult } from '../scoring/results';
+import type { Course } from '../validation/fields';
+import { gradingOf, type GradeBand } from './gradeBands';
 
-export const PASS_MARK = 50;
 const RETEACH_BELOW_PERCENT = 50;
 
-const GRADE_BANDS = [
-  { band: 'excellent', from: 85, to: 100 },
-  { band: 'good', from: 70, to: 84 },
-  { band: 'fair', from: 60, to: 69 },
-  { band: 'pass', from: PASS_MARK, to: 59 },
-  { band: 'fail', from: 0, to: PASS_MARK - 1 },
-] as const;
-
-export type BandCount = (typeof GRADE_BANDS)[number] & { count: number; percent: number | null };
+export type BandCount = GradeBand & { count: number; percent: number | null };
 
 /** One question, or all the questions of one outcome. */
 export type Success = {
@@ -38,6 +31,7 @@ export type ExamFindings = {
   median: number | null;
   highest: number | null;
   lowest: number | null;
+  passMark: number;
   passPercent: number | null;
   bands: BandCount[];
   byQuestion: Success[];
@@ -66,7 +60,9 @@ function successOn(questions: ScoredCriterion[], scripts: readonly Score[]): Suc
 export function analyseExam(
   questions: readonly ScoredCriterion[],
   results: readonly PupilResult[],
+  course: Course,
 ): ExamFindings {
+  const { passMark, bands } = gradingOf(course);
   const scripts = results.flatMap(({ score }) => (score && score.total !== null ? score : []));
   const totals = totalsOf(results).sort((a, b) => a - b);
   const sitters = totals.length;
@@ -88,8 +84,9 @@ export function analyseExam(
     median: medianOf(totals),
     highest: totals.at(-1) ?? null,
     lowest: totals[0] ?? null,
-    passPercent: percentOf(totals.filter((total) => total >= PASS_MARK).length, sitters),
-    bands: GRADE_BANDS.map((band) => {
+    passMark,
+    passPercent: percentOf(totals.filter((total) => total >= passMark).length, sitters),
+    bands: bands.map((band) => {
       const count = totals.filter((total) => band.from <= total && total <= band.to).length;
       return { ...band, count, percent: percentOf(count, sitters) };
     }),

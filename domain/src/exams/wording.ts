@@ -11,6 +11,8 @@ export const examStrings = defineStrings('examWording', {
     fair: 'Fair',
     pass: 'Pass',
     fail: 'Fail',
+    successful: 'Successful',
+    unsuccessful: 'Unsuccessful',
     question: 'Question {{label}}',
     questionRule:
       'A question’s success is the share of sitters who earned at least half of its points.',
@@ -21,7 +23,7 @@ export const examStrings = defineStrings('examWording', {
     recheck: 'A short follow-up quiz will then show whether the gaps have closed.',
     review: 'The questions will be solved in class, with attention to the common mistakes.',
     support:
-      'Students who scored under 50 will be given practice suited to their gaps, and their parents will be informed.',
+      'Students who scored under {{passMark}} will be given practice suited to their gaps, and their parents will be informed.',
     enrich: 'Students who have reached the outcomes will be given enrichment work.',
   },
   tr: {
@@ -30,6 +32,8 @@ export const examStrings = defineStrings('examWording', {
     fair: 'Orta',
     pass: 'Geçer',
     fail: 'Geçmez',
+    successful: 'Başarılı',
+    unsuccessful: 'Başarısız',
     question: 'Soru {{label}}',
     questionRule:
       'Bir sorunun başarı yüzdesi, sınava girenlerden o sorunun puanının en az yarısını alanların oranıdır.',
@@ -40,14 +44,15 @@ export const examStrings = defineStrings('examWording', {
       'Ardından kısa bir izleme çalışmasıyla eksiklerin giderilip giderilmediğine bakılacaktır.',
     review: 'Sınav soruları sınıfta çözülecek, sık yapılan hatalar üzerinde durulacaktır.',
     support:
-      '50 puanın altında kalan öğrencilere eksiklerine uygun çalışmalar verilecek, velileri bilgilendirilecektir.',
+      '{{passMark}} puanın altında kalan öğrencilere eksiklerine uygun çalışmalar verilecek, velileri bilgilendirilecektir.',
     enrich: 'Kazanımlara ulaşan öğrencilere zenginleştirme çalışmaları verilecektir.',
   },
 });
 
 /** Pekiyi (85–100) */
 export function bandName({ band, from, to }: BandCount, language: Language): string {
-  return `${examStrings.in(language)(band)} (${from}–${to})`;
+  const range = `${from}–${to}`;
+  return band ? `${examStrings.in(language)(band)} (${range})` : range;
 }
 
 /** A question is usually labelled by its number alone, such as 3 or 4b, which reads as Soru 3. */
@@ -66,7 +71,7 @@ function usualMeasures(findings: ExamFindings, language: Language): string[] {
   return [
     ...(findings.reteach.length > 0 ? [t('reteach'), t('recheck')] : []),
     t('review'),
-    ...(findings.passPercent < 100 ? [t('support')] : []),
+    ...(findings.passPercent < 100 ? [t('support', { passMark: findings.passMark })] : []),
     ...(findings.passPercent > 0 ? [t('enrich')] : []),
   ];
 }

@@ -2,11 +2,10 @@ import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { groupInto } from '../lists';
 import type { HeldSource } from '../papers/form';
-import { isPrimaryGrade } from '../papers/parts';
+import { isClassTeachersCourse, isPrimaryGrade } from '../papers/schoolStage';
 import { classesOfYear } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import type { MeetingKind } from '../records/kinds/meetingDrafts';
-import { foldText } from '../text/text';
 import { idField, type Course } from '../validation/fields';
 import { meetingNames } from './meetingNames';
 
@@ -24,16 +23,12 @@ export type Circle = {
 export type MeetingChoice = MeetingKind &
   Partial<Course> & { classId?: string; academicYear?: SchoolYear };
 
-// Subjects that have their own teachers, and so their own group, in a primary school too.
-const SPECIALIST_SUBJECT =
-  /ingilizce|english|almanca|arapca|yabanci dil|din kulturu|religio|rehberlik|ozel egitim/;
-
 const gradeGroupName = (grade: number, language: Language) =>
   meetingNames.in(language)(grade === 0 ? 'preSchool' : 'gradeGroup', { grade });
 
 function circleOfCourse({ subject, grade }: Course, language: Language): Circle {
   const primary = isPrimaryGrade(grade);
-  if (!primary || SPECIALIST_SUBJECT.test(foldText(subject)))
+  if (!isClassTeachersCourse({ subject, grade }))
     return { subject, grade, primary, keys: [subject] };
   return { subject: gradeGroupName(grade, language), grade, primary, keys: [String(grade)] };
 }

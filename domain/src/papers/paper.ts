@@ -70,8 +70,10 @@ export type PaperRow = PaperCell[] | { band: string };
 export type TableBlock = {
   type: 'table';
   columns: PaperColumn[];
+  /** A row that repeats with the headings, such as that of the maxima. */
+  underHeadings?: PaperCell[];
   rows: PaperRow[];
-  /** Smaller type and tighter rows: 35 students fit a landscape page with its signatures. */
+  /** Starts in smaller type, and gives up more of its spacing to stay on one page. */
   dense?: boolean;
   /** Room for handwriting. */
   minRowHeight?: number;

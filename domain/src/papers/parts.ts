@@ -1,17 +1,21 @@
 import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
+import { distinct } from '../lists';
 import type { SchoolClass } from '../records/kinds/classes';
 import type { Pupil } from '../records/kinds/students';
 import { capitals, foldText } from '../text/text';
+import type { Course } from '../validation/fields';
 import type { PaperOwner } from './form';
 import type { PaperColumn, Sheet, Signatures, Signer } from './paper';
+import { isClassTeachersCourse, isPrimaryGrade, stageOf } from './schoolStage';
 
 /** Stands for what Divit does not know, to be filled in with a pen. */
 export const DOTTED_LINE = '..............................';
 export const DOTTED_DATE = '..... / ..... / ..........';
 
-const LAST_PRIMARY_GRADE = 4;
+// An elective's name, such as Arapça (Seçmeli), says more than its teacher's branch.
+const ELECTIVE = /^seçmel[iİ] | \((seçmel[iİ]|elective)\)$/i;
 
 const strings = defineStrings('paperParts', {
   en: {
@@ -57,7 +61,10 @@ const strings = defineStrings('paperParts', {
 });
 
 export const orDots = (text: string): string => text || DOTTED_LINE;
-export const isPrimaryGrade = (grade: number): boolean => grade <= LAST_PRIMARY_GRADE;
+
+/** (X) Telefon, which no line's end divides. */
+export const tickBox = (ticked: boolean, label: string): string =>
+  `(${ticked ? 'X' : '\u00a0\u00a0'})\u00a0${label}`;
 
 /** Teachers often type the word that a paper adds itself, such as Müdürlüğü or Dersi. */
 function withoutLastWord(text: string, foldedWord: string): string {
@@ -120,11 +127,20 @@ export function signedName(name: string, language: Language): string {
   return orDots(name.replace(/ [\p{L}'’-]+$/u, (surname) => capitals(surname)));
 }
 
-/** The teacher herself, as the teacher of a subject when one is given. */
-export function teacherSigner({ profile, language }: PaperOwner, subject = ''): Signer {
+function roleIn(course: Course, language: Language): string {
+  const t = strings.in(language);
+  if (stageOf(course.grade) === 'primary' && isClassTeachersCourse(course))
+    return t('primaryTeacher');
+  const subject = withoutLastWord(course.subject, 'dersi').replace(ELECTIVE, '');
+  return subject ? t('subjectTeacher', { subject }) : t('teacher');
+}
+
+/** The teacher herself, under the title that the given courses share, if they share one. */
+export function teacherSigner({ profile, language }: PaperOwner, ...courses: Course[]): Signer {
+  const [role, another] = distinct(courses.map((course) => roleIn(course, language)));
   return {
     name: signedName(profile.displayName, language),
-    role: strings.in(language)(subject ? 'subjectTeacher' : 'teacher', { subject }),
+    role: role && !another ? role : strings.in(language)('teacher'),
   };
 }
 

@@ -3,11 +3,10 @@ import { compareDays, type Day } from '../dates/days';
 import { termHalves } from '../dates/schoolWeeks';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
+import { stageOf } from '../papers/schoolStage';
 import type { Assessment, AssessmentKind } from '../records/kinds/assessments';
 import type { RecordReader } from '../records/recordSet';
 import { compareText } from '../text/text';
-
-const LAST_MIDDLE_GRADE = 8;
 
 const strings = defineStrings('assessmentNames', {
   en: {
@@ -49,7 +48,8 @@ export function placeInYear({ records, content }: Source, { id, classId, kind, d
 
 /** Up to grade 8 the regulation knows no performance task, only taking part in class. */
 function officialKind(kind: AssessmentKind, grade: number) {
-  return kind === 'performance' && grade >= 1 && grade <= LAST_MIDDLE_GRADE ? 'classwork' : kind;
+  const stage = stageOf(grade);
+  return kind === 'performance' && (stage === 'primary' || stage === 'middle') ? 'classwork' : kind;
 }
 
 /** 1. Dönem 2. Performans Çalışması: how papers name it, and the title suggested for a new one. */

@@ -19,6 +19,7 @@ import {
   sheetHead,
   subjectTitle,
   teacherSigner,
+  tickBox,
 } from '@divit/domain/papers/parts';
 import { capitals } from '@divit/domain/text/text';
 import { LAST_GRADE } from '@divit/domain/validation/fields';
@@ -63,7 +64,7 @@ export const numberedList = (list: string): Block => ({
 export function factsToFill(list: string, perRow: 1 | 2 | 3 = 1): Block {
   const facts = itemsOf(list).map((item) => {
     const [label = '', value = DOTTED_LINE] = item.split('=');
-    return { label, value: value.replaceAll('( ) ', '(\u00a0\u00a0)\u00a0') };
+    return { label, value: value.replaceAll('( ) ', tickBox(false, '')) };
   });
   return { type: 'facts', perRow, facts };
 }
@@ -106,7 +107,7 @@ export const unnamedSigners = (roles: string): Signer[] =>
   itemsOf(roles).map((role) => ({ name: DOTTED_LINE, role }));
 
 export const asSubjectTeacher = (owner: PaperOwner): Signer =>
-  teacherSigner(owner, subjectOf(owner));
+  teacherSigner(owner, ...owner.profile.subjects);
 export const asFormTeacher = (owner: PaperOwner): Signer =>
   formTeacherSigner(owner, owner.profile.subjects[0]?.grade ?? LAST_GRADE);
 export const inRole = (owner: PaperOwner, role: string): Signer => ({

@@ -1,6 +1,6 @@
-import { sumOf } from '@divit/domain/lists';
 import {
   insetOf,
+  mergedHeight,
   textHeight,
   type Grid,
   type GridCell,
@@ -26,14 +26,13 @@ function placeCells(grids: readonly Grid[], frame: PageFrame) {
   let ruleAt: number | undefined;
   let y = frame.top;
   for (const { kind, head, rows, gapAbove } of grids) {
-    const headHeight = sumOf(head.map(({ height }) => height));
     y += gapAbove;
     for (const row of [...head, ...rows]) {
       let x = frame.side;
       for (const cell of row.cells) {
         const { merge } = cell.style;
         if (merge !== 'continues')
-          cells.push({ cell, row, x, y, height: merge ? headHeight : row.height });
+          cells.push({ cell, row, x, y, height: merge ? mergedHeight(head) : row.height });
         x += cell.width;
       }
       y += row.height;

@@ -1,6 +1,13 @@
 import { sumOf } from '../../lists';
 import { escapeHtml } from '../../text/escapeHtml';
-import { textOfCell, type CellStyle, type Grid, type GridCell, type GridRow } from '../layout/grid';
+import {
+  mergedHeight,
+  textOfCell,
+  type CellStyle,
+  type Grid,
+  type GridCell,
+  type GridRow,
+} from '../layout/grid';
 import { CELL_PADDING, leadingOf, PIXEL } from '../layout/metrics';
 
 const PROSE_TAGS: Partial<Record<Grid['kind'], string>> = {
@@ -28,8 +35,6 @@ function contentOf(cell: GridCell, height: number): string {
 }
 
 function tableHtml({ kind, widths, head, rows }: Grid, size: number, style: string): string {
-  const headHeight = sumOf(head.map(({ height }) => height));
-
   function cellHtml(tag: string, cell: GridCell, { height }: GridRow): string {
     const { span = 1, merge, size: ownSize } = cell.style;
     if (merge === 'continues') return '';
@@ -38,7 +43,7 @@ function tableHtml({ kind, widths, head, rows }: Grid, size: number, style: stri
       (span > 1 ? ` colspan="${span}"` : '') +
       (merge ? ' rowspan="2"' : '') +
       (ownSize === size ? '' : ` style="${typeOf(ownSize)}"`);
-    return `<${tag} ${attributes}>${contentOf(cell, merge ? headHeight : height)}</${tag}>`;
+    return `<${tag} ${attributes}>${contentOf(cell, merge ? mergedHeight(head) : height)}</${tag}>`;
   }
 
   const rowsHtml = (tag: string, some: readonly GridRow[]) =>

@@ -78,6 +78,10 @@ export function gridRow(cells: GridCell[], options: RowOptions = {}): GridRow {
   return { cells, height, minHeight, air, fromTop, keepWithNext };
 }
 
+/** The height of a heading that `starts` in the first row and `continues` in the second. */
+export const mergedHeight = ([upper, lower]: readonly GridRow[]): number =>
+  (upper?.height ?? 0) + (lower?.height ?? 0);
+
 export function headlessGrid(kind: Grid['kind'], rows: GridRow[], gapAbove: number): Grid {
   return { kind, widths: rows[0]?.cells.map(({ width }) => width) ?? [], head: [], rows, gapAbove };
 }

@@ -34,15 +34,21 @@ export type Scale = {
 };
 
 const REGULAR: Scale = { title: 11, text: 10, table: 9, air: 6, gap: 9, signingRoom: 30 };
-const COMPACT: Scale = { title: 10, text: 9, table: 8, air: 3.75, gap: 6.75, signingRoom: 24 };
-const SNUG: Scale = { title: 9, text: 8, table: 7.5, air: 2.25, gap: 4.5, signingRoom: 18 };
-const TIGHT: Scale = { title: 8, text: 7.5, table: 7, air: 0.75, gap: 3, signingRoom: 12 };
-const TIGHTEST: Scale = { ...TIGHT, text: 7, table: 6.5 };
+const CLOSE: Scale = { title: 10, text: 9, table: 9, air: 3, gap: 6.75, signingRoom: 24 };
+const CLOSER: Scale = { ...CLOSE, title: 9, air: 1.5, gap: 4.5, signingRoom: 21 };
+const CLOSEST: Scale = { ...CLOSER, table: 8.5 };
+const COMPACT: Scale = { ...CLOSE, table: 8, air: 3.75 };
+const SNUG: Scale = { ...CLOSER, table: 8, air: 2.25, signingRoom: 18 };
+const TIGHT: Scale = { title: 8, text: 8, table: 8, air: 0.75, gap: 3, signingRoom: 15 };
+const TIGHTEST: Scale = { ...TIGHT, text: 7.5, table: 7.5, signingRoom: 12 };
 
-/** A sheet takes the first of these, unless a later one brings it down to a single page. */
+/**
+ * A sheet takes the first of these, unless a later one brings it down to a single page.
+ * Spacing gives way before type does.
+ */
 export function scalesFor({ blocks }: Sheet): [Scale, ...Scale[]] {
   const dense = blocks.some((block) => block.type === 'table' && block.dense);
-  return dense ? [COMPACT, SNUG, TIGHT, TIGHTEST] : [REGULAR, COMPACT];
+  return dense ? [COMPACT, SNUG, TIGHT, TIGHTEST] : [REGULAR, CLOSE, CLOSER, CLOSEST, SNUG];
 }
 
 export const wholePixels = (length: number): number => Math.round(length / PIXEL) * PIXEL;

@@ -44,7 +44,7 @@ function bodyCells(
 }
 
 export function tableGrid(table: TableBlock, width: number, scale: Scale): Grid {
-  const { columns, minRowHeight = 0 } = table;
+  const { columns, underHeadings, minRowHeight = 0 } = table;
   const minHeight = Math.min(minRowHeight, TALLEST_EMPTY_ROW);
   const { air, table: size } = scale;
   const widths = columnWidths(table, width, size);
@@ -65,6 +65,7 @@ export function tableGrid(table: TableBlock, width: number, scale: Scale): Grid 
   }
 
   const head = tableHead(columns, widths, scale);
+  if (underHeadings) head.push(gridRow(bodyCells(underHeadings, widths, columns, size), { air }));
   // A table with no rows still shows its headings, over one empty row.
   const rows = (table.rows.length === 0 && head.length > 0 ? [[]] : table.rows).map(bodyRow);
   return { kind: 'table', widths, head, rows, gapAbove: scale.gap };

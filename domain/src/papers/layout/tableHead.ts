@@ -15,7 +15,7 @@ import { widestWord, wrapText } from './wrapText';
 const LENGTH_STEP = 6;
 /** Past this length a rotated heading takes smaller type instead of a taller row. */
 const LONG_ROTATED = 130;
-const SMALLEST_ROTATED = 6;
+const SMALLEST_ROTATED = 7;
 const LEAST_AIR = 3;
 
 const headingStyle = (size: number): CellStyle => ({

@@ -73,7 +73,7 @@ function Findings({ exam, findings }: { exam: Assessment; findings: ExamFindings
 function Analysis({ assessment: exam, schoolClass }: ClassAssessment) {
   const t = useStrings(findingsStrings);
   const findings = useRecords((records) =>
-    analyseExam(exam.criteriaSnapshot, resultsOf(records, exam)),
+    analyseExam(exam.criteriaSnapshot, resultsOf(records, exam), schoolClass),
   );
   const print = () => openPaper('examAnalysis', { classId: exam.classId, assessmentId: exam.id });
   const enterScores = () => router.dismissTo(`/assessment/${exam.id}`);

@@ -15,6 +15,7 @@ export function FindingsBand({ findings }: { findings: ExamFindings }) {
   const t = useStrings(findingsStrings);
   const language = useLanguage();
   const passPercent = findings.passPercent ?? 0;
+  const passRate = t('passRate', { passMark: findings.passMark });
   return (
     <>
       <SummaryBand
@@ -25,13 +26,13 @@ export function FindingsBand({ findings }: { findings: ExamFindings }) {
       >
         <Row>
           <Words type="strong" ink="onNavyMuted" grow>
-            {t('passRate')}
+            {passRate}
           </Words>
           <Words type="title" ink="gold">
             {showPercent(passPercent, language)}
           </Words>
         </Row>
-        <Meter ink="gold" label={t('passRate')} share={passPercent / 100} />
+        <Meter ink="gold" label={passRate} share={passPercent / 100} />
       </SummaryBand>
       <InsetFigures
         figures={HEAD_COUNTS.map((name) => ({ label: t(name), value: findings[name] }))}

@@ -3,7 +3,6 @@ import { Refusal } from '@divit/domain/validation/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pills } from '../../components/Choices';
 import { GoneScreen } from '../../components/GoneScreen';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,7 @@ import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { PaperActions } from './PaperActions';
 import { PaperPreview } from './PaperPreview';
+import { PaperSwitches } from './PaperSwitches';
 import { paperStrings } from './strings';
 import { usePaper } from './usePaper';
 
@@ -23,9 +23,7 @@ function OrderedPaper({ opened }: { opened: PaperOrder }) {
   const t = useStrings(paperStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
-  const [blank, setBlank] = useState(opened.params.blank === true);
-  const comesBlank = 'blank' in opened.form.params.shape;
-  const order = comesBlank ? { ...opened, params: { ...opened.params, blank } } : opened;
+  const [order, setOrder] = useState(opened);
   const read = usePaper(order.name, order.params);
   const { data: paper, error } = read;
 
@@ -41,17 +39,7 @@ function OrderedPaper({ opened }: { opened: PaperOrder }) {
       offlineText={paper && t('offline')}
       footer={paper && <PaperActions paper={paper} request={requestForOrder(order)} />}
     >
-      {comesBlank && (
-        <Pills
-          label={t('contents')}
-          value={blank}
-          onChange={setBlank}
-          choices={[
-            { value: false, label: t('filled'), icon: 'file-text' },
-            { value: true, label: t('blank'), icon: 'file' },
-          ]}
-        />
-      )}
+      <PaperSwitches order={order} onChange={setOrder} />
       <Column grow style={styles.aboveFooter}>
         {paper && <PaperPreview paper={paper} />}
         {refusal && (

@@ -1,6 +1,7 @@
 import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { interviewSheet } from '@divit/domain/papers/forms/pupils/interviewForm';
+import { blankCourse } from '../blankSource';
 import { SHORT_DOTS, subjectOf } from '../formParts';
 import { starterForm } from '../starterForm';
 
@@ -22,6 +23,7 @@ export const parentInterview = starterForm(strings, (source) =>
   interviewSheet(source, {
     name: SHORT_DOTS,
     subject: subjectOf(source),
+    grade: blankCourse(source).grade,
     academicYear: schoolYearOf(source.today),
   }),
 );

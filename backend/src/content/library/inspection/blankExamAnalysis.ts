@@ -32,14 +32,14 @@ const strings = defineStrings('starter.blankExamAnalysis', {
   },
 });
 
-const STUDENT_ROWS = 36;
+const STUDENT_ROWS = 40;
 
 function forThePen(block: Block): Block {
   if (block.type === 'bars') return factsToFill(block.bars.map(({ label }) => label).join('|'), 2);
-  // The one dense table is the grid of students, of whom a blank class has none.
-  if (block.type !== 'table' || !block.dense) return withoutFacts(block);
+  // The one empty table is the grid of students, of whom a blank class has none.
+  if (block.type !== 'table' || block.rows.length > 0) return withoutFacts(block);
   const { rows } = tableToFill(block.columns, numberedRows(STUDENT_ROWS));
-  return { ...block, rows: [...block.rows, ...rows] };
+  return { ...block, rows };
 }
 
 export const blankExamAnalysis = starterForm(strings, (source, t) => {

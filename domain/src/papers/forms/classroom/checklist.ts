@@ -130,7 +130,7 @@ export const checklist = defineForm({
           slots.slice((sheet - 1) * COLUMNS_PER_SHEET, sheet * COLUMNS_PER_SHEET),
           blank || items.length === 0,
         ),
-        signatures: { signers: [teacherSigner(source, subject)] },
+        signatures: { signers: [teacherSigner(source, schoolClass)] },
       })),
     };
   },

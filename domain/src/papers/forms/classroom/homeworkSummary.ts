@@ -16,8 +16,6 @@ import { defineForm } from '../../form';
 import type { PaperColumn } from '../../paper';
 import { lessonTitle, rosterCells, rosterColumns, sheetHead, teacherSigner } from '../../parts';
 
-const DENSE_FROM = 31;
-
 const strings = defineStrings('homeworkSummaryForm', {
   en: {
     yearSummary: 'Homework Summary',
@@ -85,11 +83,10 @@ export const homeworkSummary = defineForm({
               type: 'table',
               columns: [...names, ...figures],
               rows: [...rows, totalRow],
-              dense: rows.length >= DENSE_FROM,
             },
             { type: 'text', size: 'small', text: t('note', { assignments }) },
           ],
-          signatures: { signers: [teacherSigner(source, subject)] },
+          signatures: { signers: [teacherSigner(source, schoolClass)] },
         },
       ],
     };

@@ -85,7 +85,7 @@ export const timetable = defineForm({
     const t = strings.in(language);
     const lessons = lessonsOfWeek(records, year);
     const shown = blank ? [] : lessons;
-    const subjects = distinct(lessons.map(({ schoolClass }) => schoolClass.subject));
+    const classes = distinct(lessons.map(({ schoolClass }) => schoolClass));
     return {
       name: t('name', { year }),
       language,
@@ -98,7 +98,7 @@ export const timetable = defineForm({
             { type: 'facts', facts: hourFacts(shown, language) },
           ],
           signatures: {
-            signers: [teacherSigner(source, subjects.length === 1 ? subjects[0] : '')],
+            signers: [teacherSigner(source, ...classes)],
             approval: principalApproval(source),
           },
         },

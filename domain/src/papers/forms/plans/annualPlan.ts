@@ -40,9 +40,9 @@ function headerFacts({ profile, language }: PaperOwner, plan: CourseYear): Block
 }
 
 /** She and her colleagues, each once even if she listed herself among them. */
-function subjectGroup(owner: PaperOwner, subject: string): Signer[] {
+function subjectGroup(owner: PaperOwner, plan: CourseYear): Signer[] {
   const { displayName, colleagues } = owner.profile;
-  const { role } = teacherSigner(owner, subject);
+  const { role } = teacherSigner(owner, plan);
   return [...groupInto([displayName, ...colleagues], foldText).values()].map(([name = '']) => ({
     name: signedName(name, owner.language),
     role,
@@ -70,7 +70,7 @@ export const annualPlan = defineForm({
           blocks: [headerFacts(source, plan), annualTable(source, plan), ...closing],
           signatures: {
             caption: t('caption', { school: orDots(profile.schoolName), year }),
-            signers: subjectGroup(source, subject),
+            signers: subjectGroup(source, plan),
             approval: principalApproval(source),
           },
         },

@@ -88,7 +88,7 @@ export function lessonSheets(source: HeldSource, plan: CourseYear): (week: PlanW
         { type: 'box', label: t('reflection'), text: '', minLines: REFLECTION_LINES },
       ],
       signatures: {
-        signers: [teacherSigner(source, plan.subject)],
+        signers: [teacherSigner(source, plan)],
         approval: principalApproval(source),
       },
     };

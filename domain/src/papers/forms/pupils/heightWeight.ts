@@ -88,7 +88,7 @@ export const heightWeight = defineForm({
         },
         { type: 'text', size: 'small', text: t('note') },
       ],
-      signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
+      signatures: { signers: [teacherSigner(source, schoolClass)] },
     });
   },
 });

@@ -13,7 +13,7 @@ import { idField } from '../../../validation/fields';
 import { missingRecord } from '../../../validation/refusal';
 import { defineForm, type PaperOwner } from '../../form';
 import type { Sheet } from '../../paper';
-import { DOTTED_DATE, orDots, sheetHead, signedName, teacherSigner } from '../../parts';
+import { DOTTED_DATE, orDots, sheetHead, signedName, teacherSigner, tickBox } from '../../parts';
 
 const strings = defineStrings('interviewForm', {
   en: {
@@ -51,7 +51,7 @@ const dateOrDots = (day: string | null | undefined) => (day ? showDay(day) : DOT
 /** One family's sheet. With no interview it is the blank form. */
 export function interviewSheet(
   owner: PaperOwner,
-  schoolClass: Pick<SchoolClass, 'name' | 'subject' | 'academicYear'>,
+  schoolClass: Pick<SchoolClass, 'name' | 'subject' | 'grade' | 'academicYear'>,
   interview: Partial<PupilInterview> = {},
 ): Sheet {
   const { language } = owner;
@@ -65,8 +65,8 @@ export function interviewSheet(
     notes = '',
     actions = '',
   } = interview;
-  const modes = INTERVIEW_MODES.map(
-    (one) => `(${one === mode ? 'X' : '\u00a0\u00a0'})\u00a0${interviewModeName(one, language)}`,
+  const modes = INTERVIEW_MODES.map((one) =>
+    tickBox(one === mode, interviewModeName(one, language)),
   );
   return {
     orientation: 'portrait',
@@ -96,7 +96,7 @@ export function interviewSheet(
     ],
     signatures: {
       signers: [
-        teacherSigner(owner, schoolClass.subject),
+        teacherSigner(owner, schoolClass),
         { name: signedName(parentName, language), role: t('parent') },
       ],
     },

@@ -104,7 +104,7 @@ export const studentSummary = defineForm({
         orientation: 'portrait',
         ...sheetHead(source, schoolClass.academicYear, capitals(t('name'), language)),
         blocks: [{ type: 'facts', perRow: 2, facts }, ...tablesOf(standing, language)],
-        signatures: { signers: [teacherSigner(source, schoolClass.subject)] },
+        signatures: { signers: [teacherSigner(source, schoolClass)] },
       };
     });
     return {

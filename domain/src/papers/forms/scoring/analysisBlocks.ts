@@ -16,7 +16,7 @@ function barOf(label: string, percent: number | null, language: Language): Bar {
 /** With nobody scored, every figure is left for the pen. */
 export function summaryBlocks(findings: ExamFindings, language: Language): Block[] {
   const t = strings.in(language);
-  const { sitters, absent, cheated, unscored } = findings;
+  const { sitters, absent, cheated, unscored, passMark } = findings;
   const begun = sitters + absent + cheated > 0;
   const figures = [
     ...(['sitters', 'absent', 'mean', 'median', 'highest', 'lowest'] as const),
@@ -24,7 +24,7 @@ export function summaryBlocks(findings: ExamFindings, language: Language): Block
   ];
   const facts = [
     { label: t('classSize'), value: String(sitters + absent + cheated + unscored) },
-    { label: t('passRate'), value: percentOrBlank(findings.passPercent, language) },
+    { label: t('passRate', { passMark }), value: percentOrBlank(findings.passPercent, language) },
     ...figures.map((figure) => {
       const value = begun ? findings[figure] : null;
       return { label: t(figure), value: value === null ? '' : showNumber(value, language) };
@@ -48,6 +48,7 @@ export function keyBlocks({ byQuestion }: ExamFindings, language: Language): Blo
     { type: 'heading', text: t('key') },
     {
       type: 'table',
+      dense: true,
       columns: [
         { heading: t('question'), width: 64, align: 'center' },
         { heading: t('outcomes') },

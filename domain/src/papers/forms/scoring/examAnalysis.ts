@@ -6,10 +6,8 @@ import { defineForm } from '../../form';
 import { principalApproval, teacherSigner } from '../../parts';
 import { keyBlocks, measureBlocks, successBlocks, summaryBlocks } from './analysisBlocks';
 import { readScoredWork, scoredWorkParams } from './scoredWork';
-import { scoreGrid } from './scoreGrid';
+import { fitsPortrait, scoreGrid } from './scoreGrid';
 import { analysisPaperStrings } from './strings';
-
-const QUESTIONS_ACROSS_PORTRAIT = 10;
 
 export const examAnalysis = defineForm({
   params: scoredWorkParams,
@@ -20,8 +18,8 @@ export const examAnalysis = defineForm({
     const { assessment: exam, schoolClass, results } = work;
     if (exam.kind !== 'exam') throw missingRecord();
 
-    const questions = exam.criteriaSnapshot;
-    const findings = analyseExam(questions, results);
+    const orientation = fitsPortrait(work) ? 'portrait' : 'landscape';
+    const findings = analyseExam(exam.criteriaSnapshot, results, schoolClass);
     const { term, number } = placeInYear(source, exam);
     const facts = [
       { label: t('term'), value: String(term) },
@@ -34,19 +32,19 @@ export const examAnalysis = defineForm({
       language,
       sheets: [
         {
-          orientation: questions.length > QUESTIONS_ACROSS_PORTRAIT ? 'landscape' : 'portrait',
+          orientation,
           ...work.head(t('title')),
           blocks: [
             { type: 'facts', perRow: 3, facts },
             ...keyBlocks(findings, language),
             { type: 'heading', text: t('scores') },
-            ...scoreGrid(work, language),
+            ...scoreGrid(work, orientation, language),
             ...successBlocks(findings, language),
             ...summaryBlocks(findings, language),
             ...measureBlocks(params.blank ? '' : exam.measures, findings, language),
           ],
           signatures: {
-            signers: [teacherSigner(source, schoolClass.subject)],
+            signers: [teacherSigner(source, schoolClass)],
             approval: principalApproval(source),
           },
         },

@@ -2,9 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { create, update } from '../../../../../test/support/edits';
 import { paperSource } from '../../../../../test/support/paperSource';
 import { htmlText, paperPages, paperTexts } from '../../../../../test/support/paperText';
+import { paperOf } from '../../../../../test/support/samplePapers';
 import { assessedClass, FORTY_SIXTY, scoredClass } from '../../../../../test/support/scoring';
+import { countFrom } from '../../../lists';
 import { orderPaper } from '../../catalogue';
 import { renderHtml } from '../../html/renderHtml';
+import { PAGE_FRAMES } from '../../layout/metrics';
+import { ratingOf, ratingRanges } from './ratings';
 
 const NAMES = ['Ali Kurgu', 'Ece Taslak', 'Can Örnek', 'Nil Model'];
 
@@ -60,7 +64,6 @@ describe('the class sheet', () => {
     ];
     const [sheet] = build('scoreSheet', work, { edits }).sheets;
     expect(rowsOf(sheet).map((row) => row.slice(-3).join())).toEqual([
-      '40,60,100',
       '30,50,80',
       '0,0,0',
       ',,',
@@ -69,7 +72,7 @@ describe('the class sheet', () => {
     expect(sheet.blocks[0].text).toContain('Sınıf Ortalaması: 40 · G: Girmedi');
 
     const [blank] = build('scoreSheet', work, { edits, params: { blank: true } }).sheets;
-    expect(rowsOf(blank)[1]).toEqual(['1', '11', 'Ali Kurgu', '', '', '']);
+    expect(rowsOf(blank)[0]).toEqual(['1', '11', 'Ali Kurgu', '', '', '']);
   });
 
   test('printed in September still has last year’s names and year', () => {
@@ -93,26 +96,44 @@ describe('the class sheet', () => {
     }
   });
 
-  test.each(['tr', 'en'])(
-    'fits 35 students on 10 criteria on one A4 page (%s)',
-    async (language) => {
-      const work = scoredClass({ students: 35, criteria: 10, labelLength: 60 });
-      expect(await paperPages(build('scoreSheet', work, { language }))).toMatchObject([
-        { width: 842, height: 595 },
-      ]);
+  test.each([
+    [20, 28, 'tr', 842, 9],
+    [35, 28, 'tr', 595, 9],
+    [35, 60, 'tr', 595, 9],
+    [35, 60, 'en', 595, 9],
+    [40, 28, 'tr', 595, 8.5],
+  ])(
+    'fits %i students on 10 criteria of %i letters (%s) on one page, %i wide, in %d pt or more',
+    async (students, labelLength, language, width, size) => {
+      const work = scoredClass({ students, criteria: 10, labelLength });
+      const pages = await paperPages(build('scoreSheet', work, { language }));
+      expect(pages).toMatchObject([{ width }]);
+      const name = pages[0].items.find(({ str }) => str === work.names[0]);
+      expect(name.height).toBeGreaterThanOrEqual(size);
     },
   );
 
-  test('keeps 20 long criteria and the total inside the margins, over each page of 60 students', async () => {
+  test('keeps 20 long criteria, their maxima and the total readable on each page of 60 students', async () => {
     const work = scoredClass({ students: 60, criteria: 20, labelLength: 60 });
-    const pages = await paperPages(build('scoreSheet', work));
-    for (const { text, items, width } of pages) {
-      expect(text).toContain(`${work.criteria[19].label} TOPLAM PUAN`);
-      const total = items.find(({ str }) => str === 'TOPLAM');
-      expect(total.transform[4] + total.width).toBeLessThan(width - 25);
+    const paper = build('scoreSheet', work);
+    const pages = await paperPages(paper);
+    const { side, width } = PAGE_FRAMES.landscape;
+    const headings = `${work.criteria.map(({ label }) => label).join(' ')} TOPLAM PUAN`;
+    expect(pages.length).toBeGreaterThan(1);
+    for (const { text, items } of pages) {
+      expect(text).toContain(`ADI SOYADI ${headings} Puan Değeri ${'5 '.repeat(20)}100`);
+      const unreadable = items.filter(
+        ({ str, transform: [across, up, , , x], width: length }) =>
+          str.trim() &&
+          (Math.hypot(across, up) < 7 || x < side || x + (across > 1 ? length : 0) > width - side),
+      );
+      expect(unreadable).toEqual([]);
     }
-    const whole = pages.map(({ text }) => text).join(' ');
-    work.names.forEach((name, at) => expect(whole.split(`${11 + at} ${name}`)).toHaveLength(2));
+    const whole = pages.map(({ text }) => text).join(' | ');
+    const timesWhole = rowsOf(paper.sheets[0]).map(
+      (row) => whole.split(` ${row.join(' ')} `).length - 1,
+    );
+    expect(timesWhole).toEqual(work.names.map(() => 1));
   });
 
   test('goes on in further tables for 50 criteria, and explains labels too long for a column', () => {
@@ -144,6 +165,34 @@ test('each student has a form of her own, which names nobody else', async () => 
     'Doğruluk,60,50',
     'Toplam,100,85',
   ]);
+});
+
+describe('the student form rated 1 to 4', () => {
+  const work = assessedClass(NAMES.slice(0, 3));
+  const edits = [work.score(0, { a: 36, b: 31 }), work.score(1, { a: 40 }, 'absent')];
+
+  test('ticks the rating that her points fall in, and totals her stored score', () => {
+    const { sheets } = build('scoreForms', work, { edits, params: { rated: true } });
+    const [scored, absent, unscored] = sheets.map((sheet) => htmlText(renderHtml(paperOf(sheet))));
+    expect(scored).toContain(
+      'Ölçüt 1 Geliştirilmeli 2 Orta 3 İyi 4 Çok iyi Puan Değeri Puan ' +
+        'Düzen ( ) 0–14 ( ) 15–24 ( ) 25–34 (X) 35–40 40 36 ' +
+        'Doğruluk ( ) 0–22 (X) 23–37 ( ) 38–52 ( ) 53–60 60 31 Toplam 100 67',
+    );
+    expect(absent).toContain('Toplam 100 G (Girmedi)');
+    expect(absent + unscored).not.toContain('(X)');
+  });
+
+  test('has a range for every possible score of every criterion', () => {
+    for (const maxScore of countFrom(1, 100)) {
+      const ranges = ratingRanges(maxScore).map((range) => range.split('–').map(parseFloat));
+      const astray = countFrom(0, maxScore).filter((points) => {
+        const [from, to = from] = ranges[ratingOf(points, maxScore) - 1];
+        return !(from <= points && points <= to);
+      });
+      expect(astray).toEqual([]);
+    }
+  });
 });
 
 describe('the exam analysis', () => {

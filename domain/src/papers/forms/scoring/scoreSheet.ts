@@ -4,8 +4,11 @@ import { showNumber } from '../../../text/numbers';
 import { defineForm } from '../../form';
 import { principalApproval, teacherSigner } from '../../parts';
 import { readScoredWork, scoredWorkParams } from './scoredWork';
-import { scoreGrid } from './scoreGrid';
+import { fitsPortrait, scoreGrid } from './scoreGrid';
 import { scorePaperStrings } from './strings';
+
+/** A landscape page holds more than this only in small type, so a full class stands upright. */
+const MOST_DOWN_LANDSCAPE = 20;
 
 /** The whole class on one sheet. */
 export const scoreSheet = defineForm({
@@ -17,6 +20,8 @@ export const scoreSheet = defineForm({
     const { assessment, results, schoolClass } = work;
     const isExam = assessment.kind === 'exam';
     const ending = t(isExam ? 'examSheet' : 'scale');
+    const upright = results.length > MOST_DOWN_LANDSCAPE && fitsPortrait(work);
+    const orientation = upright ? 'portrait' : 'landscape';
 
     const { average } = progressOf(results);
     const hasLetters = !isExam && results.some(({ score }) => score?.mark);
@@ -33,14 +38,14 @@ export const scoreSheet = defineForm({
       language,
       sheets: [
         {
-          orientation: 'landscape',
+          orientation,
           ...work.head(ending),
           blocks: [
             { type: 'text', size: 'small', bold: true, text: facts.join(' · ') },
-            ...scoreGrid(work, language),
+            ...scoreGrid(work, orientation, language),
           ],
           signatures: {
-            signers: [teacherSigner(source, schoolClass.subject)],
+            signers: [teacherSigner(source, schoolClass)],
             approval: principalApproval(source),
           },
         },

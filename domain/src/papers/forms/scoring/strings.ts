@@ -23,6 +23,12 @@ export const scorePaperStrings = defineStrings('scorePapers', {
     total: 'Total',
     average: 'Class Average',
     remarks: 'Teacher’s Remarks',
+    developing: 'Needs work',
+    fair: 'Fair',
+    good: 'Good',
+    veryGood: 'Very good',
+    ratingRule:
+      'Each criterion is rated from 1 to 4. Beside each rating are the points that it scales to, and their sum is the score out of 100.',
   },
   tr: {
     scale: 'Değerlendirme Ölçeği',
@@ -46,6 +52,12 @@ export const scorePaperStrings = defineStrings('scorePapers', {
     total: 'Toplam',
     average: 'Sınıf Ortalaması',
     remarks: 'Öğretmenin Görüşü',
+    developing: 'Geliştirilmeli',
+    fair: 'Orta',
+    good: 'İyi',
+    veryGood: 'Çok iyi',
+    ratingRule:
+      'Her ölçüt 1 ile 4 arasında derecelendirilir. Derecelerin puan karşılığı yanlarında gösterilmiştir; toplam, 100 tam puan üzerindendir.',
   },
 });
 
@@ -64,7 +76,7 @@ export const analysisPaperStrings = defineStrings('examAnalysisPaper', {
     median: 'Median',
     highest: 'Highest',
     lowest: 'Lowest',
-    passRate: 'Pass Rate (50 and up)',
+    passRate: 'Pass Rate ({{passMark}} and up)',
     classSize: 'Class Size',
     bands: 'Grade Distribution',
     key: 'QUESTIONS AND OUTCOMES',
@@ -93,7 +105,7 @@ export const analysisPaperStrings = defineStrings('examAnalysisPaper', {
     median: 'Ortanca',
     highest: 'En Yüksek',
     lowest: 'En Düşük',
-    passRate: 'Başarı Oranı (50 ve üzeri)',
+    passRate: 'Başarı Oranı ({{passMark}} ve üzeri)',
     classSize: 'Sınıf Mevcudu',
     bands: 'Not Dağılımı',
     key: 'SORULAR VE KAZANIMLAR',
