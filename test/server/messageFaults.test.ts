@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, request as forward } from 'node:http';
+import { pipeline } from 'node:stream';
 import { countFrom } from '@divit/domain/lists';
 import { threadPath } from '@divit/mobile-app/src/features/messages/conversationReads';
 import { startMessaging } from '@divit/mobile-app/src/features/messages/startMessaging';
@@ -67,15 +70,49 @@ test('a message whose acknowledgement is lost three times is in each thread once
     });
   server.backend.sockets.on('connection', dropBeforeAcknowledging);
 
-  const phone = await chattingPhone(ayse, conversation);
+  const [phone, hisPhone] = [
+    await chattingPhone(ayse, conversation),
+    await chattingPhone(bora, conversation),
+  ];
   await phone.write('Bir kez');
   await expect.poll(phone.unsent).toEqual([]);
 
   expect(drops).toBe(3);
-  await expect.poll(phone.shown).toEqual(['Bir kez']);
+  for (const { shown } of [phone, hisPhone]) await expect.poll(shown).toEqual(['Bir kez']);
   expect(await textsIn(bora, conversation)).toEqual(['Bir kez']);
   expect(his.heard('message:new')).toHaveLength(1);
   expect(await bora.get('/conversations/unread')).toEqual({ total: 1 });
+});
+
+/** A school's filter: plain HTTP goes through, and `onUpgrade` gets each WebSocket. */
+async function schoolNetwork(onUpgrade) {
+  const http = createServer((request, response) => {
+    const { url, method, headers } = request;
+    const onward = forward(server.url + url, { method, headers, agent: false }, (answer) =>
+      pipeline(answer, response.writeHead(answer.statusCode, answer.headers), () => undefined),
+    );
+    request.pipe(onward).on('error', () => response.destroy());
+  }).on('upgrade', (_, socket) => onUpgrade(socket.on('error', () => undefined)));
+  await once(http.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => http.close().closeAllConnections());
+  return { url: `http://127.0.0.1:${http.address().port}` };
+}
+
+test('messages pass both ways on networks that refuse WebSockets, or swallow them', async () => {
+  const { ayse, bora, conversation } = await pairOn(server);
+  const [hers, his] = await Promise.all([
+    chattingPhone(
+      ayse,
+      conversation,
+      await schoolNetwork((socket) => socket.end('HTTP/1.1 403 Forbidden\r\n\r\n')),
+    ),
+    chattingPhone(bora, conversation, await schoolNetwork((socket) => socket.resume())),
+  ]);
+  await hers.write('Okuldan');
+  await expect.poll(his.shown).toEqual(['Okuldan']);
+  await his.write('Geldi');
+  await expect.poll(hers.shown).toEqual(['Okuldan', 'Geldi']);
+  await expect.poll(() => [...hers.unsent(), ...his.unsent()]).toEqual([]);
 });
 
 test('the server and her phone restart in mid-conversation, and each message appears once, in order', async () => {

@@ -2,18 +2,23 @@ import { io } from 'socket.io-client';
 import type { OpenSocket } from './liveSocket';
 
 const ACKNOWLEDGEMENT_MS = 10_000;
+const CONNECT_MS = 8000;
 const LONGEST_RECONNECT_MS = 5000;
 
 export function socketIoOpener(serverUrl: string): OpenSocket {
   return ({ handshake, onUp, onDown }) => {
     const socket = io(serverUrl, {
-      // With no polling, any of the server's processes can take the connection.
-      transports: ['websocket'],
+      // Polling is for school networks that block WebSockets.
+      transports: ['websocket', 'polling'],
+      tryAllTransports: true,
+      timeout: CONNECT_MS,
       forceNew: true,
       reconnectionDelayMax: LONGEST_RECONNECT_MS,
       extraHeaders: { authorization: `Bearer ${handshake().token}` },
       auth: (give) => give(handshake()),
     });
+    // A network that swallows the attempt gives no error to move on from, only a timeout.
+    socket.io.on('error', () => socket.io.opts.transports?.reverse());
     let retry: ReturnType<typeof setTimeout> | undefined;
 
     function noteDown() {
