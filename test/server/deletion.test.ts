@@ -6,6 +6,7 @@ import { callerAt } from '../support/caller';
 import { create, update } from '../support/edits';
 import { headlessPhone } from '../support/headlessPhone';
 import { markedAccount, markedRecords } from '../support/markedAccount';
+import { importOutcomes, TEST_COURSE } from '../support/outcomes';
 import { startTestServer } from '../support/server';
 
 let server;
@@ -38,6 +39,8 @@ test('the marked account fills every field of every kind of record', () => {
 test('after deletion no table, log or phone holds anything of hers but the forum text she left', async () => {
   const { owner, partner, secret, name, posted, rows, topic, request } =
     await markedAccount(server);
+  await importOutcomes(server, 3);
+  await owner.post('/requests', { type: 'annualPlan', params: TEST_COURSE });
   await partner.put(`/me/blocked/${owner.id}`);
   await server.nobody.post('/auth/code', { email: owner.email });
   await owner.post('/me/doc-email', { email: `${secret}@example.test` });
@@ -68,12 +71,19 @@ test('after deletion no table, log or phone holds anything of hers but the forum
   expect([otherPhone.desk, await otherPhone.services.vault.read()]).toEqual([null, null]);
 
   const returning = callerAt(server.url, await owner.anotherToken());
-  expect([
-    await returning.get('/classes'),
-    await returning.get('/requests'),
-    await returning.get('/conversations'),
-  ]).toEqual([[], [], []]);
+  expect(await returning.get('/me')).toMatchObject({
+    displayName: '',
+    schoolName: '',
+    subjects: [],
+  });
+  expect(Object.keys((await returning.sync([])).manifest).sort()).toEqual(['content', 'profile']);
+  expect([await returning.get('/requests'), await returning.get('/conversations')]).toEqual([
+    [],
+    [],
+  ]);
+  await returning.put('/me', { displayName: name });
   expect(await returning.get(`/forum/topics/${topic.id}`)).toMatchObject({
+    authorId: null,
     authorName: 'Former member',
     body: posted,
   });

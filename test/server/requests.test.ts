@@ -5,6 +5,7 @@ import { startSourceServer } from '@divit/dev/server/sourceServer';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { TEST_MONDAY, TEST_NOW } from '../support/defaults';
 import { classWith, create, remove } from '../support/edits';
+import { importOutcomes, TEST_COURSE } from '../support/outcomes';
 import { docxText, pdfText } from '../support/paperText';
 import { MINUTES_REQUEST, settledRequest } from '../support/requests';
 import { startTestServer } from '../support/server';
@@ -22,6 +23,15 @@ const jobCount = async () => (await server.query('select from graphile_worker.jo
 const manyRequests = (count, request = MINUTES_REQUEST) =>
   countFrom(1, count).map(() => create('requests', request));
 
+async function sendQueued(teacher, requests) {
+  const worker = await startSourceServer(
+    { ...server.environment, PROCESS_ROLE: 'worker' },
+    { clock: server.clock },
+  );
+  await Promise.all(requests.map(({ data }) => settledRequest(teacher, data.id)));
+  await worker.stop();
+}
+
 test('each mail holds what stood when it was asked for, under whole ASCII names, and the server then keeps none of it', async () => {
   const teacher = await server.teacher();
   const { classId, edits } = classWith(['Kâmil Işık Çağrı']);
@@ -35,12 +45,7 @@ test('each mail holds what stood when it was asked for, under whole ASCII names,
     teacher.id,
   ]);
 
-  const worker = await startSourceServer(
-    { ...server.environment, PROCESS_ROLE: 'worker' },
-    { clock: server.clock },
-  );
-  await Promise.all([checklist, file].map(({ data }) => settledRequest(teacher, data.id)));
-  await worker.stop();
+  await sendQueued(teacher, [checklist, file]);
 
   const mails = [await server.inbox.next(teacher.email), await server.inbox.next(teacher.email)];
   const [bound, grid] = mails.sort((a, b) => a.attachments.length - b.attachments.length);
@@ -106,4 +111,18 @@ test('a request that lost its job ends as failed, and leaves the history after t
   ]);
   await clearOldRequests({ ...server.backend, today: () => '2028-04-01' });
   expect(await teacher.get('/requests')).toEqual([]);
+});
+
+test('a plan request that arrives twice at once, and again after it was sent, is one mail and counts once', async () => {
+  await importOutcomes(server, 3);
+  const teacher = await server.teacher();
+  const tap = create('requests', { type: 'annualPlan', params: TEST_COURSE });
+  await Promise.all([teacher.save([tap]), teacher.post('/requests', tap.data)]);
+  expect(await jobCount()).toBe(1);
+  await sendQueued(teacher, [tap]);
+
+  expect((await teacher.post('/requests', tap.data)).status).toBe('sent');
+  expect(await jobCount()).toBe(0);
+  expect(server.inbox.mails.filter(({ recipient }) => recipient === teacher.email)).toHaveLength(1);
+  expect(await teacher.get('/requests/allowance')).toEqual({ limit: 20, left: 19 });
 });
