@@ -9,7 +9,7 @@ import {
   topicPatchSchema,
   type TopicFields,
 } from '@divit/domain/forum/post';
-import { indexWords, searchTerms } from '@divit/domain/forum/search';
+import { foundPassage, holdsTerms, searchTerms } from '@divit/domain/forum/search';
 import {
   asPost,
   missingPost,
@@ -20,7 +20,7 @@ import {
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { communityOf, pageAfter } from './communityState';
 import { moderationRoutes } from './moderation';
-import { lookUp, postAt } from './posts';
+import { announcePost, lookUp, postAt } from './posts';
 import {
   keptFor,
   type MemoryAccount,
@@ -40,13 +40,14 @@ const listed = ({ state, account }: MemoryCall, topicId: string | null) =>
       post.topicId === topicId && (!post.hiddenReason || post.authorId === account.profile.id),
   );
 
-function matches({ title, body }: StoredPost, query: string): boolean {
-  const [words, terms] = [indexWords(`${title} ${body}`), searchTerms(query)];
-  const holds = (stem: string, whole: boolean) =>
-    words.some((word) => (whole ? word === stem : word.startsWith(stem)));
-  return (
-    terms.length > 0 && terms.every(({ stems, whole }) => stems.some((stem) => holds(stem, whole)))
+/** The topic as a search lists it, if it does. */
+function searched(call: MemoryCall, topic: StoredPost, query: string) {
+  const terms = searchTerms(query);
+  if (holdsTerms(`${topic.title} ${topic.body}`, terms)) return shown(call, topic);
+  const reply = listed(call, topic.id).find(
+    ({ body, hiddenReason }) => !hiddenReason && holdsTerms(body, terms),
   );
+  return reply ? { ...shown(call, topic), foundInReply: foundPassage(reply.body, terms) } : [];
 }
 
 function openTopic({ state, account, ids: [id = ''] }: MemoryCall): StoredPost {
@@ -92,6 +93,7 @@ function publish(
   };
   postingsOf(account).push(post.createdAt);
   posts.push(post);
+  announcePost(state, post);
   return shown(call, post);
 }
 
@@ -99,23 +101,26 @@ function revise(call: MemoryCall, patch: Partial<TopicFields>) {
   const post = ownPost(call);
   refuseIfSuspended(call.account.profile);
   refuseIfHidden(post);
-  return shown(call, Object.assign(post, patch, { editedAt: call.state.clock() }));
+  Object.assign(post, patch, { editedAt: call.state.clock() });
+  announcePost(call.state, post);
+  return shown(call, post);
 }
 
 function withdraw(call: MemoryCall) {
-  const [{ id }, community] = [ownPost(call), communityOf(call.state)];
+  const [{ id, topicId }, community] = [ownPost(call), communityOf(call.state)];
   community.posts = community.posts.filter((post) => post.id !== id && post.topicId !== id);
   community.reports = community.reports.filter(({ targetPath }) => !targetPath.includes(id));
+  announcePost(call.state, { id, topicId });
   return null;
 }
 
 export const forumRoutes: MemoryRoutes = {
   'GET /forum/topics'(call) {
     const { category, q } = parseOrRefuse(topicFilterSchema, call.query);
-    const topics = listed(call, null).filter(
-      (topic) => (!category || topic.category === category) && (!q || matches(topic, q)),
-    );
-    return pageAfter(call, topics.map((topic) => shown(call, topic)).reverse());
+    const topics = listed(call, null)
+      .filter((topic) => !category || topic.category === category)
+      .flatMap((topic) => (q ? searched(call, topic, q) : shown(call, topic)));
+    return pageAfter(call, topics.reverse());
   },
   'POST /forum/topics': (call) => publish(call, parseOrRefuse(newTopicSchema, call.body)),
   'GET /forum/topics/:id': (call) => shown(call, openTopic(call)),

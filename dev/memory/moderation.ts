@@ -11,7 +11,7 @@ import { asPost, missingPost, type StoredPost } from '@divit/domain/forum/stored
 import { RECORDS_CHANGED } from '@divit/domain/sync/protocol';
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { communityOf, membersAt, pageAfter, profileAt } from './communityState';
-import { lookUp, postAt } from './posts';
+import { announcePost, lookUp, postAt } from './posts';
 import type { MemoryCall, MemoryRoutes, MemoryState } from './state';
 
 const reportsOn = (state: MemoryState, { id }: StoredPost) =>
@@ -40,6 +40,7 @@ export const moderationRoutes: MemoryRoutes = {
       communityOf(state).reports.push({ ...fields, ...filed, status: 'open' });
     }
     if (reportsHide(reportsOn(state, post))) post.hiddenReason ??= 'reports';
+    announcePost(state, post);
     return hers();
   },
   'GET /admin/reports'(call) {
@@ -63,6 +64,7 @@ export const moderationRoutes: MemoryRoutes = {
     if (!post) throw missingPost();
     post.hiddenReason = hidden ? 'moderator' : null;
     for (const report of reportsOn(call.state, post)) report.status = 'resolved';
+    announcePost(call.state, post);
     return reviewOf(call, post);
   },
   'GET /admin/suspensions': (call) =>

@@ -118,6 +118,10 @@ test('a topic written offline survives a restart, and is then found, reported an
   const his = await open(bora, { path: '/forum' });
   await his.byRole('searchbox', 'Search topics').fill('isik');
   await his.tap(/IŞIK ünitesi için sorular .* Ayşe Kurgu 0 replies/);
+  await his.fill('Write a reply', 'Bende var');
+  await his.byRole('button', 'Send reply').dblclick();
+  await expect(hers.text('Bende var')).toBeVisible();
+  await expect(hers.text('1 reply')).toBeVisible();
   await his.tap('Report');
   await his.fill('Reason', 'Yanlış kategoride');
   await his.tap('Send report');

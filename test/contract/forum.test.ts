@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { topicSchema } from '@divit/domain/forum/post';
 import { queuedReportSchema } from '@divit/domain/forum/report';
 import { expect, test } from 'vitest';
-import { reportPath, startTopic, teachersOn, topicFields } from '../support/community';
+import { listenAs, reportPath, startTopic, teachersOn, topicFields } from '../support/community';
 import { onBothServers } from './bothServers';
 
 const MINUTE = 60_000;
@@ -69,6 +69,42 @@ onBothServers('The forum', (server) => {
     for (const q of ['izin geometri', '%', "') | !(", 'i'])
       expect(await search(author, { q }), q).toEqual([]);
     expect(await search(author, { q: 'ışık', category: 'general' })).toEqual([]);
+  });
+
+  test('search finds a topic by a reply and shows the passage, until that reply is edited or hidden', async () => {
+    const [author, admin] = [await server.teacher(), await server.admin()];
+    const { id } = await startTopic(author);
+    const replies = `/forum/topics/${id}/replies`;
+    const reply = await author.post(replies, { body: 'Biz geçen yıl bu iş için İLETKİ aldık.' });
+    expect(await admin.get('/forum/topics?q=iletki')).toMatchObject([
+      { id, foundInReply: '…bu iş için İLETKİ aldık.' },
+    ]);
+    expect(await search(admin, { q: 'iletki', category: 'plans' })).toEqual([]);
+
+    await author.patch(`${replies}/${reply.id}`, { body: 'Gönye aldık.' });
+    expect([await search(admin, { q: 'iletki' }), await search(admin, { q: 'gönye' })]).toEqual([
+      [],
+      [id],
+    ]);
+    for (const postId of [id, reply.id]) {
+      await admin.put(`/admin/posts/${postId}`, { hidden: true });
+      expect(await search(admin, { q: 'gönye' })).toEqual([]);
+      await admin.put(`/admin/posts/${postId}`, { hidden: false });
+    }
+  });
+
+  test('a teacher with a topic open hears of each reply that is posted, edited, hidden or deleted', async () => {
+    const [author, admin] = [await server.teacher(), await server.admin()];
+    const { id: topicId } = await startTopic(author);
+    const { socket, heard } = await listenAs(await server.teacher());
+    await socket.emitWithAck('topic:watch', { topicId });
+
+    const replies = `/forum/topics/${topicId}/replies`;
+    const { id } = await author.post(replies, { body: 'İlk' });
+    await author.patch(`${replies}/${id}`, { body: 'Son' });
+    await admin.put(`/admin/posts/${id}`, { hidden: true });
+    await author.delete(`${replies}/${id}`);
+    await expect.poll(() => heard('topic:changed')).toEqual(Array(4).fill({ topicId }));
   });
 
   test('only its author edits or deletes a post, and search follows the edit', async () => {

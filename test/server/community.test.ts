@@ -38,6 +38,52 @@ test('pages of topics and of search results skip and repeat nothing when times a
   expect((await reader.call('GET', '/forum/topics?cursor=nonsense')).status).toBe(400);
 });
 
+test.each([
+  ['a common', 2],
+  ['a rare', 200],
+])(
+  'a search for %s word pages through topics and replies alike, each topic once',
+  async (_, step) => {
+    const [word, reader] = [`w${step}x`, await server.teacher()];
+    await server.query(
+      `with topics as (
+      insert into forum_posts (id, category, title, body, words, created_at)
+      select gen_random_uuid(), 'regulations', n, 'Metin', case when n % $2 = 0 then $1 else 'x' end::tsvector,
+        '2024-01-01'::timestamptz - n * interval '1 minute'
+      from generate_series(1, 60 * $2) n returning id, title::int as n, created_at)
+    insert into forum_posts (id, topic_id, body, words, created_at)
+    select gen_random_uuid(), id, $1, $1::tsvector, created_at from topics, generate_series(1, 2)
+    where n % ($2 * 3 / 2) = 0`,
+      [word, step],
+    );
+    const { items } = await readAllPages(reader, `/forum/topics?q=${word}`);
+    expect(items.map(({ title }) => Number(title))).toEqual(
+      countFrom(1, 60 * step).filter((n) => n % step === 0 || n % (step * 1.5) === 0),
+    );
+  },
+);
+
+test('a device’s fifth socket closes its oldest with the reason, and none of her other phone', async () => {
+  const { ayse, conversation, hers } = await pairOn(server);
+  const others = [await listenAs(callerAt(server.url, await ayse.anotherToken()))];
+  while (others.length < 5) others.push(await listenAs(ayse));
+
+  await expect.poll(() => hers.socket.connected).toBe(false);
+  expect(hers.heard('connection:refused')).toMatchObject([
+    { error: { code: 'too_many_sockets', message: expect.stringContaining('4 connections') } },
+  ]);
+  for (const { say } of others) expect((await say(conversation, 'Açık')).status).toBe('sent');
+});
+
+test('a socket hears only of the topic that it watches now', async () => {
+  const { ayse, bora, his } = await pairOn(server);
+  const topics = [await startTopic(ayse), await startTopic(bora)];
+  for (const { id } of topics) await his.socket.emitWithAck('topic:watch', { topicId: id });
+  for (const { id } of topics) await ayse.post(`/forum/topics/${id}/replies`, { body: 'Yanıt' });
+  await expect.poll(() => his.heard('topic:changed')).toEqual([{ topicId: topics[1].id }]);
+  expect(await his.socket.emitWithAck('topic:watch', 'nonsense')).toEqual({ topicId: null });
+});
+
 test('a socket survives any payload, and a message with no callback is still delivered', async () => {
   const { bora, conversation, hers } = await pairOn(server);
   const odd = [

@@ -1,4 +1,3 @@
-import { languageSchema } from '@divit/domain/i18n/language';
 import { MESSAGE_SEND, outgoingMessageSchema, type Delivery } from '@divit/domain/messages/message';
 import { tooManyMessages } from '@divit/domain/messages/reach';
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
@@ -6,14 +5,12 @@ import type { Socket } from 'socket.io';
 import type { Backend } from '../backend';
 import { refusalFor } from '../middleware/refusals';
 import { deliverMessage } from '../services/messages.service';
-import { identifySocket } from './socketCaller';
+import { identifySocket, languageOfSocket } from './socketCaller';
 
 const WAITING_PER_SOCKET = 250;
-const socketLanguage = languageSchema.catch('tr');
 
 export function listenForMessages(backend: Backend, socket: Socket): void {
-  const { auth, headers } = socket.handshake;
-  const language = socketLanguage.parse(auth.language ?? headers['accept-language']?.slice(0, 2));
+  const language = languageOfSocket(socket);
   let lastInLine: Promise<unknown> = Promise.resolve();
   let waiting = 0;
 

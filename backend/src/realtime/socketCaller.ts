@@ -1,3 +1,4 @@
+import { languageSchema } from '@divit/domain/i18n/language';
 import type { Socket } from 'socket.io';
 import type { Backend } from '../backend';
 import { bearerToken } from '../middleware/access';
@@ -12,3 +13,8 @@ export function identifySocket(backend: Backend, { handshake }: Socket): Promise
     typeof token === 'string' ? token : bearerToken(handshake.headers.authorization),
   );
 }
+
+const languageOrTurkish = languageSchema.catch('tr');
+
+export const languageOfSocket = ({ handshake: { auth, headers } }: Socket) =>
+  languageOrTurkish.parse(auth.language ?? headers['accept-language']?.slice(0, 2));

@@ -1,10 +1,12 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Backend } from '../backend';
 import { refusalFor } from '../middleware/refusals';
+import { listenForTopics } from './forum.socket';
 import { listenForMessages } from './messages.socket';
 import { openRelay } from './relay';
 import { accountRoom, sessionRoom } from './rooms';
 import { identifySocket } from './socketCaller';
+import { closeSurplusSockets } from './socketLimit';
 
 const MAX_EVENT_BYTES = 64 * 1024;
 
@@ -22,6 +24,7 @@ export function serveSockets(backend: Backend, http: HttpServer): void {
     identifySocket(backend, socket).then(
       ({ account, sessionId }) => {
         void socket.join([accountRoom(account.id), sessionRoom(sessionId)]);
+        socket.data = { sessionId };
         next();
       },
       (error: unknown) => {
@@ -34,5 +37,9 @@ export function serveSockets(backend: Backend, http: HttpServer): void {
       },
     );
   });
-  sockets.on('connection', (socket) => listenForMessages(backend, socket));
+  sockets.on('connection', (socket) => {
+    closeSurplusSockets(backend, socket.data.sessionId);
+    listenForMessages(backend, socket);
+    listenForTopics(socket);
+  });
 }

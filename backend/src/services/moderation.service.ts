@@ -19,6 +19,7 @@ import { PAGE_PROBE, pageFrom } from '../db/pages';
 import { users } from '../db/schema/accounts';
 import { forumPosts, forumReports } from '../db/schema/forum';
 import { timeOrder } from '../db/timeOrder';
+import { announcePost } from '../realtime/forum.socket';
 import { withAccountLocked } from './accounts.service';
 import {
   BY_AUTHOR,
@@ -53,12 +54,13 @@ const asReview = (
 
 /** Reporting a post again gives the first report as it stands, even a resolved one. */
 export async function fileReport(
-  { db, clock, rates }: Backend,
+  backend: Backend,
   reporterId: string,
   { id = randomUUID(), targetPath, reason }: NewReport,
 ): Promise<PostReport> {
+  const { db, clock, rates } = backend;
   await rates.spend(REPORTS_PER_ACCOUNT, reporterId);
-  return withAccountLocked(db, reporterId, async (tx, reporter) => {
+  const report = await withAccountLocked(db, reporterId, async (tx, reporter) => {
     refuseIfSuspended(reporter);
     const post = await lockPost(tx, addressOfPath(targetPath));
     await tx
@@ -77,6 +79,8 @@ export async function fileReport(
     }
     return asPostReport(hers, post);
   });
+  announcePost(backend, addressOfPath(targetPath));
+  return report;
 }
 
 export async function pageOfReports(
@@ -112,13 +116,13 @@ export async function pageOfHiddenPosts(
 }
 
 /** Hides or restores a post. Either way its reports are resolved, and never count again. */
-export function ruleOnPost(
-  { db }: Backend,
+export async function ruleOnPost(
+  backend: Backend,
   id: string,
   hidden: boolean,
   language: Language,
 ): Promise<PostReview> {
-  return inTransaction(db, async (tx) => {
+  const post = await inTransaction(backend.db, async (tx) => {
     const [address] = await tx
       .update(forumPosts)
       .set({ hiddenReason: hidden ? 'moderator' : null })
@@ -126,6 +130,8 @@ export function ruleOnPost(
       .returning({ id: forumPosts.id, topicId: forumPosts.topicId });
     if (!address) throw missingPost();
     await tx.update(forumReports).set({ status: 'resolved' }).where(eq(forumReports.postId, id));
-    return asReview(await readPost(tx, address), language);
+    return readPost(tx, address);
   });
+  announcePost(backend, post);
+  return asReview(post, language);
 }

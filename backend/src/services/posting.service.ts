@@ -12,9 +12,10 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Backend } from '../backend';
 import { inTransaction, type Transaction } from '../db/database';
 import { forumPostings, forumPosts } from '../db/schema/forum';
+import { announcePost } from '../realtime/forum.socket';
 import { withAccountLocked } from './accounts.service';
 import { lockPost, readPost, selectPosts } from './forum/postRows';
-import { wordsOfTopic } from './forum/topicSearch';
+import { wordsOfPost } from './forum/topicSearch';
 
 type NewPost = { id?: string } & (
   (TopicFields & { topicId: null }) | { body: string; topicId: string }
@@ -33,12 +34,12 @@ async function spendAllowance(tx: Transaction, userId: string, now: Date): Promi
 }
 
 /** The same id again gives the post that it made, and spends nothing. */
-export function publishPost(
-  { db, clock }: Backend,
+export async function publishPost(
+  backend: Backend,
   authorId: string,
   { id = randomUUID(), ...fields }: NewPost,
 ): Promise<ReadPost> {
-  return withAccountLocked(db, authorId, async (tx, author) => {
+  const published = await withAccountLocked(backend.db, authorId, async (tx, author) => {
     const [earlier] = await selectPosts(tx).where(eq(forumPosts.id, id));
     if (earlier?.authorId === authorId && earlier.topicId === fields.topicId) return earlier;
 
@@ -48,17 +49,18 @@ export function publishPost(
       if (!opensFor(topic, author)) throw missingPost();
       refuseIfHidden(topic);
     }
-    const createdAt = clock();
+    const createdAt = backend.clock();
     await spendAllowance(tx, authorId, createdAt);
 
-    const words = fields.topicId === null ? wordsOfTopic(fields) : null;
     const { rowCount } = await tx
       .insert(forumPosts)
-      .values({ ...fields, id, authorId, words, createdAt })
+      .values({ ...fields, id, authorId, words: wordsOfPost(fields), createdAt })
       .onConflictDoNothing();
     if (!rowCount) throw takenId();
     return readPost(tx, { id, topicId: fields.topicId });
   });
+  announcePost(backend, published);
+  return published;
 }
 
 async function lockOwnPost(tx: Transaction, authorId: string, address: PostAddress) {
@@ -67,33 +69,36 @@ async function lockOwnPost(tx: Transaction, authorId: string, address: PostAddre
   return post;
 }
 
-export function revisePost(
-  { db, clock }: Backend,
+export async function revisePost(
+  backend: Backend,
   authorId: string,
   address: PostAddress,
   patch: Partial<TopicFields>,
 ): Promise<ReadPost> {
-  return withAccountLocked(db, authorId, async (tx, author) => {
+  const revised = await withAccountLocked(backend.db, authorId, async (tx, author) => {
     const post = await lockOwnPost(tx, authorId, address);
     refuseIfSuspended(author);
     // The admin must review the text that was hidden, not one written since.
     refuseIfHidden(post);
     if (Object.keys(patch).length > 0) {
-      const words = post.topicId ? null : wordsOfTopic({ ...post, ...patch });
+      const words = wordsOfPost({ ...post, ...patch });
       await tx
         .update(forumPosts)
-        .set({ ...patch, words, editedAt: clock() })
+        .set({ ...patch, words, editedAt: backend.clock() })
         .where(eq(forumPosts.id, post.id));
     }
     return readPost(tx, address);
   });
+  announcePost(backend, revised);
+  return revised;
 }
 
 /** A topic takes its replies with it. */
-export function withdrawPost({ db }: Backend, authorId: string, address: PostAddress) {
-  return inTransaction(db, async (tx) => {
+export async function withdrawPost(backend: Backend, authorId: string, address: PostAddress) {
+  await inTransaction(backend.db, async (tx) => {
     const { id } = await lockOwnPost(tx, authorId, address);
     await tx.delete(forumPosts).where(eq(forumPosts.id, id));
-    return null;
   });
+  announcePost(backend, address);
+  return null;
 }

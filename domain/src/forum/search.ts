@@ -2,6 +2,7 @@ import { distinct } from '../lists';
 import { foldText } from '../text/text';
 
 const QUERY_WORDS = 8;
+const [PASSAGE_LEAD, PASSAGE_WORDS] = [3, 30];
 const WORD = /[\p{L}\p{N}]{1,60}/gu;
 const SUFFIX_AFTER_APOSTROPHE = /([\p{L}\p{N}])['’]\p{L}+/gu;
 // A stem of four letters or more, then the folded plural, possessive and case endings.
@@ -25,9 +26,28 @@ function stemsOf(word: string): string[] {
   return ends ? [...ends].map((end) => stem.slice(0, -1) + end) : [stem];
 }
 
-/** A topic matches when it holds every term. */
+/** A topic matches when it, or one of its replies, holds every term. */
 export function searchTerms(query: string): SearchTerm[] {
   return indexWords(query.replace(SUFFIX_AFTER_APOSTROPHE, '$1'))
     .slice(0, QUERY_WORDS)
     .map((word) => ({ stems: stemsOf(word), whole: word.length === 1 }));
+}
+
+const finds = ({ stems, whole }: SearchTerm, word: string) =>
+  stems.some((stem) => (whole ? word === stem : word.startsWith(stem)));
+
+export function holdsTerms(text: string, terms: readonly SearchTerm[]): boolean {
+  const words = indexWords(text);
+  return terms.length > 0 && terms.every((term) => words.some((word) => finds(term, word)));
+}
+
+/** The part of a text that shows why a search found it. */
+export function foundPassage(text: string, terms: readonly SearchTerm[]): string {
+  const words = text.split(/\s+/);
+  const first = words.findIndex((word) => terms.some((term) => holdsTerms(word, [term])));
+  const start = Math.max(0, first - PASSAGE_LEAD);
+  const end = start + PASSAGE_WORDS;
+  return (
+    (start > 0 ? '…' : '') + words.slice(start, end).join(' ') + (end < words.length ? '…' : '')
+  );
 }

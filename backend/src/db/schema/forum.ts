@@ -28,7 +28,7 @@ export const forumPosts = pgTable(
     category: text().$type<ForumCategory>().notNull().default('general'),
     title: text().notNull().default(''),
     body: text().notNull(),
-    /** A topic's folded words, for search. */
+    /** Its folded words, for search. */
     words: lexemes(),
     hiddenReason: text().$type<NonNullable<Post['hiddenReason']>>(),
     createdAt: instant().notNull(),

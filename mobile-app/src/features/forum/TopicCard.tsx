@@ -34,7 +34,9 @@ export function TopicCard({ topic }: { topic: Topic }) {
           {topic.title}
         </Words>
         <Words type="small" ink="muted" numberOfLines={2}>
-          {cleanLine(topic.body.slice(0, EXCERPT_LENGTH))}
+          {topic.foundInReply
+            ? t('inReply', { text: topic.foundInReply })
+            : cleanLine(topic.body.slice(0, EXCERPT_LENGTH))}
         </Words>
       </Column>
       <Row gap={6}>

@@ -1,14 +1,13 @@
-import { POST_LENGTH, type Reply, type Topic } from '@divit/domain/forum/post';
-import type { FlashListRef } from '@shopify/flash-list';
+import { POST_LENGTH } from '@divit/domain/forum/post';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionHead } from '../../components/SectionHead';
 import { EmptyCard, WhenRead } from '../../components/States';
 import { useOwnProfile } from '../../hooks/useRecords';
-import { usePagedQuery, useServerQuery } from '../../hooks/useServerQuery';
 import { isGone } from '../../lib/api/isGone';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
@@ -17,9 +16,11 @@ import { OpeningPost, ReplyCard } from './PostCards';
 import { categoryStrings, forumStrings } from './strings';
 import { SuspensionNotice } from './SuspensionNotice';
 import { useForumWrite } from './useForumWrite';
+import { useLiveTopic } from './useLiveTopic';
+import { useNewestReplies } from './useNewestReplies';
 import { usePostActions } from './usePostActions';
 
-function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: (id: string) => void }) {
+function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: () => void }) {
   const t = useStrings(forumStrings);
   const { toast } = useOverlays();
   const write = useForumWrite();
@@ -27,7 +28,7 @@ function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: (id: strin
   async function post(id: string, body: string) {
     await write('POST', `/forum/topics/${topicId}/replies`, { id, body });
     toast({ text: t('replyPosted') });
-    onPosted(id);
+    onPosted();
   }
 
   if (useOwnProfile().suspended) return <SuspensionNotice />;
@@ -45,17 +46,10 @@ function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: (id: strin
 
 export function TopicScreen() {
   const [t, categoryName] = [useStrings(forumStrings), useStrings(categoryStrings)];
-  const path = `/forum/topics/${encodeURIComponent(useLocalSearchParams<{ id: string }>().id)}`;
-  const read = useServerQuery<Topic>(path, { keep: true, staleTime: 0 });
-  const replies = usePagedQuery<Reply>(`${path}/replies`, { keep: true, staleTime: 0 });
+  const { read, replies } = useLiveTopic(useLocalSearchParams<{ id: string }>().id);
+  const { list, onViewableItemsChanged, unseen, goToReply } = useNewestReplies({ read, replies });
   const { actionsOn, openMenu, dialog } = usePostActions();
-
-  const list = useRef<FlashListRef<Reply>>(null);
-  const [postedId, setPostedId] = useState('');
-  const shownPostedId = replies.data?.find(({ id }) => id === postedId)?.id;
-  useEffect(() => {
-    if (shownPostedId) list.current?.scrollToEnd();
-  }, [shownPostedId]);
+  const replyCount = read.data?.replyCount ?? 0;
 
   function refetch() {
     void read.refetch();
@@ -70,13 +64,16 @@ export function TopicScreen() {
       subtitle={read.data && categoryName(read.data.category)}
       offlineText={t('offline')}
       footer={
-        read.data?.hidden === false && <ReplyBox topicId={read.data.id} onPosted={setPostedId} />
+        read.data?.hidden === false && (
+          <ReplyBox topicId={read.data.id} onPosted={() => goToReply(replyCount + 1)} />
+        )
       }
     >
       <WhenRead read={read}>
         {(topic) => (
           <PagedList
             ref={list}
+            onViewableItemsChanged={onViewableItemsChanged}
             read={{ ...replies, refetch }}
             keyOf={({ id }) => id}
             row={(reply) => (
@@ -105,7 +102,19 @@ export function TopicScreen() {
           />
         )}
       </WhenRead>
+      {unseen > 0 && (
+        <Button
+          icon="arrow-down"
+          label={t('newReplies', { count: unseen })}
+          onPress={() => goToReply(replyCount)}
+          style={styles.floating}
+        />
+      )}
       {dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', bottom: 12, alignSelf: 'center', borderRadius: 22 },
+});

@@ -1,6 +1,6 @@
 import type { Message } from '@divit/domain/messages/message';
 import type { Page } from '@divit/domain/paging';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 type ThreadPages = InfiniteData<Page<Message>>;
 
@@ -11,24 +11,6 @@ const threadKey = (id: string) => [threadPath(id), {}];
 /** The list, the unread total and single conversations. */
 export const SUMMARY_READS = /^\/conversations(\/[^/]+)?$/;
 export const THREAD_READS = /^\/conversations\/.+\/messages$/;
-
-/** Gives a function that has these paths read afresh. A burst of calls makes two reads, not many. */
-export function refresherOf(reads: QueryClient, paths: RegExp): () => Promise<void> {
-  const filter = { predicate: ({ queryKey }: Query) => paths.test(String(queryKey[0])) };
-  let [running, wanted] = [false, false];
-  return async () => {
-    wanted = true;
-    if (running) return;
-    running = true;
-    while (wanted) {
-      wanted = false;
-      // A first read that is under way would be kept, though it may be older than the news.
-      await reads.cancelQueries(filter);
-      await reads.invalidateQueries(filter);
-    }
-    running = false;
-  };
-}
 
 /** Adds the next message to a thread that the phone holds. False if one before it is missing. */
 function extendThread(reads: QueryClient, message: Message): boolean {

@@ -6,7 +6,8 @@ import {
   type Message,
 } from '@divit/domain/messages/message';
 import type { Desk } from '../../lib/session/desk';
-import { fileMessage, refresherOf, SUMMARY_READS, THREAD_READS } from './conversationReads';
+import { refresherOf } from '../../lib/socket/refresher';
+import { fileMessage, SUMMARY_READS, THREAD_READS } from './conversationReads';
 import { MessageQueue } from './messageQueue';
 
 /**

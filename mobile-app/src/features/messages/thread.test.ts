@@ -1,6 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { fileMessage, refresherOf, SUMMARY_READS, threadPath } from './conversationReads';
+import { refresherOf } from '../../lib/socket/refresher';
+import { fileMessage, SUMMARY_READS, threadPath } from './conversationReads';
 import { threadLines } from './threadLines';
 
 const message = (seq, createdAt = '2026-03-04T10:00', senderId = 'him') => ({
