@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { termSpan } from '../dates/termSpan';
 import { assignmentsOfWeek, nextPosition, openingWeek, parallelClasses } from './assignments';
 import { restDone, restUndone, statusAfterTap } from './marks';
-import { classHomework, completionPercent, homeworkTally, missedMost } from './tally';
+import { classHomework, completionPercent, missedMost } from './tally';
 
 function week() {
   const made = homeworkClass(['Ali', 'Beren', 'Can', 'Duru'], ['Sayfa 12', 'Okuma']);
@@ -77,8 +77,8 @@ test('every week counts in exactly one term, even one that starts in August', ()
   for (const weekStart of ['2025-08-25', '2026-01-26', '2026-02-02'])
     apply(create('homework-items', { classId, weekStart, title: 'Tekrar' }));
   const counted = (term) =>
-    homeworkTally(records, classId, studentIds[0], termSpan(content.calendar, '2025-2026', term))
-      .notChecked;
+    classHomework(records, classId, termSpan(content.calendar, '2025-2026', term)).standings[0]
+      .tally.notChecked;
   expect([1, 2, undefined].map(counted)).toEqual([2, 3, 5]);
 });
 

@@ -1,5 +1,5 @@
 import { escapeHtml } from '../../text/escapeHtml';
-import { layOutPaper } from '../layout/layOutPaper';
+import { layOutAndDraw } from '../layout/layOutPaper';
 import { PAGE_FRAMES, PIXEL, type Orientation } from '../layout/metrics';
 import type { Paper } from '../paper';
 import { gridHtml } from './gridHtml';
@@ -26,10 +26,13 @@ export function previewWidthOf(paper: Paper): number {
  * With `oneFeed`, landscape pages among portrait ones are printed on their side.
  */
 export function renderHtml(paper: Paper, { oneFeed = false } = {}): string {
-  const { sheets, footerOf } = layOutPaper(paper);
+  const { sheets, footerOf } = layOutAndDraw(paper, ({ orientation, pages }) => ({
+    orientation,
+    pages: pages.map((grids) => grids.map(gridHtml).join('')),
+  }));
   const sections = sheets.flatMap(({ orientation, pages, firstPage }) =>
-    pages.map((grids, at) => {
-      const content = `${grids.map(gridHtml).join('')}<footer>${footerOf(firstPage + at)}</footer>`;
+    pages.map((page, at) => {
+      const content = `${page}<footer>${footerOf(firstPage + at)}</footer>`;
       return `<section class="${orientation}"><div>${content}</div></section>`;
     }),
   );

@@ -14,17 +14,21 @@ export type LaidSheet = Pick<Sheet, 'orientation' | 'contentsEntry'> & {
   /** Unbroken, for a format that breaks its own pages. */
   grids: Grid[];
   pages: Grid[][];
-  firstPage: number;
 };
 
-export type LaidPaper = { sheets: LaidSheet[]; footerOf: (page: number) => string };
+export type LaidPaper<Drawn> = {
+  sheets: (Drawn & { firstPage: number })[];
+  footerOf: (page: number) => string;
+};
 
 export const pageWord = (language: Language): string => strings.in(language)('page');
 
-function fitSheet(sheet: Sheet, contents: readonly ContentsLine[]) {
+function fitSheet(sheet: Sheet, contents: readonly ContentsLine[]): LaidSheet {
+  const { orientation, contentsEntry } = sheet;
   function setIn(scale: Scale) {
     const grids = sheetGrids(sheet, scale, contents);
-    return { grids, pages: breakPages(grids, PAGE_FRAMES[sheet.orientation].innerHeight) };
+    const pages = breakPages(grids, PAGE_FRAMES[orientation].innerHeight);
+    return { orientation, contentsEntry, grids, pages };
   }
   const [usual, ...tighter] = scalesFor(sheet);
   const roomy = setIn(usual);
@@ -38,8 +42,14 @@ function fitSheet(sheet: Sheet, contents: readonly ContentsLine[]) {
 /**
  * Decides every width, line and page of a paper. It is done here and not by each format because
  * iOS prints HTML with no repeated headings and no page numbers.
+ *
+ * Only what `draw` makes of a sheet is kept: the measured cells of hundreds of sheets would
+ * outlive one garbage collection after another.
  */
-export function layOutPaper(paper: Paper): LaidPaper {
+export function layOutAndDraw<Drawn extends { pages: unknown[] }>(
+  paper: Paper,
+  draw: (sheet: LaidSheet) => Drawn,
+): LaidPaper<Drawn> {
   const given = paper.sheets.length > 0 ? paper.sheets : [BLANK_SHEET];
   const contentsWith = (firstPages: readonly number[]) =>
     given.flatMap(({ contentsEntry: entry }, sheet) =>
@@ -49,7 +59,7 @@ export function layOutPaper(paper: Paper): LaidPaper {
   const unnumbered = contentsWith([]);
   let pageCount = 0;
   const drafts = given.map((sheet) => {
-    const fitted = fitSheet(sheet, unnumbered);
+    const fitted = draw(fitSheet(sheet, unnumbered));
     const firstPage = pageCount + 1;
     pageCount += fitted.pages.length;
     return { sheet, fitted, firstPage };
@@ -58,11 +68,13 @@ export function layOutPaper(paper: Paper): LaidPaper {
   // The numbers have a column of their own, so filling them in moves nothing.
   const contents = contentsWith(drafts.map(({ firstPage }) => firstPage));
   const sheets = drafts.map(({ sheet, fitted, firstPage }) => ({
-    ...(sheet.blocks.some(({ type }) => type === 'contents') ? fitSheet(sheet, contents) : fitted),
-    orientation: sheet.orientation,
-    contentsEntry: sheet.contentsEntry,
+    ...(sheet.blocks.some(({ type }) => type === 'contents')
+      ? draw(fitSheet(sheet, contents))
+      : fitted),
     firstPage,
   }));
   const word = pageWord(paper.language);
   return { sheets, footerOf: (page) => `${word} ${page}/${pageCount}` };
 }
+
+export const layOutPaper = (paper: Paper) => layOutAndDraw(paper, (sheet) => sheet);

@@ -3,7 +3,7 @@ import { showDay } from '../../../dates/dayNames';
 import { markName } from '../../../homework/markNames';
 import { completionPercent, TALLY_ORDER } from '../../../homework/tally';
 import type { Language } from '../../../i18n/language';
-import { standingOf, type PupilStanding } from '../../../pupils/standing';
+import { standingsOf, type PupilStanding } from '../../../pupils/standing';
 import { standingStrings as strings } from '../../../pupils/standingStrings';
 import { rosterOf } from '../../../records/kinds/students';
 import { scoreMarkName, showScore } from '../../../scoring/results';
@@ -89,8 +89,10 @@ export const studentSummary = defineForm({
       : rosterOf(records, classId);
     if (!pupils[0]) throw missingRecord();
 
-    const sheets = pupils.map((pupil): Sheet => {
-      const standing = standingOf(records, pupil);
+    const head = sheetHead(source, schoolClass.academicYear, capitals(t('name'), language));
+    const signatures = { signers: [teacherSigner(source, schoolClass)] };
+    const sheets = standingsOf(records, classId, pupils).map((standing): Sheet => {
+      const { pupil } = standing;
       const parentMet = standing.interviews.at(-1)?.parentName ?? '';
       const facts = [
         { label: t('student'), value: pupil.fullName },
@@ -102,9 +104,9 @@ export const studentSummary = defineForm({
       ];
       return {
         orientation: 'portrait',
-        ...sheetHead(source, schoolClass.academicYear, capitals(t('name'), language)),
+        ...head,
         blocks: [{ type: 'facts', perRow: 2, facts }, ...tablesOf(standing, language)],
-        signatures: { signers: [teacherSigner(source, schoolClass)] },
+        signatures,
       };
     });
     return {
