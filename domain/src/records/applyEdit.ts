@@ -12,6 +12,7 @@ import {
   type RecordKind,
 } from './catalogue';
 import type { AnyRow, RuleContext } from './definition';
+import { mergedDraft } from './merge';
 import type { RecordSet, RowWrite } from './recordSet';
 import { sameValue } from './sameValue';
 
@@ -74,9 +75,9 @@ function checkRoom(records: RecordSet, kind: RecordKind, { unloaded }: EditConte
 
 function store(records: RecordSet, edit: RecordEdit, key: string, context: EditContext) {
   const { kind } = edit;
-  const { fields, settle, cellKey } = definitionOf(kind);
+  const { settle, cellKey } = definitionOf(kind);
   const previous: AnyRow | undefined = records.get(kind, key);
-  const draft = parseOrRefuse(fields, previous ? { ...previous, ...edit.data } : edit.data);
+  const draft = mergedDraft(definitionOf(kind), edit.data, previous);
 
   checkReferences(records, kind, draft);
   if (previous) checkFixedFields(kind, previous, draft);

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { SharedContent } from '../content/sharedContent';
 import type { Day } from '../dates/days';
 import type { RecordKind } from './catalogue';
+import type { Merger } from './merge';
 import type { RecordReader } from './recordSet';
 
 export type AnyRow = Readonly<Record<string, unknown>>;
@@ -28,6 +29,8 @@ export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRo
   references?: readonly Reference[];
   /** Fields that never change once stored. An id record's references never do. */
   fixed?: readonly (keyof Row & string)[];
+  /** Fields in which two phones' changes are joined. In any other, the later replaces the earlier. */
+  merge?: { [Field in keyof z.output<Schema>]?: Merger<z.output<Schema>[Field]> };
   /** How many one account may hold. Left out only where the key allows few. */
   limit?: number;
   /** Keeps the rows in the bucket of the classes themselves, for a kind that is read across classes. */

@@ -7,14 +7,16 @@ import {
   seatingPlanFields,
   type RoomSide,
   type SeatingPlan,
+  type Seats,
 } from '../records/kinds/seatingPlans';
 import { rosterOf, type Pupil } from '../records/kinds/students';
 import type { RecordReader } from '../records/recordSet';
+import { changedFields } from '../records/sameValue';
+import type { Edit } from '../sync/protocol';
 
 const USUAL = { blocks: 3, fewestRows: 3, mostRows: 8 };
 
 export type Desks = { blocks: number; rows: number; deskSize: number; doorSide: RoomSide };
-export type Seats = SeatingPlan['seats'];
 
 /** Everyone in `roster` is either in one seat that the desks have, or in `unseated`. */
 export type Room = { desks: Desks; seats: Seats; roster: Pupil[]; unseated: Pupil[] };
@@ -55,10 +57,19 @@ function desksOf(plan: SeatingPlan, pupils: number): Desks {
   return { blocks, rows, deskSize, doorSide };
 }
 
+const planOf = (records: RecordReader, classId: string): SeatingPlan =>
+  records.get('seating-plans', classId) ?? seatingPlanFields.parse({ classId });
+
 export function roomOf(records: RecordReader, classId: string): Room {
-  const plan = records.get('seating-plans', classId) ?? seatingPlanFields.parse({ classId });
+  const plan = planOf(records, classId);
   const roster = rosterOf(records, classId);
   return furnish(desksOf(plan, roster.length), plan.seats, roster);
+}
+
+/** Stores a room. Desks that stand as they were are left out, so that another phone's survive. */
+export function roomEdit(records: RecordReader, classId: string, { desks, seats }: Room): Edit {
+  const data = { ...changedFields(planOf(records, classId) as Partial<Desks>, desks), seats };
+  return { kind: 'seating-plans', op: 'put', data: { ...data, classId } };
 }
 
 export const seatedCount = ({ roster, unseated }: Room): number => roster.length - unseated.length;

@@ -13,9 +13,12 @@ export const RECORDS_CHANGED = 'records:changed';
 /** The socket event that tells every device that shared content has changed. */
 export const CONTENT_CHANGED = 'content:changed';
 
+/** The record as a form opened it. Left out, it is the record as the phone holds it. */
+type Seen<Kind extends RecordKind> = { seen?: Partial<InputOf<Kind>> };
+
 type EditOf<Kind extends RecordKind> =
-  | { kind: Kind; op: 'create' | 'put'; data: InputOf<Kind> }
-  | { kind: Kind; op: 'update' | 'delete'; data: Partial<InputOf<Kind>> };
+  | { kind: Kind; op: 'create' | 'put'; data: InputOf<Kind> & Seen<Kind> }
+  | { kind: Kind; op: 'update' | 'delete'; data: Partial<InputOf<Kind>> & Seen<Kind> };
 
 /** Whatever a teacher can do without a connection. */
 export type Edit =

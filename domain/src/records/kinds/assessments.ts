@@ -4,10 +4,12 @@ import { dayField, idField, lineField, nameField, proseField } from '../../valid
 import { badField, missingRecord } from '../../validation/refusal';
 import { validationStrings } from '../../validation/strings';
 import type { KindDefinition, Stamped } from '../definition';
+import { byItem } from '../merge';
 import { sameValue } from '../sameValue';
 import {
   CRITERIA_KINDS,
   criteriaField,
+  mergeCriteria,
   newCriterionSchema,
   withCriterionIds,
   type Criterion,
@@ -30,6 +32,8 @@ export const participantSchema = z.object({
   studentId: idField,
   topic: lineField(200).default(''),
 });
+
+const mergeParticipants = byItem<z.output<typeof participantSchema>>(({ studentId }) => studentId);
 
 const strings = defineStrings('assessmentRules', {
   en: {
@@ -79,6 +83,12 @@ export const assessmentKind: KindDefinition<typeof assessmentFields, Assessment>
   ],
   fixed: ['kind'],
   limit: 10_000,
+  merge: {
+    criteriaSnapshot: (seen = [], wanted, stored = []) =>
+      wanted && mergeCriteria(seen, wanted, stored),
+    participants: (seen, wanted, stored) =>
+      wanted && stored ? mergeParticipants(seen ?? [], wanted, stored) : wanted,
+  },
   settle(draft, { records, content, previous, newId }) {
     const setId = draft.criteriaSetId;
     const set =

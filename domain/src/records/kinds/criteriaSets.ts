@@ -3,6 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 import { distinct, sumOf } from '../../lists';
 import { because, idField, nameField, wholeField } from '../../validation/fields';
 import type { KindDefinition, Stamped } from '../definition';
+import { byItem } from '../merge';
 
 export const FULL_SCORE = 100;
 /** Each is worth at least a point. */
@@ -35,17 +36,23 @@ export type Criterion = z.output<typeof criterionSchema>;
 
 export const newCriterionSchema = criterionSchema.partial({ id: true });
 
-export function criteriaField<Item extends z.ZodType<{ id?: string; maxScore: number }>>(
-  item: Item,
-) {
+type Weighted = { id?: string; maxScore: number };
+
+const addsUp = (criteria: Weighted[]): boolean =>
+  sumOf(criteria.map(({ maxScore }) => maxScore)) === FULL_SCORE;
+
+/** Criterion by criterion, unless the two phones' points together no longer make 100. */
+export function mergeCriteria<Item extends Weighted>(seen: Item[], wanted: Item[], stored: Item[]) {
+  const merged = byItem<Item>((item) => item.id ?? item)(seen, wanted, stored);
+  return addsUp(merged) ? merged : wanted;
+}
+
+export function criteriaField<Item extends z.ZodType<Weighted>>(item: Item) {
   return z
     .array(item)
     .min(1)
     .max(MOST_CRITERIA)
-    .refine(
-      (criteria) => sumOf(criteria.map(({ maxScore }) => maxScore)) === FULL_SCORE,
-      because(strings.phrase('sum')),
-    )
+    .refine(addsUp, because(strings.phrase('sum')))
     .refine(
       (criteria) => distinct(criteria.map(({ id }, at) => id ?? at)).length === criteria.length,
       because(strings.phrase('repeatedId')),
@@ -69,5 +76,6 @@ export type CriteriaSet = Stamped<
 export const criteriaSetKind: KindDefinition<typeof criteriaSetFields, CriteriaSet> = {
   fields: criteriaSetFields,
   limit: 500,
+  merge: { criteria: mergeCriteria },
   settle: (draft, { newId }) => ({ ...draft, criteria: withCriterionIds(draft.criteria, newId) }),
 };

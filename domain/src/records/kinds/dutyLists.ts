@@ -4,6 +4,7 @@ import { idField, lineField, mondayField, nameField, wholeField } from '../../va
 import { badField } from '../../validation/refusal';
 import { validationStrings } from '../../validation/strings';
 import type { KindDefinition, Stamped } from '../definition';
+import { byItem } from '../merge';
 
 export const MOST_LOCATIONS = 100;
 export const MOST_DUTIES = 500;
@@ -43,6 +44,11 @@ export const dutyListKind: KindDefinition<typeof dutyListFields, DutyList> = {
   fields: dutyListFields,
   limit: 1000,
   shelf: () => 'duty',
+  merge: {
+    locations: byItem((location) => location),
+    entries: byItem(({ day, location, teacher }) => [day, location, teacher].join('\n')),
+    administrators: byItem(({ day, name }) => [day, name].join('\n')),
+  },
   settle(draft) {
     if (locationsOf(draft).length > MOST_LOCATIONS) {
       const limit = MOST_LOCATIONS;

@@ -13,11 +13,16 @@ const participationFields = z.object({
 });
 export type Participation = z.output<typeof participationFields>;
 
+/** A plus given on each of two phones makes two. */
+const addChange = (seen: number, wanted: number, stored: number): number =>
+  Math.min(MOST_IN_A_DAY, Math.max(0, stored + wanted - seen));
+
 export const participationKind: KindDefinition<typeof participationFields, Participation> = {
   fields: participationFields,
   cellKey: ['studentId', 'date'],
   references: [{ field: 'studentId', kind: 'students' }],
   limit: 500_000,
   shelf: () => 'scores',
+  merge: { plus: addChange, minus: addChange },
   settle: (draft) => (draft.plus + draft.minus > 0 ? draft : null),
 };

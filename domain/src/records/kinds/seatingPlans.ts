@@ -26,9 +26,22 @@ export const seatingPlanFields = z.object({
   picked: z.array(idField).max(MOST_PICKS_REMEMBERED).default([]),
 });
 export type SeatingPlan = z.output<typeof seatingPlanFields>;
+export type Seats = SeatingPlan['seats'];
+
+/** Seat by seat. A student whom both phones moved sits where the later one put her. */
+function mergeSeats(seen: Seats, wanted: Seats, stored: Seats): Seats {
+  const isChanged = (seat: number) => (seen[seat] ?? null) !== (wanted[seat] ?? null);
+  const placed = wanted.filter((_, seat) => isChanged(seat));
+  const staying = stored.map((id) => (placed.includes(id) ? null : id));
+  return Array.from(
+    { length: Math.max(wanted.length, stored.length) },
+    (_, seat) => (isChanged(seat) ? wanted : staying)[seat] ?? null,
+  );
+}
 
 export const seatingPlanKind: KindDefinition<typeof seatingPlanFields, SeatingPlan> = {
   fields: seatingPlanFields,
   cellKey: ['classId'],
   references: [{ field: 'classId', kind: 'classes' }],
+  merge: { seats: mergeSeats },
 };

@@ -18,7 +18,7 @@ function Editor({ assessment }: { assessment: Assessment }) {
         save({
           kind: 'assessments',
           op: 'update',
-          data: { ...changedFields(opened, values), id: opened.id },
+          data: { ...changedFields(opened, values), id: opened.id, seen: opened },
         })
       }
     />

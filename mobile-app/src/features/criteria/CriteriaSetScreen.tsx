@@ -27,7 +27,7 @@ function OwnSet({ set }: { set: UsableSet }) {
         save({
           kind: 'criteria-sets',
           op: 'update',
-          data: { ...changedFields(opened, values), id: set.id },
+          data: { ...changedFields(opened, values), id: set.id, seen: opened },
         })
       }
     />

@@ -1,13 +1,15 @@
 import { setSeat, swapSeats } from '@divit/domain/seating/moves';
-import { pupilAt, roomOf, type Room } from '@divit/domain/seating/room';
+import { pupilAt, roomEdit, roomOf, type Room } from '@divit/domain/seating/room';
 import { useState } from 'react';
 import { useQuickSave } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useOverlays } from '../../providers/overlays';
+import { useDesk } from '../../providers/session';
 
 /** The room, the student `held` to be moved, and who is `next` for an empty seat. */
 export function useSeating(classId: string) {
   const save = useQuickSave();
+  const { ledger } = useDesk();
   const { toast } = useOverlays();
   const room = useRecords((records) => roomOf(records, classId));
   const [heldId, setHeldId] = useState<string | null>(null);
@@ -17,10 +19,9 @@ export function useSeating(classId: string) {
   const held = pupilAt(room, heldSeat);
   const next = room.unseated.find(({ id }) => id === chosenId) ?? room.unseated[0];
 
-  // Seats mean nothing without their desks, so the two always travel together.
-  function arrange({ desks, seats }: Room) {
+  function arrange(changed: Room) {
     setHeldId(null);
-    return save({ kind: 'seating-plans', op: 'put', data: { classId, ...desks, seats } });
+    return save(roomEdit(ledger.records, classId, changed));
   }
 
   return {

@@ -15,6 +15,7 @@ const BOOKKEEPING = [
   'meetingType',
   'position',
   'createdAt',
+  'seen',
 ];
 
 /** All that a teacher entered in a change, so that a refusal loses none of it. */

@@ -8,6 +8,8 @@ import { dayOf } from '@divit/domain/dates/days';
 import { localize, type Language } from '@divit/domain/i18n/language';
 import { sumOf } from '@divit/domain/lists';
 import { applyEdit, asRecordEdit } from '@divit/domain/records/applyEdit';
+import { definitionOf, keyOf } from '@divit/domain/records/catalogue';
+import { withSeen } from '@divit/domain/records/merge';
 import { RecordSet, type RowWrite } from '@divit/domain/records/recordSet';
 import { checkCanRequest } from '@divit/domain/requests/request';
 import type { Change, Edit, SyncAnswer } from '@divit/domain/sync/protocol';
@@ -30,6 +32,13 @@ const cleaned = (data: unknown): unknown =>
   JSON.parse(
     JSON.stringify(data, (_, value) => (typeof value === 'string' ? cleanText(value) : value)),
   );
+
+function dataToSend(records: RecordSet, made: Edit): unknown {
+  const edit = made.op !== 'create' && asRecordEdit(made);
+  if (!edit) return made.data;
+  const { kind, data } = edit;
+  return withSeen(definitionOf(kind), data, records.get(kind, keyOf(kind, data)));
+}
 
 /** What screens show: the server's last snapshot, with the outbox replayed over it. */
 export class Ledger {
@@ -128,8 +137,9 @@ export class Ledger {
   /** Applies edits to what is shown, and gives the slips that will carry them. */
   private draft(edits: readonly Edit[]): Slip[] {
     const at = this.around.clock().toISOString();
-    const changes = edits.map(({ kind, op, data }): Change => {
-      const change = { seq: ++this.lastSeq, kind, op, data: cleaned(data) };
+    const changes = edits.map((edit): Change => {
+      const { kind, op } = edit;
+      const change = { seq: ++this.lastSeq, kind, op, data: cleaned(dataToSend(this.set, edit)) };
       const writes = this.apply(change, at);
       for (const write of writes) this.overlay.push(write);
       // A new record travels as she saw it made: its year and criteria must not follow a later day's.

@@ -1,0 +1,175 @@
+import { dutiesIn, dutyListOf } from '@divit/test/support/duties';
+import { put, update } from '@divit/test/support/edits';
+import { paperSource } from '@divit/test/support/paperSource';
+import { assessedClass, FORTY_SIXTY } from '@divit/test/support/scoring';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { withLocationRenamed, withName } from '../duty/posts';
+import { changeDesks, setSeat, swapSeats } from '../seating/moves';
+import { roomEdit, roomOf } from '../seating/room';
+import { definitionOf, keyOf } from './catalogue';
+import { byItem, withSeen } from './merge';
+
+const NAMES = ['Ali', 'Ece', 'Can', 'Nil'];
+const [FORTY, SIXTY] = FORTY_SIXTY;
+
+/** The server's records after each phone, starting from the same ones, has sent one edit. */
+function afterPhones(edits, ...phones) {
+  const { records, apply } = paperSource({ edits });
+  const sent = phones.map((makeEdit) => {
+    const { kind, op, data } = makeEdit(records);
+    const held = records.get(kind, keyOf(kind, data));
+    return JSON.parse(JSON.stringify({ kind, op, data: withSeen(definitionOf(kind), data, held) }));
+  });
+  sent.forEach(apply);
+  return records;
+}
+
+test('a list keeps what either phone added, and loses only what one of them removed', () => {
+  const list = fc.shuffledSubarray([...'abcdefg']);
+  const merge = byItem(String);
+  const holds = (seen, wanted, stored) => {
+    const isRemoved = (item) =>
+      seen.includes(item) && !(wanted.includes(item) && stored.includes(item));
+    const kept = [...new Set([...wanted, ...stored])].filter((item) => !isRemoved(item));
+    expect(merge(seen, wanted, stored).sort()).toEqual(kept.sort());
+    expect([merge(seen, wanted, seen), merge(seen, seen, stored)]).toEqual([wanted, stored]);
+  };
+  fc.assert(fc.property(list, list, list, holds), { seed: 9, numRuns: 300 });
+});
+
+describe('a seating plan changed on two phones', () => {
+  const { classId, studentIds, edits } = assessedClass(NAMES);
+  const [ali, ece, can, nil] = studentIds;
+  const seated = [
+    ...edits,
+    put('seating-plans', { classId, blocks: 3, rows: 3, seats: studentIds }),
+  ];
+  const roomAfter = (start, ...moves) => {
+    const asPhone = (move) => (records) =>
+      roomEdit(records, classId, move(roomOf(records, classId)));
+    return roomOf(afterPhones(start, ...moves.map(asPhone)), classId);
+  };
+  const swap = (one, other) => (room) => swapSeats(room, one, other);
+  const seat = (number, id) => (room) => setSeat(room, number, id);
+
+  test('keeps both swaps', () => {
+    expect(roomAfter(seated, swap(0, 1), swap(2, 3)).seats.slice(0, 4)).toEqual([
+      ece,
+      ali,
+      nil,
+      can,
+    ]);
+  });
+
+  test('keeps both first students when neither phone had a plan', () => {
+    expect(roomAfter(edits, seat(0, ali), seat(1, ece)).seats.slice(0, 2)).toEqual([ali, ece]);
+  });
+
+  test('seats a student whom both moved where the later put her', () => {
+    const { seats } = roomAfter(seated, swap(0, 4), swap(0, 5));
+    expect(seats.slice(0, 6)).toEqual([null, ece, can, nil, null, ali]);
+  });
+
+  test('keeps the desks that one added while the other swapped seats', () => {
+    const addRows = (room) => changeDesks(room, { ...room.desks, rows: 6 }).room;
+    const { desks, seats } = roomAfter(seated, addRows, swap(0, 1));
+    expect([desks.rows, seats[0]]).toEqual([6, ece]);
+  });
+});
+
+test('names written into different cells of a duty week on several phones all stay', () => {
+  const made = dutyListOf(
+    [
+      [1, 'Bahçe', 'Ali'],
+      [2, 'Kantin', 'Ece'],
+    ],
+    { locations: ['Bahçe', 'Kantin'] },
+  );
+  const { id } = made.data;
+  const amend =
+    (rule, ...rest) =>
+    (records) =>
+      update('duty-lists', { id, ...rule(records.need('duty-lists', id), ...rest) });
+  const list = afterPhones(
+    [made],
+    amend(withName, { weekday: 2, location: 'Kantin' }, 'Ece', 'Can'),
+    amend(withLocationRenamed, 'Bahçe', 'Ön bahçe'),
+    amend(withName, { weekday: 3, location: 'Kantin' }, '', 'Nil'),
+    amend(withName, { weekday: 1, location: null }, '', 'Nermin'),
+    amend(withName, { weekday: 2, location: null }, '', 'Tarık'),
+  ).need('duty-lists', id);
+  expect(dutiesIn(list).sort()).toEqual([
+    [1, 'Ön bahçe', 'Ali'],
+    [2, 'Kantin', 'Can'],
+    [3, 'Kantin', 'Nil'],
+  ]);
+  expect(list).toMatchObject({
+    locations: ['Ön bahçe', 'Kantin'],
+    administrators: [{ name: 'Nermin' }, { name: 'Tarık' }],
+  });
+});
+
+test('project topics given on two phones both stay', () => {
+  const { assessmentId: id, studentIds, edits } = assessedClass(NAMES, { kind: 'project' });
+  const topics = (...texts) =>
+    update('assessments', {
+      id,
+      participants: texts.map((topic, at) => ({ studentId: studentIds[at], topic })),
+    });
+  const records = afterPhones(
+    [...edits, topics('', '')],
+    () => topics('Simetri', ''),
+    () => topics('', 'Oran', 'Pi'),
+  );
+  expect(records.need('assessments', id)).toMatchObject(topics('Simetri', 'Oran', 'Pi').data);
+});
+
+test('outcomes given to two questions on two phones both stay', () => {
+  const { assessmentId: id, edits } = assessedClass(NAMES, { kind: 'exam' });
+  const [first, second] = [
+    { ...FORTY, outcome: 'Oran kurar.' },
+    { ...SIXTY, outcome: 'Açı ölçer.' },
+  ];
+  const key =
+    (...criteriaSnapshot) =>
+    () =>
+      update('assessments', { id, criteriaSnapshot });
+  const records = afterPhones(edits, key(first, SIXTY), key(FORTY, second));
+  expect(records.need('assessments', id).criteriaSnapshot).toEqual([first, second]);
+});
+
+test('a set takes one phone’s wording and the other’s order, but never points that miss 100', () => {
+  const { setId: id, edits } = assessedClass(NAMES);
+  const after = (...versions) =>
+    afterPhones(
+      edits,
+      ...versions.map((criteria) => () => update('criteria-sets', { id, criteria })),
+    ).need('criteria-sets', id).criteria;
+  const reworded = { ...FORTY, label: 'Özen' };
+  expect(after([reworded, SIXTY], [SIXTY, FORTY])).toEqual([SIXTY, reworded]);
+
+  const withAnother = (label) => [
+    FORTY,
+    { ...SIXTY, maxScore: 50 },
+    { id: label, label, maxScore: 10 },
+  ];
+  expect(after(withAnother('Sunum'), withAnother('Kaynak'))).toEqual(withAnother('Kaynak'));
+});
+
+test('a plus given on each of two phones makes two', () => {
+  const { studentIds, edits } = assessedClass(NAMES);
+  const plus = () =>
+    put('participation', { studentId: studentIds[0], date: '2026-03-04', plus: 1 });
+  expect(afterPhones(edits, plus, plus).all('participation')).toMatchObject([{ plus: 2 }]);
+});
+
+test.each([undefined, 7, 'text', { locations: 'text' }, { locations: [null] }])(
+  'an edit whose `seen` is %j is stored all the same',
+  (seen) => {
+    const made = dutyListOf([], { locations: ['Bahçe'] });
+    const edit = update('duty-lists', { id: made.data.id, locations: ['Kantin'], seen });
+    const [list] = paperSource({ edits: [made, edit] }).records.all('duty-lists');
+    expect(list.locations).toEqual(['Kantin']);
+  },
+);
