@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
   tsconfig: 'test/browser/tsconfig.json',
-  globalSetup: './test/browser/support/buildApp.ts',
+  globalSetup: ['./test/support/buildServer.ts', './test/browser/support/buildApp.ts'],
   reporter: 'list',
   workers: 2,
   timeout: 120_000,

@@ -9,5 +9,7 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     // Each file runs a server of its own, and a fresh PostgreSQL allows 100 connections.
     maxWorkers: 3,
+    // Loading the server's libraries anew for each file took longer than its tests.
+    isolate: false,
   },
 });

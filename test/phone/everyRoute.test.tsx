@@ -18,7 +18,8 @@ const looseTexts = (node) =>
 async function expectToRender(screens) {
   for (const { name, path } of screens) {
     await act(async () => router.navigate(path));
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    // A count, because each failed try would otherwise print an element's whole tree.
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
     expect({
       name,

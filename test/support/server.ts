@@ -7,6 +7,11 @@ import { accountsAt } from './caller';
 import { testClock } from './defaults';
 import { startInbox } from './inbox';
 
+// Threads start several times faster from the build than from source.
+const launchWorker = (name) => ({
+  filename: new URL(`../../backend/dist/workers/${name}.worker.js`, import.meta.url).href,
+});
+
 /** The real server in this process, with a throwaway database, an inbox and a clock that can be set. */
 export async function startTestServer({ now, settings = {}, dump } = {}) {
   const database = `divit_test_${randomBytes(6).toString('hex')}`;
@@ -29,7 +34,8 @@ export async function startTestServer({ now, settings = {}, dump } = {}) {
     await client.query(dump).finally(() => client.end());
   }
 
-  let running = await startSourceServer(environment, { clock, log });
+  const parts = { clock, log, launchWorker };
+  let running = await startSourceServer(environment, parts);
   const { port } = running;
   const url = `http://127.0.0.1:${port}`;
   const tokenFor = (email, isAdmin = false) => running.tokenFor(email, isAdmin);
@@ -50,7 +56,7 @@ export async function startTestServer({ now, settings = {}, dump } = {}) {
     async restart(meanwhile = async () => undefined) {
       await running.stop();
       await meanwhile();
-      running = await startSourceServer({ ...environment, PORT: String(port) }, { clock, log });
+      running = await startSourceServer({ ...environment, PORT: String(port) }, parts);
     },
     async stop() {
       await running.stop();
