@@ -14,8 +14,9 @@ export async function startGateway(serverUrl) {
   let connected = true;
 
   const app = express()
-    .use('/api', (request, response) => {
+    .use(['/api', '/socket.io'], (request, response) => {
       if (!connected) return void request.socket.destroy();
+      if (request.baseUrl === '/socket.io') liveSockets.add(request.socket);
       const { method, headers, originalUrl: path } = request;
       const onward = forward({ host, port, method, headers, path, agent: false }, (answer) =>
         pipeline(answer, response.writeHead(answer.statusCode, answer.headers), ignore),
