@@ -1,6 +1,6 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import type { Profile } from '@divit/domain/account/profile';
-import { fileNamer } from '@divit/domain/library/fileNames';
+import { fileNamer } from '@divit/domain/text/fileNames';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
 import type { RecordReader } from '@divit/domain/records/recordSet';
 import { recordsIn, type PackedBucket } from '@divit/domain/sync/buckets';

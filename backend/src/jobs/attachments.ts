@@ -1,17 +1,16 @@
-import { fileNamer, splitFileName } from '@divit/domain/library/fileNames';
-import { asciiFileName, asciiStem } from '@divit/domain/papers/fileName';
 import { formatsFor } from '@divit/domain/requests/letter';
 import type { RequestType } from '@divit/domain/requests/request';
+import { asciiFileName, fileNamer, inAscii, splitFileName } from '@divit/domain/text/fileNames';
 import type { Backend } from '../backend';
 import { mediaTypeOf } from '../files/mediaTypes';
 import { attachLibraryFiles, type LibraryAttachment } from '../services/libraryParcel.service';
 
 async function libraryAttachments(backend: Backend, contents: string) {
   // Two titles may differ only in letters that ASCII lacks.
-  const nameOf = fileNamer();
+  const nameOf = fileNamer(inAscii);
   return (await attachLibraryFiles(backend, JSON.parse(contents))).map((file) => {
     const { stem, extension } = splitFileName(file.filename);
-    return { ...file, filename: nameOf(asciiStem(stem), extension) };
+    return { ...file, filename: nameOf(stem, extension) };
   });
 }
 

@@ -1,5 +1,5 @@
 import { placeholderValues, type PlaceholderValues } from '@divit/domain/content/placeholders';
-import { fileNamer } from '@divit/domain/library/fileNames';
+import { fileNamer } from '@divit/domain/text/fileNames';
 import { labelsIn } from '@divit/domain/library/libraryFile';
 import { pickFiles } from '@divit/domain/library/selection';
 import type { HeldSource } from '@divit/domain/papers/form';

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { fileNamer } from './fileNames';
 import { showFileSize } from './fileSize';
 import { MAX_PARCEL_BYTES, pickFiles } from './selection';
 
@@ -20,15 +19,6 @@ test('a mail takes ten files and 17 MB, and no more', () => {
   expect(pickAll(sized(...Array(11).fill(1)))).toThrow(refusal(400));
   expect(pickAll(sized(MAX_PARCEL_BYTES - 1, 1))()).toHaveLength(2);
   expect(pickAll(sized(MAX_PARCEL_BYTES, 1))).toThrow(refusal(413));
-});
-
-test('files with one title get different names, with no folders and one extension', () => {
-  const nameOf = fileNamer();
-  expect([nameOf('7/A Planı', 'pdf'), nameOf('7/A PLANI.pdf', 'pdf'), nameOf('Not', '')]).toEqual([
-    '7-A Planı.pdf',
-    '7-A PLANI (2).pdf',
-    'Not',
-  ]);
 });
 
 test('sizes are shown with the language’s decimal sign', () => {

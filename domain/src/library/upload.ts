@@ -3,7 +3,7 @@ import { defineStrings } from '../i18n/strings';
 import { cleanLine } from '../text/text';
 import { idField } from '../validation/fields';
 import { badField, parseOrRefuse, Refusal } from '../validation/refusal';
-import { splitFileName } from './fileNames';
+import { splitFileName } from '../text/fileNames';
 import {
   fileLabelsSchema,
   MAX_LIBRARY_FILES,

@@ -1,4 +1,4 @@
-import { splitFileName } from '@divit/domain/library/fileNames';
+import { splitFileName } from '@divit/domain/text/fileNames';
 import {
   labelsIn,
   MAX_LIBRARY_UPLOAD_BYTES,

@@ -1,7 +1,7 @@
-import { asciiFileName } from '@divit/domain/papers/fileName';
 import { feedOf, renderHtml } from '@divit/domain/papers/html/renderHtml';
 import type { Orientation } from '@divit/domain/papers/layout/metrics';
 import type { Paper } from '@divit/domain/papers/paper';
+import { asciiFileName } from '@divit/domain/text/fileNames';
 import type { ComponentType } from 'react';
 
 export type OutgoingFile = { name: string; mimeType: string; contents: string | Uint8Array };
