@@ -11,7 +11,7 @@ export const starterCriteriaSets: Starters<'criteria-sets'> = {
     name: { tr: 'Ders etkinliklerine katılım', en: 'Taking part in class' },
     criteria: criteriaOf(
       [15, 'Derse hazırlıklı gelme', 'Comes prepared'],
-      [10, 'Araç gereçlerini getirme', 'Brings the equipment'],
+      [10, 'Ders araç gereçlerini getirme', 'Brings the equipment'],
       [15, 'Dersi dikkatle izleme', 'Pays attention'],
       [15, 'Söz alma ve soru sorma', 'Speaks up and asks questions'],
       [10, 'Düzenli not tutma', 'Keeps orderly notes'],

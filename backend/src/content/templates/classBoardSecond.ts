@@ -57,9 +57,9 @@ export const classBoardSecond = sampleAgenda('classBoard.second', {
   attendance: {
     tr: {
       title: 'Devam-devamsızlık durumu',
-      text: 'e-Okul devamsızlık kayıtları ve derse geç kalma durumları incelendi. Devamsızlığın sağlık, ulaşım ve aile kaynaklı olası nedenleri ile veliye yapılacak bildirimler görüşüldü.\nDevamı izlenecek öğrenci sayısı: ..............................',
+      text: 'e-Okul devamsızlık kayıtları ve derse geç kalma durumları incelendi. Devamsızlığın sağlık, ulaşım ve aile kaynaklı olası nedenleri ile veliye yapılacak bildirimler görüşüldü.\nDevam durumu izlenecek öğrenci sayısı: ..............................',
       decision:
-        'Yoklamalar her ders düzenli alınacak; devamsızlığı artan öğrencilerin velileri gecikmeden bilgilendirilecektir.',
+        'Yoklamalar her derste düzenli olarak alınacak; devamsızlığı artan öğrencilerin velileri gecikmeden bilgilendirilecektir.',
     },
     en: {
       title: 'Attendance',

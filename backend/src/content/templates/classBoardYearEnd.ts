@@ -29,7 +29,7 @@ export const classBoardYearEnd = sampleAgenda('classBoard.yearEnd', {
     stage: 'secondary',
     tr: {
       title: 'Yıl sonu başarı ve devam durumu',
-      text: 'Öğrencilerin yıl sonu puanları ve devamsızlıkları, okul türüne ait yönetmeliğin sınıf geçme hükümleri çerçevesinde incelendi. Durumu kurulca görüşülmesi gereken öğrenciler ayrı ayrı ele alındı.\nDoğrudan geçen öğrenci sayısı: ..............................\nDurumu görüşülen öğrenciler ve sonuç: ..............................',
+      text: 'Öğrencilerin yıl sonu puanları ve devamsızlıkları, ilgili yönetmeliğin sınıf geçme hükümleri çerçevesinde incelendi. Durumu kurulca görüşülmesi gereken öğrenciler ayrı ayrı ele alındı.\nDoğrudan geçen öğrenci sayısı: ..............................\nDurumu görüşülen öğrenciler ve sonuç: ..............................',
       decision:
         'Sınıf geçmeye ilişkin işlemler yönetmeliğe göre tamamlanacak; sonuçlar e-Okul’a işlenerek velilere bildirilecektir.',
     },
@@ -74,7 +74,7 @@ export const classBoardYearEnd = sampleAgenda('classBoard.yearEnd', {
       title: 'Sosyal gelişim, davranışlar ve etkinliklere katılım',
       text: 'Öğrencilerin yıl içindeki sosyal gelişimi ile kulüp, toplum hizmeti, sanat ve spor çalışmalarına katılımı değerlendirildi. Çabası ve örnek davranışlarıyla öne çıkan öğrenciler için öneriler alındı.\nÖdüllendirilmesi önerilen öğrenciler: ..............................',
       decision:
-        'Sosyal etkinlik kayıtları karnelerden önce tamamlanacak; ödül önerileri okul yönetimine sunulacaktır.',
+        'Sosyal etkinlik kayıtları karneler dağıtılmadan önce tamamlanacak; ödül önerileri okul yönetimine sunulacaktır.',
     },
     en: {
       title: 'Social growth, conduct and activities',

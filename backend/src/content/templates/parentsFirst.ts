@@ -29,7 +29,7 @@ export const parentsFirst = sampleAgenda('parents.first', {
     stage: 'secondary',
     tr: {
       title: 'Dersler, sınavlar ve başarının değerlendirilmesi',
-      text: 'Bu yıl okutulacak dersler, ortak yazılı sınavlar, projeler ve ders içi çalışmaların dönem puanına etkisi açıklandı. Öğrencinin başkalarıyla değil, kendi gelişimiyle karşılaştırılması gerektiği belirtildi.',
+      text: 'Bu yıl okutulacak dersler tanıtıldı; ortak yazılı sınavların, projelerin ve ders içi çalışmaların dönem puanına etkisi açıklandı. Öğrencinin başkalarıyla değil, kendi gelişimiyle karşılaştırılması gerektiği belirtildi.',
       decision:
         'Sınav tarihleri ve sonuçları velilerce e-Okul üzerinden izlenecek; öğrenciye özel durumlar bireysel görüşmede ele alınacaktır.',
     },
@@ -46,7 +46,7 @@ export const parentsFirst = sampleAgenda('parents.first', {
       title: 'Öğrenci gelişiminin izlenmesi',
       text: 'Bu yıl kazandırılacak temel beceriler tanıtıldı. Gelişimin gözlem formları, sınıf içi etkinlikler ve ürün dosyalarıyla izleneceği; her çocuğun kendi hızında öğrendiği ve başkalarıyla kıyaslanmaması gerektiği anlatıldı.',
       decision:
-        'Öğrencilerin gelişimi hakkında velilere düzenli bilgi verilecek; çocuğa özel durumlar bireysel görüşmede ele alınacaktır.',
+        'Öğrencilerin gelişimi hakkında velilere düzenli olarak bilgi verilecek; çocuğa özel durumlar bireysel görüşmede ele alınacaktır.',
     },
     en: {
       title: 'Following the children’s progress',
@@ -99,7 +99,7 @@ export const parentsFirst = sampleAgenda('parents.first', {
   rules: {
     tr: {
       title: 'Okul kuralları ve arkadaşlık ilişkileri',
-      text: 'Okul ve sınıf kuralları, kılık kıyafet ve cep telefonuna ilişkin uygulamalar açıklandı. Öğrenciler arasındaki anlaşmazlıklarda ve akran zorbalığı şüphesinde önce öğretmene ya da rehberlik servisine başvurulması istendi.',
+      text: 'Okul ve sınıf kuralları ile kılık kıyafet ve cep telefonuna ilişkin uygulamalar açıklandı. Öğrenciler arasındaki anlaşmazlıklarda ve akran zorbalığı şüphesinde önce öğretmene ya da rehberlik servisine başvurulması istendi.',
       decision:
         'Okul kuralları evde de desteklenecek; öğrenciler arasındaki sorunlar okul aracılığıyla çözülecektir.',
     },
@@ -113,7 +113,7 @@ export const parentsFirst = sampleAgenda('parents.first', {
   representative: {
     tr: {
       title: 'Sınıf veli temsilcisinin seçimi',
-      text: 'Okul-aile birliğinin çalışmaları ve sınıf veli temsilcisinin görevleri anlatıldı. Gönüllü veliler arasından seçime geçildi.',
+      text: 'Okul-aile birliğinin çalışmaları ve sınıf veli temsilcisinin görevleri anlatıldı. Gönüllü veliler arasından seçim yapıldı.',
       decision: 'Sınıf veli temsilciliğine .............................. seçilmiştir.',
     },
     en: {

@@ -58,7 +58,7 @@ export const parentsSecond = sampleAgenda('parents.second', {
       title: 'Devam durumu ve sağlık',
       text: 'Devamsızlığın yıl boyunca toplanarak izlendiği hatırlatıldı; bahar aylarında ve son haftalarda da derslerin sürdüğü belirtildi. Mevsim hastalıklarından korunma ile göz ve diş kontrollerinin önemi anlatıldı.',
       decision:
-        'Devamsızlık bilgileri e-Okul’dan düzenli izlenecek; öğrencilerin ders yılının son gününe kadar devamı sağlanacaktır.',
+        'Devamsızlık bilgileri e-Okul’dan düzenli olarak izlenecek; öğrencilerin ders yılının son gününe kadar okula devamı sağlanacaktır.',
     },
     en: {
       title: 'Attendance and health',

@@ -17,7 +17,7 @@ export const parentsYearEnd = sampleAgenda('parents.yearEnd', {
       title: 'Yılın başarı ve devam yönünden değerlendirilmesi',
       text: 'Sınıfın yıl içindeki genel başarı ve devam durumu, öğrenci adı verilmeden paylaşıldı. Yıl sonu puanının nasıl hesaplandığı, sınıf geçme koşulları ve sonuçların nereden öğrenileceği açıklandı.\nSınıfın genel durumu: ..............................',
       decision:
-        'Puan ve devamsızlık bilgileri karneden önce velilerce e-Okul’dan kontrol edilecek, tereddütler okula iletilecektir.',
+        'Puan ve devamsızlık bilgileri, karneler dağıtılmadan önce velilerce e-Okul’dan kontrol edilecek; tereddüt edilen hususlar okula iletilecektir.',
     },
     en: {
       title: 'The year’s results and attendance',

@@ -28,7 +28,7 @@ export const subjectGroupFirst = sampleAgenda('subjectGroup.first', {
   curriculum: {
     tr: {
       title: 'Mevzuatın ve öğretim programlarının incelenmesi',
-      text: 'Millî Eğitim Temel Kanunu’nda belirtilen genel amaçlar ve temel ilkeler ile okul türüne ait yönetmeliğin öğretmenin görevlerine ilişkin hükümleri hatırlatıldı. Her sınıf düzeyinde uygulanacak öğretim programı; öğrenme çıktıları, içerik çerçevesi, beceriler ve ayrılan süreler yönünden incelendi.',
+      text: 'Millî Eğitim Temel Kanunu’nda belirtilen genel amaçlar ve temel ilkeler ile ilgili yönetmeliğin öğretmenlerin görevlerine ilişkin hükümleri hatırlatıldı. Her sınıf düzeyinde uygulanacak öğretim programı; öğrenme çıktıları, içerik çerçevesi, beceriler ve ayrılan süreler yönünden incelendi.',
       decision:
         'Dersler yürürlükteki öğretim programlarına göre işlenecek; mevzuat ve program değişiklikleri zümre başkanınca izlenerek üyelere duyurulacaktır.',
     },
@@ -42,9 +42,9 @@ export const subjectGroupFirst = sampleAgenda('subjectGroup.first', {
   annualPlans: {
     tr: {
       title: 'Yıllık planların ve ders planlarının hazırlanması',
-      text: 'Çalışma takvimi üzerinde dönem başlangıçları, ara tatiller ve resmî tatiller işaretlendi. Ünite ve temaların haftalara dağılımı; haftalık ders saati, çevre koşulları ile belirli gün ve haftalar dikkate alınarak görüşüldü. Şubeler arasında konu birliği sağlanmasının önemi vurgulandı.',
+      text: 'Çalışma takvimi üzerinde dönem başlangıçları, ara tatiller ve resmî tatiller işaretlendi. Ünite ve temaların haftalara dağılımı; haftalık ders saati ve çevre koşulları ile belirli gün ve haftalar dikkate alınarak görüşüldü. Şubeler arasında konu birliği sağlanmasının önemi vurgulandı.',
       decision:
-        'Yıllık planlar zümrece ortak hazırlanacak ve dersler başlamadan okul müdürünün onayına sunulacaktır.\nDerslere yıllık planla uyumlu ders planıyla girilecektir.',
+        'Yıllık planlar zümrece ortak hazırlanacak ve dersler başlamadan önce okul müdürünün onayına sunulacaktır.\nDers planları yıllık plana uygun olarak hazırlanacak ve derslere hazırlıklı girilecektir.',
     },
     en: {
       title: 'Annual plans and lesson plans',

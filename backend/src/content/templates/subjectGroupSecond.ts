@@ -30,7 +30,7 @@ export const subjectGroupSecond = sampleAgenda('subjectGroup.second', {
       title: 'Öğretim programının uygulanma durumu',
       text: 'Yıllık planlar sınıf defterleriyle karşılaştırılarak her şubede gelinen yer gözden geçirildi. Tatil, tören ve benzeri nedenlerle yapılamayan derslerin nasıl telafi edileceği görüşüldü.\nPlanın gerisinde kalan şube ve konular: ..............................',
       decision:
-        'İşlenemeyen konular varsa telafi planı hazırlanarak ikinci dönemin ilk haftalarında tamamlanacaktır.',
+        'İşlenemeyen konu varsa telafi planı hazırlanacak; bu konular ikinci dönemin ilk haftalarında tamamlanacaktır.',
     },
     en: {
       title: 'Coverage of the curriculum',
@@ -45,7 +45,7 @@ export const subjectGroupSecond = sampleAgenda('subjectGroup.second', {
       title: 'Sınav analizleri ve eylem planı',
       text: 'Birinci dönem ortak sınavlarının analizleri şube ve soru düzeyinde incelendi. Başarı oranı %50’nin altında kalan öğrenme çıktıları için tekrar, akran desteği ve kurslara yönlendirme seçenekleri görüşüldü.\nBirinci dönem başarı oranı: ..............................\nYeniden ele alınacak öğrenme çıktıları: ..............................',
       decision:
-        'Başarısı düşük öğrenme çıktıları için eylem planı hazırlanacak; planın etkisi kısa izleme çalışmalarıyla ölçülecektir.',
+        'Başarı oranı düşük olan öğrenme çıktıları için eylem planı hazırlanacak; planın etkisi kısa izleme çalışmalarıyla ölçülecektir.',
     },
     en: {
       title: 'Exam analyses and the action plan',
@@ -130,7 +130,7 @@ export const subjectGroupSecond = sampleAgenda('subjectGroup.second', {
       title: 'Devam durumu ve velilerle iş birliği',
       text: 'Devamsızlığın ve çalışma alışkanlıklarının öğrenmeye etkisi görüşüldü. Velilerle yalnızca sorun yaşandığında değil, olumlu gelişmelerde de iletişim kurulmasının yararı belirtildi.',
       decision:
-        'Devamında ya da derslerinde gerileme görülen öğrencilerin velileriyle görüşülecek, görüşmeler kayıt altına alınacaktır.',
+        'Devamsızlığı artan ya da derslerinde gerileme görülen öğrencilerin velileriyle görüşülecek, görüşmeler kayıt altına alınacaktır.',
     },
     en: {
       title: 'Attendance and cooperation with parents',

@@ -114,7 +114,7 @@ export const subjectGroupYearEnd = sampleAgenda('subjectGroup.yearEnd', {
   election: {
     tr: {
       title: 'Zümre başkanı ve yedek başkan seçimi',
-      text: 'Zümre başkanının görevleri ve görev süresi hatırlatıldı. Yeni dönemde görev yapacak başkan ve yedek başkan için üyelerin önerileri alınarak seçime geçildi.',
+      text: 'Zümre başkanının görevleri ve görev süresi hatırlatıldı. Yeni dönemde görev yapacak başkan ve yedek başkan için üyelerin önerileri alınarak seçim yapıldı.',
       decision:
         'Zümre başkanlığına .............................., yedek başkanlığa .............................. seçilmiştir. Sonuç okul müdürlüğüne bildirilecektir.',
     },
@@ -128,7 +128,7 @@ export const subjectGroupYearEnd = sampleAgenda('subjectGroup.yearEnd', {
   closing: {
     tr: {
       title: 'Dilek, temenniler ve kapanış',
-      text: 'Zümre başkanı yıl boyunca gösterdikleri emek için üyelere teşekkür etti. Dilek ve öneriler alındı, kararlar okundu ve toplantı iyi tatil dilekleriyle kapatıldı.',
+      text: 'Zümre başkanı, yıl boyunca verdikleri emek için üyelere teşekkür etti. Dilek ve öneriler alındı, kararlar okundu ve toplantı iyi tatil dilekleriyle kapatıldı.',
     },
     en: {
       title: 'Wishes and closing',

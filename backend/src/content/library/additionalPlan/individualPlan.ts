@@ -47,7 +47,7 @@ const strings = defineStrings('starter.individualPlan', {
     level:
       'Eğitsel Performans Düzeyi (kaba değerlendirmeye göre yapabildikleri)|Güçlü Yönleri, İlgileri ve Öncelikli İhtiyaçları',
     adaptations:
-      'Ortam Uyarlamaları=( ) Ön sırada oturma   ( ) Akran desteği   ( ) Uyaranların azaltılması   ( ) Destek eğitim odası|Öğretim Uyarlamaları=( ) Kısa ve aşamalı yönerge   ( ) Model olma   ( ) Görsel ve somut materyal   ( ) Sık tekrar|Değerlendirme Uyarlamaları=( ) Ek süre   ( ) Büyük punto   ( ) Sözlü ya da uygulamalı yanıt   ( ) Okuyucu / yazıcı desteği|Aileyi Bilgilendirme=( ) Haftalık   ( ) Aylık   ( ) Yüz yüze   ( ) Telefonla   ( ) Yazılı',
+      'Ortam Uyarlamaları=( ) Ön sırada oturma   ( ) Akran desteği   ( ) Uyaranların azaltılması   ( ) Destek eğitim odası|Öğretim Uyarlamaları=( ) Kısa ve aşamalı yönerge   ( ) Model olma   ( ) Görsel ve somut materyal   ( ) Sık tekrar|Değerlendirme Uyarlamaları=( ) Ek süre   ( ) Büyük punto   ( ) Sözlü ya da uygulamalı yanıt   ( ) Okuyucu / kodlayıcı desteği|Aileyi Bilgilendirme=( ) Haftalık   ( ) Aylık   ( ) Yüz yüze   ( ) Telefonla   ( ) Yazılı',
     guide:
       'Kısa dönemli amaçlar; koşulu, gözlenebilir davranışı ve ölçütü (örneğin 5 denemenin 4’ünde) içerecek biçimde yazılır. Sonuç: (+) gerçekleşti, (±) kısmen gerçekleşti, (−) gerçekleşmedi.',
     columns:

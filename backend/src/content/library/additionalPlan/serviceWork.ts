@@ -32,12 +32,12 @@ export const serviceWork = [
   },
   {
     month: 1,
-    theme: { tr: 'Kışın hayvanlar', en: 'Animals in winter' },
+    theme: { tr: 'Kış aylarında hayvanlara yardım', en: 'Animals in winter' },
     work: {
       tr: 'Artık malzemelerden kuş yemlikleri yapılır ve uygun yerlere asılır. Hayvanlara güvenli yaklaşma konusunda bilgi alınır.',
       en: 'Bird feeders are made from scrap and hung in suitable places. Students learn how to approach animals safely.',
     },
-    partners: { tr: 'Belediye veterinerliği', en: 'Municipal vet' },
+    partners: { tr: 'Belediye veteriner işleri', en: 'Municipal vet' },
     product: { tr: 'Kuş yemlikleri', en: 'Bird feeders' },
   },
   {

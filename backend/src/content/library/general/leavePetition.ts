@@ -32,7 +32,7 @@ const strings = defineStrings('starter.leavePetition', {
     description: 'Okul müdürlüğüne hitaben, o günlerdeki dersleri de gösteren izin dilekçesi.',
     tags: 'izin|dilekçe|özlük',
     addressee: '{{office}}NE',
-    body: 'Okulunuzda öğretmen olarak görev yapmaktayım. Aşağıda belirttiğim mazeretim nedeniyle ..... / ..... / .......... tarihinden itibaren .......... gün süreyle mazeret izinli sayılmak istiyorum.\nGereğini bilgilerinize arz ederim.',
+    body: 'Okulunuzda öğretmen olarak görev yapmaktayım. Aşağıda belirttiğim mazeretim nedeniyle ..... / ..... / .......... tarihinden itibaren .......... gün süreyle mazeret izinli sayılmak istiyorum.\nBilgilerinizi ve gereğini arz ederim.',
     reason: 'Mazeretim',
     lessons: 'İZİN SÜRESİNE RASTLAYAN DERS VE NÖBETLER',
     columns: 'TARİH|SAAT|SINIF|DERS / GÖREV|TELAFİ TARİHİ',

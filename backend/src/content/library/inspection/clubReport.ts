@@ -32,7 +32,7 @@ const strings = defineStrings('starter.clubReport', {
     heading: 'Kulübü Faaliyet Raporu',
     facts:
       'Dönem=( ) 1. Dönem   ( ) 2. Dönem|Üye Sayısı|Yapılan Toplantı Sayısı|Rapor Tarihi=..... / ..... / ..........',
-    columns: 'S.NO|TARİH|YAPILAN ETKİNLİK|KATILAN SAYISI|ÜRÜN / SONUÇ',
+    columns: 'S.NO|TARİH|YAPILAN ETKİNLİK|KATILIMCI SAYISI|ÜRÜN / SONUÇ',
     boxes:
       'Toplum Hizmeti Çalışmaları|Planlandığı Hâlde Yapılamayan Etkinlikler ve Nedenleri|Gelecek Dönem İçin Öneriler',
     records:

@@ -41,7 +41,7 @@ const strings = defineStrings('starter.questionDistribution', {
     exams: '1. SINAV|2. SINAV',
     examColumns: 'Soru Sayısı|Puan',
     total: 'TOPLAM',
-    note: 'Tablo, il zümresince yayımlanan senaryolar ve sınav tarihine kadar işlenecek konular esas alınarak zümrece doldurulur; sınavdan önce öğrencilere duyurulur. Her sınavın puanları toplamı 100 olmalıdır.',
+    note: 'Tablo, il zümresince yayımlanan senaryolar ve sınav tarihine kadar işlenecek konular esas alınarak zümrece doldurulur; sınavdan önce öğrencilere duyurulur. Her sınavda puanların toplamı 100 olmalıdır.',
     chair: 'Zümre Başkanı',
   },
 });
