@@ -25,13 +25,15 @@ export type Sheet = {
 };
 
 export type Signer = { name: string; role: string };
+/** Signs under a verdict, such as UYGUNDUR, and a date. */
+export type Approver = Signer & { verdict: string; date: string };
 
 /** Never alone on a page: the end of the last block comes along. */
 export type Signatures = {
   /** From the left, wrapping into rows. */
-  signers: Signer[];
-  /** On the right, under `verdict` (UYGUNDUR) and the date. */
-  approval?: Signer & { verdict: string; date: string };
+  signers: (Signer | Approver)[];
+  /** On the right. */
+  approval?: Approver;
   /** A line above the signers. */
   caption?: string;
 };

@@ -1,3 +1,5 @@
+import { showDay } from '../dates/dayNames';
+import type { Day } from '../dates/days';
 import type { SchoolYear } from '../dates/schoolYear';
 import type { Language } from '../i18n/language';
 import { defineStrings } from '../i18n/strings';
@@ -7,7 +9,7 @@ import type { Pupil } from '../records/kinds/students';
 import { capitals, foldText } from '../text/text';
 import type { Course } from '../validation/fields';
 import type { PaperOwner } from './form';
-import type { PaperColumn, Sheet, Signatures, Signer } from './paper';
+import type { Approver, PaperColumn, Sheet, Signer } from './paper';
 import { isClassTeachersCourse, isPrimaryGrade, stageOf } from './schoolStage';
 
 /** Stands for what Divit does not know, to be filled in with a pen. */
@@ -61,6 +63,8 @@ const strings = defineStrings('paperParts', {
 });
 
 export const orDots = (text: string): string => text || DOTTED_LINE;
+export const dateOrDots = (day: Day | null | undefined): string =>
+  day ? showDay(day) : DOTTED_DATE;
 
 /** (X) Telefon, which no line's end divides. */
 export const tickBox = (ticked: boolean, label: string): string =>
@@ -151,10 +155,7 @@ export function formTeacherSigner(owner: PaperOwner, grade: number): Signer {
 }
 
 /** The principal dates the approval on signing. */
-export function principalApproval({
-  profile,
-  language,
-}: PaperOwner): NonNullable<Signatures['approval']> {
+export function principalApproval({ profile, language }: PaperOwner): Approver {
   const t = strings.in(language);
   return {
     verdict: t('approved'),

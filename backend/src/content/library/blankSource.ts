@@ -53,11 +53,11 @@ export const blankClass = (source: HeldSource): RecordEdit => ({
   data: { ...blankCourse(source), id: BLANK_ID, name: SHORT_DOTS },
 });
 
-/** Rubs out what the blank records put into a box of facts: all of it, or the fact with one label. */
-export function withoutFacts(block: Block, only?: string): Block {
+/** Rubs out what the blank records put into a box of facts: all of it, or the facts with some labels. */
+export function withoutFacts(block: Block, only?: readonly string[]): Block {
   if (block.type !== 'facts') return block;
   const facts = block.facts.map((fact) =>
-    fact.label === (only ?? fact.label) ? { ...fact, value: DOTTED_LINE } : fact,
+    (only?.includes(fact.label) ?? true) ? { ...fact, value: DOTTED_LINE } : fact,
   );
   return { ...block, facts };
 }

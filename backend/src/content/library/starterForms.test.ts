@@ -79,3 +79,13 @@ test('a petition says MÜDÜRLÜĞÜNE once, even if she typed Müdürlüğü in
   const source = paperSource({ profile: { schoolName: 'Bilim İlkokulu Müdürlüğü' } });
   expect(sheetsOf('Mazeret İzni Dilekçesi', source)[0].title[0]).toBe('BİLİM İLKOKULU MÜDÜRLÜĞÜNE');
 });
+
+test('the annual plan template has a column for hours, and nothing to delete before she types', () => {
+  const sheets = sheetsOf('Yıllık Plan Şablonu', paperSource());
+  const [{ columns, rows }] = tablesOf(sheets);
+  expect(columns.slice(0, 3).map(({ heading }) => heading)).toEqual(['AY', 'HAFTA', 'SAAT']);
+  expect(rows.filter(Array.isArray).map((row) => row.slice(2, -1).join(''))).toEqual(
+    Array(37).fill(''),
+  );
+  expect(JSON.stringify(sheets)).not.toContain('toplam');
+});

@@ -1,11 +1,11 @@
 import { countFrom } from '../../lists';
-import type { Signatures } from '../paper';
+import type { Approver, Signatures } from '../paper';
 import { gridCell, gridRow, headlessGrid, inRowsOf, type Grid, type GridRow } from './grid';
 import type { Scale } from './metrics';
 
 const NARROWEST_SIGNER = 127;
 
-type Place = Partial<NonNullable<Signatures['approval']>>;
+type Place = Partial<Approver>;
 
 function columnCount({ signers, approval }: Signatures, width: number): number {
   if (signers.length === 2 && !approval) return 2;
@@ -31,7 +31,9 @@ export function signatureGrid(signatures: Signatures, width: number, scale: Scal
       );
       return gridRow(cells, { minHeight, fromTop: true, keepWithNext: true });
     }
-    const verdict = places.at(-1)?.verdict ? [line('verdict', true), line('date')] : [];
+    const verdict = places.some((place) => place.verdict)
+      ? [line('verdict', true), line('date')]
+      : [];
     return [...verdict, line(null, false, scale.signingRoom), line('name', true), line('role')];
   });
   return headlessGrid('table', rows, scale.gap + scale.air);

@@ -33,7 +33,6 @@ const strings = defineStrings('starter.exercisePlan', {
     columns: 'DATE|DAY|TIME|PLACE|TOPIC',
     students: 'Students Taking Part in the Training',
     studentColumns: 'CLASS|PARENT’S CONSENT',
-    endorsed: '{{role}} ({{verdict}})',
     consent: 'AUTHORISED',
     director: 'District Director of National Education',
   },
@@ -48,14 +47,12 @@ const strings = defineStrings('starter.exercisePlan', {
     columns: 'TARİH|GÜN|SAAT|YER|KONU',
     students: 'Ders Dışı Eğitim Çalışmasına Katılacak Öğrenciler',
     studentColumns: 'SINIFI|VELİ İZNİ',
-    endorsed: '{{role}} ({{verdict}})',
     consent: 'OLUR',
     director: 'İlçe Millî Eğitim Müdürü',
   },
 });
 
 export const exercisePlan = starterForm(strings, (source, t) => {
-  const principal = principalApproval(source);
   const sessions = localize(chessSessions, source.language).flatMap(({ month, topics }) => [
     { band: monthTitle(source, month) },
     ...itemsOf(topics).map((topic) => ['', '', '', '', topic]),
@@ -71,10 +68,7 @@ export const exercisePlan = starterForm(strings, (source, t) => {
         { type: 'table', columns: columnsOf(t('columns'), [1, 1, 1, 1, 6]), rows: sessions },
       ],
       signatures: {
-        signers: [
-          asSubjectTeacher(source),
-          { name: principal.name, role: t('endorsed', principal) },
-        ],
+        signers: [asSubjectTeacher(source), principalApproval(source)],
         approval: {
           verdict: t('consent'),
           date: DOTTED_DATE,

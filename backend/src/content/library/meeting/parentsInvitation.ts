@@ -43,7 +43,8 @@ export const parentsInvitation = starterForm(strings, (source, t) => {
       heading(t('agenda')),
       agendaList(agenda),
       // She signs above the cut, so that her name stays on the part that the parent keeps.
-      { type: 'text', align: 'right', text: `\n${name}\n${role}` },
+      { type: 'space', height: 30 },
+      { type: 'text', align: 'right', text: `${name}\n${role}` },
       { type: 'space', height: 40 },
       { type: 'text', align: 'center', text: '- '.repeat(60) },
       heading(t('slip')),

@@ -1,4 +1,4 @@
-import { showDay } from '../../../dates/dayNames';
+import { countFrom } from '../../../lists';
 import { decisionsOf } from '../../../meetings/agenda';
 import { meetingOf, type Meeting } from '../../../meetings/meeting';
 import { MEETING_TERMS, meetingKindSchema } from '../../../records/kinds/meetingDrafts';
@@ -14,7 +14,7 @@ import { defineForm, type PaperOwner } from '../../form';
 import type { Block, Signer } from '../../paper';
 import {
   classTitle,
-  DOTTED_DATE,
+  dateOrDots,
   DOTTED_LINE,
   formTeacherSigner,
   orDots,
@@ -25,8 +25,11 @@ import {
 import { parentsCircular } from './parentsCircular';
 import { minutesStrings as strings } from './strings';
 
-/** Places to sign when she has named no one. */
-const UNNAMED_MEMBERS = ['', ''];
+/** Places to sign when she has named no one. From grade 5 a class has a teacher for each subject. */
+function unnamedMembers({ draft, circle, members, attendees }: Meeting): number {
+  if (draft.meetingType === 'classBoard' && !circle.primary) return attendees.length === 0 ? 10 : 0;
+  return members.length === 0 ? 2 : 0;
+}
 
 function namesOf({ language }: PaperOwner, { circle, draft: { meetingType, term } }: Meeting) {
   const t = strings.in(language);
@@ -40,16 +43,17 @@ function namesOf({ language }: PaperOwner, { circle, draft: { meetingType, term 
   return { name: cleanLine(`${who} ${rest}`), title: `${heading} ${capitals(rest, language)}` };
 }
 
-function factBlocks({ language }: PaperOwner, { draft, chair, members }: Meeting): Block[] {
+function factBlocks({ language }: PaperOwner, meeting: Meeting): Block[] {
+  const { draft, chair, members } = meeting;
   const t = strings.in(language);
-  const unnamed = members.length === 0 ? [DOTTED_LINE] : [];
+  const unnamed = unnamedMembers(meeting) > 0 ? [DOTTED_LINE] : [];
   const others = draft.meetingType === 'parents' ? [t('parentsPresent')] : unnamed;
   return [
     {
       type: 'facts',
       facts: [
         { label: t('number'), value: String(MEETING_TERMS.indexOf(draft.term) + 1) },
-        { label: t('date'), value: draft.date ? showDay(draft.date) : DOTTED_DATE },
+        { label: t('date'), value: dateOrDots(draft.date) },
         { label: t('time'), value: orDots(draft.time) },
         { label: t('place'), value: orDots(draft.place) },
         { label: t('chair'), value: orDots(chair) },
@@ -82,7 +86,8 @@ function agendaBlocks({ language }: PaperOwner, { agenda }: Meeting): Block[] {
   ];
 }
 
-function signersOf(owner: PaperOwner, { draft, circle, chair, members }: Meeting): Signer[] {
+function signersOf(owner: PaperOwner, meeting: Meeting): Signer[] {
+  const { draft, circle, chair, members } = meeting;
   const t = strings.in(owner.language);
   const signer = (name: string, role: string) => ({ name: signedName(name, owner.language), role });
   const member = (name: string) => signer(name, t('member'));
@@ -95,7 +100,8 @@ function signersOf(owner: PaperOwner, { draft, circle, chair, members }: Meeting
   }
   return [
     signer(chair, t(draft.meetingType === 'subjectGroup' ? 'groupChair' : 'boardChair')),
-    ...(members.length > 0 ? members : UNNAMED_MEMBERS).map(member),
+    ...members.map(member),
+    ...countFrom(1, unnamedMembers(meeting)).map(() => member('')),
   ];
 }
 

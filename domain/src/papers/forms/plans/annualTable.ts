@@ -12,7 +12,7 @@ import {
   planWeekName,
 } from '../../../plans/weekWords';
 import { capitals } from '../../../text/text';
-import type { HeldSource } from '../../form';
+import type { PaperOwner } from '../../form';
 import type { PaperColumn, PaperRow, TableBlock } from '../../paper';
 import { annualPlanStrings as strings } from './annualStrings';
 import type { CourseYear } from './planSource';
@@ -30,7 +30,7 @@ function cellOf(lines: readonly string[], { align }: PaperColumn): string {
   return entries.map((entry) => (isList ? `• ${entry}` : entry)).join('\n');
 }
 
-function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanColumn[] {
+function columnsOf({ language }: PaperOwner, plan: CourseYear): PlanColumn[] {
   const centred = (width: number): PaperColumn => ({ width, align: 'center' });
   const whereItStarts = (name: WordedField & PlanColumn['name'], shape: PaperColumn) => ({
     name,
@@ -64,18 +64,18 @@ function columnsOf({ language, content }: HeldSource, plan: CourseYear): PlanCol
     {
       name: 'assessment',
       shape: { width: 82 },
-      lines: assessmentsByWeek(plan, content.calendar, language),
+      lines: assessmentsByWeek(plan, plan.calendar, language),
     },
     {
       name: 'occasions',
       shape: { width: 96 },
-      lines: occasionsByWeek(plan.weeks, content.calendar, language),
+      lines: occasionsByWeek(plan.weeks, plan.calendar, language),
     },
   ];
 }
 
 /** A row for each teaching week and a band for each holiday. A column with nothing in it is left out. */
-export function annualTable(source: HeldSource, plan: CourseYear): TableBlock {
+export function annualTable(source: PaperOwner, plan: CourseYear): TableBlock {
   const { language } = source;
   const { weeks, breaks } = plan;
   const t = strings.in(language);

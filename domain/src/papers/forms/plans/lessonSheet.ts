@@ -55,11 +55,11 @@ function aimSections({ language }: PaperOwner, week: PlanWeek): Section[] {
 
 /** Gives the sheet of any week of a plan. */
 export function lessonSheets(source: HeldSource, plan: CourseYear): (week: PlanWeek) => Sheet {
-  const { language, records, content } = source;
+  const { language, records } = source;
   const [t, say] = [strings.in(language), lessonStrings.in(language)];
   const { methods, materials } = teachingHabits(coursePlanOf(records, plan), language);
-  const occasionsIn = occasionsByWeek(plan.weeks, content.calendar, language);
-  const assessmentsIn = assessmentsByWeek(plan, content.calendar, language);
+  const occasionsIn = occasionsByWeek(plan.weeks, plan.calendar, language);
+  const assessmentsIn = assessmentsByWeek(plan, plan.calendar, language);
 
   return (week) => {
     const occasions = occasionsIn(week).join('; ');

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { OfficialEntry } from '../../../content/officialCalendar';
 import { schoolYearOf, type SchoolYear } from '../../../dates/schoolYear';
 import { defineStrings } from '../../../i18n/strings';
 import { coursePlanOf, ownOutcomesOf, plannedHours } from '../../../plans/ownPlan';
@@ -9,6 +10,7 @@ import { courseSchema, schoolYearField, type Course } from '../../../validation/
 import { Refusal } from '../../../validation/refusal';
 import type { HeldSource, PaperOwner, PaperSource } from '../../form';
 import { gradeName, subjectTitle } from '../../parts';
+import { stageOf } from '../../schoolStage';
 
 const strings = defineStrings('planSource', {
   en: {
@@ -27,7 +29,13 @@ export const planParams = courseSchema.extend({
 });
 
 /** What the annual plan and the lesson plans are both made from, so that they cannot disagree. */
-export type CourseYear = Course & Schedule & { year: SchoolYear; weeklyHours: number | null };
+export type CourseYear = Course &
+  Schedule & {
+    year: SchoolYear;
+    weeklyHours: number | null;
+    /** Without its exam weeks in a primary school, which holds no written exams. */
+    calendar: OfficialEntry[];
+  };
 
 export function coursesToFetch({ records }: HeldSource, { subject, grade }: Course): Course[] {
   return ownOutcomesOf(records, { subject, grade }) ? [] : [{ subject, grade }];
@@ -49,6 +57,9 @@ export function courseYearOf(source: PaperSource, params: z.output<typeof planPa
     ...course,
     ...scheduleYear(outcomes, content.calendar, year, moves),
     year,
+    calendar: content.calendar.filter(
+      ({ kind }) => kind !== 'exam' || stageOf(grade) !== 'primary',
+    ),
     weeklyHours: params.weeklyHours ?? plannedHours(records, course, year),
   };
 }

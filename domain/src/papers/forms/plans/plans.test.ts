@@ -152,3 +152,17 @@ describe('a lesson plan', () => {
     expect(() => build(lessonPlan, {}, params)).toThrow('invalid');
   });
 });
+
+test.each([
+  [7, true],
+  [4, false],
+])('the calendar’s exam week is in the plans of grade %i: %s', (grade, planned) => {
+  const course = { ...TEST_COURSE, grade };
+  const source = paperSource({ outcomes: makeOutcomes(36, course) });
+  const exams = { kind: 'exam', title: 'Ortak yazılılar', date: '2025-11-03', endDate: null };
+  source.content = { ...source.content, calendar: [...source.content.calendar, exams] };
+  for (const form of [annualPlan, lessonPlan]) {
+    const paper = form.build(source, { ...course, week: 9 });
+    expect(JSON.stringify(paper).includes(exams.title)).toBe(planned);
+  }
+});

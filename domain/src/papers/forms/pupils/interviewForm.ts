@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { showDay } from '../../../dates/dayNames';
 import { defineStrings } from '../../../i18n/strings';
 import {
   interviewModeName,
@@ -13,7 +12,7 @@ import { idField } from '../../../validation/fields';
 import { missingRecord } from '../../../validation/refusal';
 import { defineForm, type PaperOwner } from '../../form';
 import type { Sheet } from '../../paper';
-import { DOTTED_DATE, orDots, sheetHead, signedName, teacherSigner, tickBox } from '../../parts';
+import { dateOrDots, orDots, sheetHead, signedName, teacherSigner, tickBox } from '../../parts';
 
 const strings = defineStrings('interviewForm', {
   en: {
@@ -45,8 +44,6 @@ const strings = defineStrings('interviewForm', {
     parent: 'Veli',
   },
 });
-
-const dateOrDots = (day: string | null | undefined) => (day ? showDay(day) : DOTTED_DATE);
 
 /** One family's sheet. With no interview it is the blank form. */
 export function interviewSheet(
