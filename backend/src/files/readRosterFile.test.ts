@@ -60,6 +60,15 @@ test.each(['tr', 'en'])(
 );
 
 test.each([
+  '\ufeff12;Ali Kurgu',
+  ...[';', ',', '\t'].map((sign) => `No${sign}Adı Soyadı\n12${sign}Ali Kurgu`),
+])('a file that holds %j gives student 12 alone', async (text) => {
+  expect(await read('liste.csv', text)).toEqual([
+    { name: null, students: [{ number: 12, fullName: 'Ali Kurgu' }], problems: [] },
+  ]);
+});
+
+test.each([
   ['Windows-1254', Buffer.from('7;I\xfe\xfdl \xdeablon', 'latin1')],
   ['UTF-16', Buffer.from('\ufeff7;Işıl Şablon', 'utf16le')],
   ['UTF-16 with no mark', Buffer.from('7;Işıl Şablon', 'utf16le')],
@@ -96,6 +105,20 @@ test('a PDF of plain lines reads like pasted text', async () => {
   expect(await read('liste.pdf', file)).toMatchObject([
     { students: [{ number: 12 }, { number: 31 }], problems: [] },
   ]);
+});
+
+test.each([
+  ['in its drawing', '/Pattern cs /Missing scn'],
+  ['in its text', ')'],
+])('a PDF page with a fault %s is refused, not read up to the fault', async (_, fault) => {
+  const file = drawn((pdf) => pdf.text('12 Ali Kurgu').addContent(fault).text('31 Can Taslak'));
+  expect(await refusalOf('liste.pdf', file)).toMatchObject({ code: 'unreadable_file' });
+});
+
+test('a PDF page with one damaged byte is refused, not read as other names', async () => {
+  const file = Buffer.from(await schoolReport(madeUpSchool(1, 3), 'pdf'));
+  file[file.indexOf('endstream') - 40] ^= 1;
+  expect(await refusalOf('liste.pdf', file)).toMatchObject({ code: 'unreadable_file' });
 });
 
 const pictureOnly = (options) => drawn((pdf) => pdf.rect(0, 0, 90, 90).fill(), options);

@@ -1,7 +1,6 @@
 import { getResolvedPDFJS, type getDocumentProxy } from 'unpdf';
-import { badFile } from '../fileRefusal';
 
-type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
+export type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
 
 /** One letter or space on a page. `baseline` grows downwards, and `size` is the type's height. */
 export type Letter = { text: string; left: number; right: number; baseline: number; size: number };
@@ -44,15 +43,6 @@ function unitOf(page: PdfPage, font: string): number {
     ? (page.commonObjs.get(font) as { fontMatrix?: number[] })
     : {};
   return loaded.fontMatrix?.[0] ?? THOUSANDTH;
-}
-
-const inkIn = (texts: string[]) => texts.join('').normalize('NFKC').replace(/\s/g, '').length;
-
-/** PDF.js stops drawing a page at a fault and says nothing, which would lose students silently. */
-async function checkIsWhole(page: PdfPage, letters: readonly Letter[]): Promise<void> {
-  const { items } = await page.getTextContent();
-  const written = inkIn(items.map((item) => ('str' in item ? item.str : '')));
-  if (inkIn(letters.map(({ text }) => text)) < written) throw badFile('unreadable_file');
 }
 
 /**
@@ -103,6 +93,5 @@ export async function lettersOn(page: PdfPage): Promise<Letter[]> {
     },
   };
   fnArray.forEach((operator, at) => steps[operator]?.(...((argsArray[at] ?? []) as never[])));
-  await checkIsWhole(page, letters);
-  return letters.filter(({ size }) => size > 0);
+  return letters;
 }

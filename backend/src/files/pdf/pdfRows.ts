@@ -2,15 +2,16 @@ import './node20';
 import { getDocumentProxy } from 'unpdf';
 import { badFile, oversizedFile } from '../fileRefusal';
 import { MAX_PDF_PAGES } from '../tableLimits';
-import { lettersOn } from './letters';
+import { checkStreams } from './checkStreams';
 import { cellsOf, type PageCell } from './pageCells';
 import { rowsOfPages } from './pageRows';
+import { hearingWarnings } from './warnings';
+import { allLettersOn } from './wholePage';
 
-// No picture is decoded, and no warning is printed, since one can quote the file.
-const TEXT_ONLY = { maxImageSize: 0, verbosity: 0 };
+// No picture is decoded.
+const TEXT_ONLY = { maxImageSize: 0 };
 
-/** The rows of every page, one page after another. */
-export async function pdfRows(bytes: Uint8Array): Promise<string[][]> {
+async function rowsIn(bytes: Uint8Array, warnings: string[]): Promise<string[][]> {
   // PDF.js takes over the buffer that it is given.
   const pdf = await getDocumentProxy(new Uint8Array(bytes), TEXT_ONLY);
   try {
@@ -20,7 +21,8 @@ export async function pdfRows(bytes: Uint8Array): Promise<string[][]> {
     const pages: PageCell[][] = [];
     for (let number = 1; number <= pdf.numPages; number++) {
       const page = await pdf.getPage(number);
-      pages.push(cellsOf(await lettersOn(page)));
+      const letters = await allLettersOn(page, warnings);
+      pages.push(cellsOf(letters.filter(({ size }) => size > 0)));
       page.cleanup();
     }
     // A scanner app's stamp is the only line of text on its pages.
@@ -30,4 +32,10 @@ export async function pdfRows(bytes: Uint8Array): Promise<string[][]> {
   } finally {
     await pdf.loadingTask.destroy();
   }
+}
+
+/** The rows of every page, one page after another. */
+export async function pdfRows(bytes: Buffer): Promise<string[][]> {
+  checkStreams(bytes);
+  return hearingWarnings((warnings) => rowsIn(bytes, warnings));
 }
