@@ -49,9 +49,11 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const parsed = schema.safeParse(input, { reportInput: true });
+  const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  const fields = parsed.error.issues.slice(0, FIELDS_REPORTED).map((issue) => {
+  // Any option slows a parse down, so only a failed one is repeated with this.
+  const { error = parsed.error } = schema.safeParse(input, { reportInput: true });
+  const fields = error.issues.slice(0, FIELDS_REPORTED).map((issue) => {
     const name = cleanLine(issue.path.join('.').slice(0, FIELD_NAME_LENGTH));
     return [name, issuePhrase(issue)] as const;
   });
