@@ -22,6 +22,11 @@ async function offlinePhone() {
     create('students', { classId: made.classId, number: 50, fullName });
   return { ...made, teacher, phone, reconnect, newStudent };
 }
+const signIn = async (phone, { email }) =>
+  phone.session.signIn({
+    ...(await server.nobody.post('/auth/code', { email })),
+    code: await server.inbox.nextCode(email),
+  });
 const names = (students) => students.map(({ fullName }) => fullName).sort();
 const keyLike = (phone, part) => [...phone.storage.values.keys()].find((key) => key.includes(part));
 
@@ -68,7 +73,7 @@ test('a student deleted on another phone stays deleted, and the edit to her is l
     {
       about: ['7/A', 'Ali Kurgu'],
       change: { data: { notes: 'Gözlük kullanıyor' } },
-      problem: { code: 'not_found' },
+      problem: { code: 'not_found', message: expect.stringMatching(/deleted/) },
     },
   ]);
 });
@@ -151,17 +156,12 @@ test('on a shared phone, nothing of the first teacher’s is shown to the second
     await offlinePhone(),
     await server.teacher(),
   ];
-  const signIn = async ({ email }) =>
-    phone.session.signIn({
-      ...(await server.nobody.post('/auth/code', { email })),
-      code: await server.inbox.nextCode(email),
-    });
   await phone.save(newStudent('Can Örnek'));
   await server.query('delete from sessions where user_id = $1', [teacher.id]);
   await reconnect();
   expect(phone.desk).toBeNull();
 
-  await signIn(second);
+  await signIn(phone, second);
   await phone.sync();
   expect([
     phone.records.all('students'),
@@ -171,9 +171,27 @@ test('on a shared phone, nothing of the first teacher’s is shown to the second
 
   await phone.session.signOut();
   expect(keyLike(phone, second.id)).toBeUndefined();
-  await signIn(teacher);
+  await signIn(phone, teacher);
   await phone.sync();
   expect(names(await phone.desk.server.get('/students'))).toContain('Can Örnek');
+});
+
+test('after she signs out with an edit unsent, the next teacher neither sees nor sends anything of hers', async () => {
+  const [{ phone, newStudent }, second] = [await offlinePhone(), await server.teacher()];
+  await phone.save(newStudent('Can Örnek'));
+  await phone.session.signOut();
+  expect([...phone.storage.values.keys()]).toEqual([]);
+
+  phone.network = 'up';
+  await signIn(phone, second);
+  await phone.sync();
+  expect(phone.desk.ledger.profile.get().email).toBe(second.email);
+  expect([
+    phone.records.all('classes'),
+    phone.records.all('students'),
+    await second.get('/students'),
+    phone.desk.ledger.notSaved.items.get(),
+  ]).toEqual([[], [], [], []]);
 });
 
 test('a teacher who keeps using the app stays signed in past her first token’s life', async () => {

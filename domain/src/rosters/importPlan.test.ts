@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { classWith, create, put, update } from '../../../test/support/edits';
 import { paperSource } from '../../../test/support/paperSource';
+import { rosterForms } from '../papers/forms/rosters/index';
 import { rosterOf } from '../records/kinds/students';
 import { compareRoster } from './compareRoster';
 import { placeLists } from './importPlan';
@@ -62,6 +63,25 @@ test('importing 012 again renames student 12, and keeps his scores and parent', 
   ]);
   expect(records.all('scores')).toMatchObject([{ studentId: ali, total: 4 }]);
   expect(importing('012;Ali Can Kurgu\n40;Ece Model')).toEqual([]);
+});
+
+test('two imported students of one name are stored and printed with their numbers and whole phones', () => {
+  const source = classOfTwo();
+  source.importing(
+    '12;Ali Kurgu;Ayşe Kurgu;05000000001\n31;Ali Kurgu;Su Kurgu;+90 (500) 000 00 01',
+  );
+  const namesakes = [12, 31].map((number) => ({
+    number,
+    fullName: 'Ali Kurgu',
+    parentPhone: '05000000001',
+  }));
+  expect(source.roster().slice(1)).toMatchObject(namesakes);
+
+  const { sheets } = rosterForms.parentPhones.build(source, { classId: source.classId });
+  const { rows } = sheets[0].blocks.find(({ type }) => type === 'table');
+  expect(rows.slice(1)).toEqual(
+    namesakes.map((cells) => expect.arrayContaining(Object.values(cells).map(String))),
+  );
 });
 
 test('a missing student becomes inactive only when ticked, and returns with the next list', () => {
