@@ -1,11 +1,10 @@
 import { termsOf } from '@divit/backend/content/terms/index';
 import { deletionSchema, type SignedInDevice } from '@divit/domain/account/ownership';
-import { RECORD_KINDS } from '@divit/domain/records/catalogue';
-import { packBucket } from '@divit/domain/sync/buckets';
 import { RECORDS_CHANGED } from '@divit/domain/sync/protocol';
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { forgetMember } from './forum';
 import type { MemoryCall, MemoryRoutes } from './state';
+import { recordBuckets } from './sync';
 
 const OPERATOR = { PUBLIC_URL: 'http://localhost', MAIL_FROM: 'divit@divit.test' };
 
@@ -27,13 +26,10 @@ export const accountRoutes: MemoryRoutes = {
   async 'GET /me/export'({ state, account }) {
     // Loaded on use, since the spreadsheet library is slow to load.
     const { zipAccount } = await import('@divit/backend/exports/accountArchive');
-    const records = Object.fromEntries(
-      RECORD_KINDS.map((kind) => [kind, account.records.all(kind)]),
-    );
     return zipAccount({
       exportedAt: state.clock().toISOString(),
       profile: account.profile,
-      buckets: { all: packBucket(records) },
+      buckets: recordBuckets(account),
     });
   },
   'DELETE /me'({ state, account: { profile }, body }) {

@@ -5,6 +5,7 @@ import { classIdOf } from '@divit/domain/records/ancestry';
 import { applyEdit, targetKey, type EditContext } from '@divit/domain/records/applyEdit';
 import { definitionOf, RECORD_KINDS, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
+import { ownerStamp } from '@divit/domain/records/publishing';
 import { RECORDS_CHANGED } from '@divit/domain/sync/protocol';
 import { missingRecord } from '@divit/domain/validation/refusal';
 import type { MemoryCall, MemoryRoutes } from './state';
@@ -19,7 +20,7 @@ function rowsOf(call: MemoryCall, kind: RecordKind): AnyRow[] {
   const shared = kind === 'criteria-sets' ? editContext(call).content[kind] : [];
   return [
     ...shared.map((row) => ({ ...row, ownerId: null })),
-    ...records.all(kind).map((row) => ({ ...row, ownerId: profile.id })),
+    ...records.all(kind).map((row) => ({ ...row, ...ownerStamp(kind, profile.id) })),
   ];
 }
 
@@ -51,7 +52,7 @@ function write(call: MemoryCall, kind: RecordKind, op: string): AnyRow {
   const row = account.records.get(kind, targetKey(edit)) ?? writes[0]?.before;
   if (!row) throw missingRecord();
   state.emit(account.profile.id, RECORDS_CHANGED);
-  return { ...row, ownerId: account.profile.id };
+  return { ...row, ...ownerStamp(kind, account.profile.id) };
 }
 
 function routesOf(kind: RecordKind): MemoryRoutes {

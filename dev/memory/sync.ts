@@ -5,7 +5,13 @@ import { groupInto } from '@divit/domain/lists';
 import { applyEdit, asRecordEdit, type EditContext } from '@divit/domain/records/applyEdit';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
 import { newRequestSchema } from '@divit/domain/requests/request';
-import { bucketOf, CONTENT_BUCKET, packBucket, PROFILE_BUCKET } from '@divit/domain/sync/buckets';
+import {
+  bucketOf,
+  CONTENT_BUCKET,
+  packBucket,
+  PROFILE_BUCKET,
+  type PackedBucket,
+} from '@divit/domain/sync/buckets';
 import {
   RECORDS_CHANGED,
   syncRequestSchema,
@@ -17,7 +23,7 @@ import { badField, parseOrRefuse, Refusal } from '@divit/domain/validation/refus
 import { validationStrings } from '@divit/domain/validation/strings';
 import { editContext } from './records';
 import { acceptRequest } from './requests';
-import type { MemoryCall, MemoryRoutes } from './state';
+import type { MemoryAccount, MemoryCall, MemoryRoutes } from './state';
 
 function judge(call: MemoryCall, change: Change, context: EditContext): Verdict {
   const { seq, kind, data } = change;
@@ -35,11 +41,8 @@ function judge(call: MemoryCall, change: Change, context: EditContext): Verdict 
   }
 }
 
-function bucketsOf({ state, account: { records, profile } }: MemoryCall, { content }: EditContext) {
-  const buckets: Record<string, object> = {
-    [PROFILE_BUCKET]: profile,
-    [CONTENT_BUCKET]: heldContent(state.content, content),
-  };
+export function recordBuckets({ records }: MemoryAccount) {
+  const buckets: Record<string, PackedBucket> = {};
   for (const kind of RECORD_KINDS) {
     for (const [name, rows] of groupInto(records.all(kind), (row) =>
       bucketOf(records, kind, row),
@@ -47,6 +50,15 @@ function bucketsOf({ state, account: { records, profile } }: MemoryCall, { conte
       buckets[name] = { ...buckets[name], ...packBucket({ [kind]: rows }) };
     }
   }
+  return buckets;
+}
+
+function bucketsOf({ state, account }: MemoryCall, { content }: EditContext) {
+  const buckets: Record<string, object> = {
+    [PROFILE_BUCKET]: account.profile,
+    [CONTENT_BUCKET]: heldContent(state.content, content),
+    ...recordBuckets(account),
+  };
   return Object.entries(buckets);
 }
 

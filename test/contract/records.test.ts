@@ -59,6 +59,15 @@ onBothServers('a teacher’s own records', (server) => {
     ).toBe(400);
   });
 
+  test('two classes whose ids end alike share a bucket, and neither lists the other’s marks', async () => {
+    const { teacher, classId, studentId, mark } = await teacherWithHomework();
+    const id = randomUUID().slice(0, -8) + classId.slice(-8);
+    await teacher.post('/classes', { id, name: '7/"B"\\', grade: 7, subject: 'Matematik' });
+    expect(await teacher.get(`/marks?classId=${id}`)).toEqual([]);
+    expect(await teacher.get(`/marks?studentId=${studentId}`)).toEqual([mark]);
+    expect(await teacher.get('/classes')).toContainEqual(await teacher.get(`/classes/${id}`));
+  });
+
   test('deleting a class takes all under it, and its buckets', async () => {
     const { teacher, classId } = await teacherWithHomework();
     await teacher.delete(`/classes/${classId}`);

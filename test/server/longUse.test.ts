@@ -33,13 +33,18 @@ test('a full account has room again for as many as she deletes, and no more', as
   expect(verdicts.map(({ error }) => error?.code)).toEqual([undefined, undefined, 'account_full']);
 });
 
-test('a list of many thousand marks comes whole', async () => {
+test('a list of many thousand marks comes whole, also to a client that takes no gzip', async () => {
   const [teacher, edits] = [await server.teacher(), fullYear({ classes: 1, students: 41 })];
   await teacher.save(edits);
   const listed = (marks) =>
     marks.map((mark) => `${mark.homeworkId} ${mark.studentId} ${mark.status}`).sort();
   const saved = edits.filter(({ kind }) => kind === 'marks').map(({ data }) => data);
   expect(listed(await teacher.get('/marks'))).toEqual(listed(saved));
+  const plain = await teacher.call('GET', '/marks', undefined, { 'accept-encoding': 'identity' });
+  expect([plain.headers.get('content-encoding'), listed(plain.data)]).toEqual([
+    null,
+    listed(saved),
+  ]);
 });
 
 test('shared content stops growing before it would be too large for a phone, and can still shrink', async () => {

@@ -69,3 +69,11 @@ test('one account’s flood of writes leaves the server to everyone else', async
   await flood;
   expect(await busy.get('/classes')).toHaveLength(30);
 });
+
+test('one account’s flood of long reads leaves the server to everyone else', async () => {
+  const [busy, other] = [await server.teacher(), await server.teacher()];
+  const commit = await holding('lock table buckets');
+  const flood = countFrom(1, 10).flatMap(() => [busy.get('/marks'), busy.sync([])]);
+  await commit(2, async () => expect(await other.get('/me')).toMatchObject({ id: other.id }));
+  await Promise.all(flood);
+});

@@ -98,7 +98,7 @@ test('a teacher whose account is newer than the backup gets every record back, a
   const allOf = (caller) =>
     Promise.all(
       RECORD_KINDS.map(async (kind) =>
-        (await caller.get(`/${kind}`)).map(({ ownerId, createdAt, ...row }) => row),
+        (await caller.get(`/${kind}`)).map(({ ownerId, userId, createdAt, ...row }) => row),
       ),
     );
   const before = await allOf(newcomer);

@@ -18,6 +18,8 @@ export type Contract = {
 } & (
   | { answer: z.ZodType; created?: true }
   | { page: z.ZodType }
+  /** An item of a list of any length, whose controller gives the whole answer gzipped. */
+  | { list: z.ZodType }
   /** The media type of a file that is sent as it is. */
   | { download: string }
 );
@@ -41,7 +43,9 @@ type Result<Of extends Contract> = Of extends { answer: z.ZodType }
   ? z.output<Of['answer']>
   : Of extends { page: z.ZodType }
     ? Page<z.output<Of['page']>>
-    : Download;
+    : Of extends { list: z.ZodType }
+      ? Buffer
+      : Download;
 
 export type Controller = { contract: Contract; handle: (call: never) => unknown };
 

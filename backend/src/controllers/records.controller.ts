@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { keySchemas } from '@divit/domain/records/applyEdit';
 import { definitionOf, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
+import { listFiltersOf, ownerStamp } from '@divit/domain/records/publishing';
 import { idField } from '@divit/domain/validation/fields';
 import { z } from 'zod';
 import { listRecords, readRecord, writeRecord } from '../services/records.service';
@@ -10,16 +11,19 @@ import { checkedByService, optionalFields, optionalId } from './openBodies';
 
 /** The controllers of one kind of own record. */
 export function recordControllers(kind: RecordKind) {
-  const { fields, references = [] } = definitionOf(kind);
-  const answer: z.ZodType<AnyRow> = z.looseObject({ ...fields.shape, ownerId: idField.nullable() });
-  const filters = references.length > 0 ? ['classId', ...references.map(({ field }) => field)] : [];
+  const { fields } = definitionOf(kind);
+  const answer: z.ZodType<AnyRow> = z.looseObject({
+    ...fields.shape,
+    ...ownerStamp(kind, idField.nullable()),
+  });
+  const filters = listFiltersOf(kind);
   const query = z.object(Object.fromEntries(filters.map((field) => [field, idField.optional()])));
 
   const write = ({ backend, caller }: Pick<Call, 'backend' | 'caller'>, op: string, data: AnyRow) =>
     writeRecord(backend, caller.account.id, { kind, op, data });
 
   return {
-    list: controller({ query, answer: z.array(answer) }, (call) =>
+    list: controller({ query, list: answer }, (call) =>
       listRecords(call.backend.db, call.caller.account, kind, call.query),
     ),
     read: controller({ answer }, ({ backend, caller, pathId }) =>

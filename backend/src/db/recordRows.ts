@@ -2,52 +2,14 @@ import { keyFieldsOf, RECORD_KINDS, type RecordKind } from '@divit/domain/record
 import type { AnyRow } from '@divit/domain/records/definition';
 import type { PackedBucket } from '@divit/domain/sync/buckets';
 import { packColumns, unpackRows, type PackedRows } from '@divit/domain/sync/packing';
-import { getTableColumns, getTableName } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import pg from 'pg';
 import type { Database, Transaction } from './database';
-import { recordTables } from './recordTables';
+import { column, each, IS_HERS, sqlOf } from './recordSql';
 
 // Statements for whole sets of own records, derived from the tables. Rows travel as one JSON
 // parameter, so a statement costs the same number of round trips for one row or ten thousand.
 
 export type StoredRow = AnyRow & { bucket: string };
-
-const column = (field: string) => `"${toSnakeCase(field)}"`;
-const each = (fields: readonly string[], write: (field: string) => string) =>
-  fields.map(write).join(', ');
-
-function describe(kind: RecordKind) {
-  const { ownerId, ...columns } = getTableColumns(recordTables[kind]);
-  const fields = Object.keys(columns);
-  // As text, since the driver would turn a calendar date into an instant in the server's own zone.
-  function read(field: string): string {
-    if (field === 'createdAt')
-      return `to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-    return columns[field]?.getSQLType() === 'date'
-      ? `to_char(${column(field)}, 'YYYY-MM-DD')`
-      : column(field);
-  }
-  const table = `"${getTableName(recordTables[kind])}"`;
-  return {
-    table,
-    fields,
-    selectOwn: `select ${each(fields, (field) => `${read(field)} as "${field}"`)} from ${table} where owner_id = $1`,
-    /** One bucket's rows of this kind as a list for each field, or no answer row if it has none. */
-    selectColumns: (bucket: string) =>
-      `select '${kind}', json_build_object(${each(
-        fields.filter((field) => field !== 'bucket'),
-        (field) => `'${field}', json_agg(${read(field)})`,
-      )}) from ${table} where owner_id = $1 and bucket = ${bucket} having count(*) > 0`,
-    given: (some: readonly string[]) =>
-      `json_to_recordset($2) as given(${each(some, (field) => `"${field}" ${columns[field]?.getSQLType()}`)})`,
-  };
-}
-
-const sqlOf = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, describe(kind)])) as Record<
-  RecordKind,
-  ReturnType<typeof describe>
->;
 
 const SELECT_BUCKETS = `select wanted, found.* from json_array_elements_text($2) wanted,
   lateral (${RECORD_KINDS.map((kind) => sqlOf[kind].selectColumns('wanted')).join(' union all ')}) found`;
@@ -74,13 +36,12 @@ export async function selectBuckets(
   return buckets;
 }
 
-/** A kind's rows in all buckets, or in those whose names begin with `root`. */
-export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind, root = '') {
+export async function selectAllRows(db: Database, ownerId: string, kind: RecordKind) {
   const { rows } = await db.$client.query<[RecordKind, PackedRows]>({
     name: `select all ${kind}`,
     text: `select found.* from buckets, lateral (${sqlOf[kind].selectColumns('buckets.name')}) found
-      where buckets.owner_id = $1 and starts_with(buckets.name, $2)`,
-    values: [ownerId, root],
+      where buckets.owner_id = $1`,
+    values: [ownerId],
     rowMode: 'array',
     types: packingTypes,
   });
@@ -109,7 +70,7 @@ export async function selectRowsLike(
 
 export async function countRows(db: Database, ownerId: string, kind: RecordKind): Promise<number> {
   const { rows } = await db.$client.query<{ count: number }>(
-    `select count(*)::int from ${sqlOf[kind].table} where owner_id = $1`,
+    `select count(*)::int from ${sqlOf[kind].table} where ${IS_HERS}`,
     [ownerId],
   );
   return rows[0]?.count ?? 0;
@@ -149,7 +110,7 @@ export async function deleteRows(
   const { table, given } = sqlOf[kind];
   const key = keyFieldsOf(kind);
   await db.$client.query(
-    `delete from ${table} where owner_id = $1 and (${each(key, column)}) in (select * from ${given(key)})`,
+    `delete from ${table} where ${IS_HERS} and (${each(key, column)}) in (select * from ${given(key)})`,
     [ownerId, JSON.stringify(rows, [...key])],
   );
 }

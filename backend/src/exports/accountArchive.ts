@@ -1,13 +1,19 @@
-import { constants, deflateRawSync } from 'node:zlib';
 import type { Profile } from '@divit/domain/account/profile';
 import { fileNamer } from '@divit/domain/text/fileNames';
+import { groupInto } from '@divit/domain/lists';
 import { RECORD_KINDS } from '@divit/domain/records/catalogue';
-import type { RecordReader } from '@divit/domain/records/recordSet';
-import { recordsIn, type PackedBucket } from '@divit/domain/sync/buckets';
+import {
+  ACCOUNT_BUCKET,
+  classBucket,
+  recordsIn,
+  rootOfBucket,
+  type PackedBucket,
+} from '@divit/domain/sync/buckets';
+import { unpackRows } from '@divit/domain/sync/packing';
 import { utils, writeXLSX } from '@e965/xlsx';
 import { Zip, ZipPassThrough } from 'fflate';
 import { classSheets } from './classSheets';
-import { jsonListPieces } from './jsonList';
+import { deflatePiece } from './deflatePiece';
 
 const ZIP_METHOD_DEFLATE = 8;
 const COLUMN_WIDTHS = [11, 28, ...Array<number>(30).fill(16)].map((wch) => ({ wch }));
@@ -23,8 +29,7 @@ class DeflatedFile extends ZipPassThrough {
   override compression = ZIP_METHOD_DEFLATE;
 
   protected override process(piece: Uint8Array, isLast: boolean): void {
-    const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
-    this.ondata(null, deflateRawSync(piece, { level: 1, finishFlush }), isLast);
+    this.ondata(null, deflatePiece(piece, isLast), isLast);
   }
 }
 
@@ -41,18 +46,25 @@ function workbookOf(sheets: ReturnType<typeof classSheets>): Uint8Array {
   return writeXLSX(book, { type: 'buffer', bookSST: true });
 }
 
-/** `{...rest, records}` as JSON. */
-function* jsonPieces(rest: object, records: RecordReader) {
+/** `{...rest, records}` as JSON, a bucket at a time: many years' marks at once would fill the memory. */
+function* jsonPieces(rest: object, buckets: readonly PackedBucket[]) {
   yield `${JSON.stringify(rest).slice(0, -1)},"records":{`;
   for (const [at, kind] of RECORD_KINDS.entries()) {
-    yield* jsonListPieces(records.all(kind), `${at > 0 ? ',' : ''}"${kind}":`);
+    yield `${at > 0 ? ',' : ''}"${kind}":[`;
+    const held = buckets.map((bucket) => bucket[kind]).filter((rows) => !!rows);
+    for (const [index, rows] of held.entries()) {
+      yield (index > 0 ? ',' : '') + JSON.stringify(unpackRows(rows)).slice(1, -1);
+    }
+    yield ']';
   }
   yield '}}';
 }
 
 /** One ZIP: everything as JSON, and a workbook for each class. */
 export function zipAccount({ buckets, ...rest }: AccountContents): Uint8Array {
-  const [records, nameFile] = [recordsIn(buckets), fileNamer()];
+  const byRoot = groupInto(Object.entries(buckets), ([name]) => rootOfBucket(name));
+  const recordsUnder = (root: string) => recordsIn(Object.fromEntries(byRoot.get(root) ?? []));
+  const nameFile = fileNamer();
   const zipped: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
@@ -65,9 +77,9 @@ export function zipAccount({ buckets, ...rest }: AccountContents): Uint8Array {
     file.push(new Uint8Array(), true);
   }
 
-  addFile('divit.json', jsonPieces(rest, records));
-  for (const { id, academicYear, name, subject } of records.all('classes')) {
-    const sheets = classSheets(records, id, rest.profile.language);
+  addFile('divit.json', jsonPieces(rest, Object.values(buckets)));
+  for (const { id, academicYear, name, subject } of recordsUnder(ACCOUNT_BUCKET).all('classes')) {
+    const sheets = classSheets(recordsUnder(classBucket(id)), id, rest.profile.language);
     addFile(nameFile(`${academicYear} ${name} ${subject}`, 'xlsx'), [workbookOf(sheets)]);
   }
   zip.end();

@@ -1,15 +1,20 @@
-import { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { accessRefusals } from '@divit/domain/account/signIn';
 import { idField } from '@divit/domain/validation/fields';
 import { missingRecord, parseOrRefuse } from '@divit/domain/validation/refusal';
 import { Router, type Request, type Response } from 'express';
 import type { Backend } from '../backend';
 import type { Contract, Download } from '../controllers/controller';
-import { ITEMS_PER_PIECE, jsonListPieces } from '../exports/jsonList';
 import { admit } from '../middleware/access';
 import { readBody } from '../middleware/bodies';
 import { languageOf } from '../middleware/language';
 import type { ApiRoute } from './route';
+
+function sendGzipped(response: Response, json: Buffer): void {
+  response.type('json');
+  if (response.req.acceptsEncodings('gzip')) response.set('content-encoding', 'gzip').send(json);
+  else createGunzip().end(json).pipe(response);
+}
 
 function send(response: Response, contract: Contract, result: unknown): void {
   if ('download' in contract) {
@@ -17,8 +22,8 @@ function send(response: Response, contract: Contract, result: unknown): void {
     response.attachment(name).type(contract.download).send(bytes);
   } else if ('page' in contract) {
     response.json(result);
-  } else if (Array.isArray(result) && result.length > ITEMS_PER_PIECE) {
-    Readable.from(jsonListPieces(result, '{"data":', '}')).pipe(response.type('json'));
+  } else if ('list' in contract) {
+    sendGzipped(response, result as Buffer);
   } else {
     response.status(contract.created ? 201 : 200).json({ data: result });
   }

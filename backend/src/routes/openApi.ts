@@ -31,6 +31,7 @@ function successOf(contract: Contract): RouteConfig['responses'] {
     const page = z.object({ data: z.array(contract.page), nextCursor: z.string().nullable() });
     return { 200: { description: 'One page', content: json(page) } };
   }
+  if ('list' in contract) return successOf({ answer: z.array(contract.list) });
   const content = json(z.object({ data: contract.answer }));
   return { [contract.created ? 201 : 200]: { description: 'Success', content } };
 }

@@ -7,15 +7,15 @@ import type { Backend } from '../backend';
 import { storableYear } from '../content/calendar/entriesOfYear';
 import { claimStarters } from '../content/claimStarters';
 import { inTransaction, type Database } from '../db/database';
+import { selectAllRows } from '../db/recordRows';
 import { contentItems } from '../db/schema/content';
 import type { Account } from './accounts.service';
 import { checkContentFits, markContentChanged, readContent } from './content.service';
-import { listRecords } from './records.service';
 
 export async function calendarOf(db: Database, account: Account, query: YearQuery) {
   const [content, entries] = await Promise.all([
     readContent(db),
-    listRecords(db, account, 'calendar-entries', {}),
+    selectAllRows(db, account.id, 'calendar-entries'),
   ]);
   const own = { ownerId: account.id, entries: entries as PersonalEntry[] };
   return calendarListing(content[account.language].calendar, own, query);

@@ -3,6 +3,7 @@ import { inTransaction, type Transaction } from '../db/database';
 import { profileOf, type Account } from './accounts.service';
 import { writingsOf } from './membership.service';
 import type { Rate } from './rates.service';
+import { inReadersTurn } from './readersTurn';
 import { bucketsOf } from './records.service';
 import { allRequestsOf } from './requestUpkeep.service';
 
@@ -18,10 +19,9 @@ async function belongingsOf(tx: Transaction, userId: string) {
 
 export async function archiveAccount(backend: Backend, account: Account): Promise<Uint8Array> {
   await backend.rates.spend(EXPORTS_PER_ACCOUNT, account.id);
-  const belongings = await inTransaction(
-    backend.db,
-    (tx) => belongingsOf(tx, account.id),
-    'snapshot',
+  const belongings = await inReadersTurn(
+    () => inTransaction(backend.db, (tx) => belongingsOf(tx, account.id), 'snapshot'),
+    account.id,
   );
   const exportedAt = backend.clock().toISOString();
   return backend.workers.file.run('zipAccount', {

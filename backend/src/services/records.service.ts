@@ -1,35 +1,25 @@
 import { targetKey, type RecordEdit } from '@divit/domain/records/applyEdit';
-import { definitionOf, parentOf, type RecordKind } from '@divit/domain/records/catalogue';
+import { definitionOf, type RecordKind } from '@divit/domain/records/catalogue';
 import type { AnyRow } from '@divit/domain/records/definition';
+import { listFiltersOf, ownerStamp } from '@divit/domain/records/publishing';
 import { ACCOUNT_BUCKET, classBucket, rootOfBucket } from '@divit/domain/sync/buckets';
 import { missingRecord, Refusal } from '@divit/domain/validation/refusal';
+import type pg from 'pg';
 import type { Backend } from '../backend';
 import type { Database } from '../db/database';
-import { selectAllRows, selectBuckets, selectRowsLike } from '../db/recordRows';
+import { streamRowsAsJson, type RecordFilter } from '../db/recordLists';
+import { selectBuckets, selectRowsLike } from '../db/recordRows';
+import { gzippedList } from '../exports/gzippedList';
 import { announceChange } from '../realtime/rooms';
 import { withAccountLocked, type Account } from './accounts.service';
 import { readContent } from './content.service';
+import { inReadersTurn } from './readersTurn';
 import { logBatch } from './sync/batchLog';
 import { runEdits } from './sync/editRun';
 import { readBucketTags } from './sync/manifest';
 
-type RecordFilter = Partial<Record<string, string>>;
-
-const ORDER_FIELDS = ['number', 'weekStart', 'position', 'date', 'createdAt'];
-
-/** In place, since the row is freshly read and a list can be very long. */
-const published = (ownerId: string, row: AnyRow): AnyRow =>
-  Object.assign(row, { ownerId, bucket: undefined });
-
-/** Sorts by whichever of the usual fields the rows have. */
-function inUsualOrder(rows: AnyRow[]): AnyRow[] {
-  const fields = ORDER_FIELDS.filter((name) => name in (rows[0] ?? {}));
-  if (fields.length === 0) return rows;
-  return rows.sort((a, b) => {
-    const field = fields.find((name) => a[name] !== b[name]);
-    if (!field) return 0;
-    return (a[field] as string | number) < (b[field] as string | number) ? -1 : 1;
-  });
+function published(kind: RecordKind, ownerId: string, { bucket, ...row }: AnyRow): AnyRow {
+  return { ...row, ...ownerStamp(kind, ownerId) };
 }
 
 /** Default criteria sets are listed with a teacher's own, and have no owner. */
@@ -40,46 +30,41 @@ async function sharedRows(db: Database, account: Account, kind: RecordKind): Pro
 
 export async function readRecord(db: Database, account: Account, kind: RecordKind, id: string) {
   const [own] = await selectRowsLike(db, account.id, kind, ['id'], [{ id }]);
-  if (own) return published(account.id, own);
+  if (own) return published(kind, account.id, own);
   const shared = (await sharedRows(db, account, kind)).find((row) => row.id === id);
   if (!shared) throw missingRecord();
   return shared;
 }
 
-/** Walks down from the nearest ancestor that the filter names, so that no other class is read. */
-async function rowsUnder(
-  db: Database,
-  account: Account,
-  kind: RecordKind,
-  filter: RecordFilter,
-): Promise<AnyRow[]> {
-  const parent = parentOf(kind);
-  const parentId = parent && filter[parent.field];
-  if (parentId) {
-    await readRecord(db, account, parent.kind, parentId);
-    return selectRowsLike(db, account.id, kind, [parent.field], [filter]);
+/** The root of the buckets that hold all that a filter asks for. What it names must be hers. */
+async function rootOfList(db: Database, ownerId: string, kind: RecordKind, filter: RecordFilter) {
+  const { references = [], besideClasses } = definitionOf(kind);
+  let root = '';
+  for (const field of listFiltersOf(kind)) {
+    const [id, reference] = [filter[field], references.find((named) => named.field === field)];
+    if (!id || reference?.borrowed) continue;
+    const target = reference?.kind ?? 'classes';
+    const [above] = await selectRowsLike(db, ownerId, target, ['id'], [{ id }]);
+    if (!above) throw missingRecord();
+    root = target === 'classes' ? classBucket(id) : rootOfBucket(above.bucket);
   }
-  if (!parent || !filter.classId) return selectAllRows(db, account.id, kind);
-
-  const parentIds = new Set(
-    (await rowsUnder(db, account, parent.kind, filter)).map(({ id }) => id),
-  );
-  // Two classes can share a bucket.
-  const rows = await selectAllRows(db, account.id, kind, classBucket(filter.classId));
-  return rows.filter((row) => parentIds.has(row[parent.field]));
+  return besideClasses || references.length === 0 ? ACCOUNT_BUCKET : root;
 }
 
+/** The whole answer, gzipped. PostgreSQL writes the JSON, so no row becomes an object here. */
 export async function listRecords(
-  db: Database,
+  db: Database<pg.Pool>,
   account: Account,
   kind: RecordKind,
   filter: RecordFilter,
-) {
-  const narrowing = (definitionOf(kind).references ?? []).filter(({ field }) => filter[field]);
-  const own = inUsualOrder(await rowsUnder(db, account, kind, filter))
-    .filter((row) => narrowing.every(({ field }) => row[field] === filter[field]))
-    .map((row) => published(account.id, row));
-  return [...(await sharedRows(db, account, kind)), ...own];
+): Promise<Buffer> {
+  const root = await rootOfList(db, account.id, kind, filter);
+  const list = () =>
+    gzippedList(async (add) => {
+      for (const row of await sharedRows(db, account, kind)) add(JSON.stringify(row));
+      await streamRowsAsJson(db, { ownerId: account.id, kind, root, filter }, add);
+    });
+  return inReadersTurn(list, account.id);
 }
 
 /** A REST write is a batch of one change. It answers with the record, a deleted one too. */
@@ -98,7 +83,7 @@ export async function writeRecord(
   });
   if (!row) throw missingRecord();
   announceChange(backend, ownerId);
-  return published(ownerId, row);
+  return published(edit.kind, ownerId, row);
 }
 
 /** The account's own buckets and those of the given classes. Packed, they cross to a thread cheaply. */

@@ -10,6 +10,7 @@ import { selectBuckets } from '../db/recordRows';
 import { announceChange } from '../realtime/rooms';
 import { profileOf, readAccount, withAccountLocked, type Account } from './accounts.service';
 import { readContent } from './content.service';
+import { inReadersTurn } from './readersTurn';
 import { inRequestsTurn } from './requests.service';
 import type { Caller } from './sessions.service';
 import { earlierVerdicts, isBehind, logBatch } from './sync/batchLog';
@@ -83,7 +84,8 @@ export async function exchangeChanges(
   }
 
   if (changes.length === 0) {
-    return inTransaction(db, async (tx) => exchange(tx, await readAccount(tx, id)), 'snapshot');
+    const read = async (tx: Transaction) => exchange(tx, await readAccount(tx, id));
+    return inReadersTurn(() => inTransaction(db, read, 'snapshot'), id);
   }
   const write = () => withAccountLocked(db, id, exchange);
   const requests = changes.filter(({ kind }) => kind === 'requests').map(({ data }) => data);
