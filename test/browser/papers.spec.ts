@@ -78,7 +78,7 @@ test('a browser prints the same pages as the PDF, with nothing run into the foot
     sheetOf(everyBlock('W'.repeat(300))),
   );
   const outline = (pages) =>
-    pages.map(({ width, text }) => [width, text.match(/Çağrı\d+|Sayfa \S+/g)]);
+    pages.map(({ width, text }) => [width, text.match(/ADI SOYADI|Çağrı[\d ]+|Sayfa \S+/g)]);
   expect(outline(await printed(page, renderHtml(paper)))).toEqual(outline(await paperPages(paper)));
 
   const overruns = await page

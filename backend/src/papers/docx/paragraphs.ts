@@ -11,8 +11,11 @@ import {
   type ParagraphChild,
 } from 'docx';
 import type { Lettering } from '@divit/domain/papers/layout/letterWidths';
+import { directionRuns } from '../directionRuns';
 
 const DOUBLE_RULE = { bottom: { style: 'double', size: 4, space: 2, color: '000000' } } as const;
+// In a right-to-left paragraph, Word's left is the page's right.
+const SEEN_FROM_THE_RIGHT = { left: 'right', center: 'center', right: 'left' } as const;
 
 export const twips = (points: number): number => Math.round(points * 20);
 
@@ -36,15 +39,26 @@ function runsOf(cell: GridCell): ParagraphChild[] {
   if (whole === '') return [];
   if (pageOfSheet !== undefined)
     return [new SimpleField(`PAGEREF ${sheetAnchor(pageOfSheet)} \\h`, whole)];
-  const runs = whole.split('\n').map((text, at) => new TextRun(at > 0 ? { text, break: 1 } : text));
+  // Word takes a run's direction from its mark, not from its letters.
+  const runs = whole.split('\n').flatMap((line, lineAt) =>
+    directionRuns(line, cell.style).map(
+      ({ text, rightToLeft }, at) =>
+        new TextRun({
+          text,
+          ...(rightToLeft && { rightToLeft }),
+          ...(lineAt > 0 && at === 0 && { break: 1 }),
+        }),
+    ),
+  );
   return leader ? [...runs, new TextRun({ children: [new Tab()] })] : runs;
 }
 
 export function cellParagraph(cell: GridCell, options: IParagraphOptions): Paragraph {
-  const { align, bar, leader } = cell.style;
+  const { align, bar, leader, rightToLeft } = cell.style;
   return new Paragraph({
     style: styleId(cell.style),
     alignment: align,
+    ...(rightToLeft && { bidirectional: true, alignment: SEEN_FROM_THE_RIGHT[align ?? 'left'] }),
     children: runsOf(cell),
     ...(leader && { tabStops: [{ type: 'right', position: twips(cell.width), leader: 'dot' }] }),
     ...(bar && {

@@ -5,6 +5,7 @@ import { sheetAnchor } from '@divit/domain/papers/layout/sheetGrids';
 import type { Paper } from '@divit/domain/papers/paper';
 import PDFDocument from 'pdfkit';
 import { drawGrids } from './drawGrids';
+import { missingLetterNotes } from './missingLetters';
 import { penFor } from './pen';
 
 const FOOTER_STYLE = { size: FOOTER_SIZE, align: 'center' } as const;
@@ -30,7 +31,9 @@ export function renderPdf(paper: Paper): Promise<Buffer> {
       }
       drawGrids(pen, grids, frame);
       const footerTop = frame.height - frame.bottom + FOOTER_DROP;
-      pen.write(footerOf(firstPage + at), FOOTER_STYLE, 0, footerTop, frame.width);
+      const notes = missingLetterNotes(grids, paper.language);
+      const footer = [footerOf(firstPage + at), ...notes].join(' · ');
+      pen.write(footer, { ...FOOTER_STYLE, bold: notes.length > 0 }, 0, footerTop, frame.width);
     });
   });
   pdf.end();

@@ -20,8 +20,15 @@ const PROSE_TAGS: Partial<Record<Grid['kind'], string>> = {
 const points = (length: number) => `${Math.round(length * 100) / 100}pt`;
 const typeOf = (size: number) => `font-size:${size}pt;line-height:${leadingOf(size)}pt`;
 
-function classesOf({ bold, align = 'left', padded, framed, shaded }: CellStyle): string {
-  return `class="${align}${bold ? ' b' : ''}${padded ? ' p' : ''}${framed ? ' f' : ''}${shaded ? ' s' : ''}"`;
+function classesOf({
+  bold,
+  align = 'left',
+  padded,
+  framed,
+  shaded,
+  rightToLeft,
+}: CellStyle): string {
+  return `class="${align}${bold ? ' b' : ''}${padded ? ' p' : ''}${framed ? ' f' : ''}${shaded ? ' s' : ''}${rightToLeft ? ' rtl' : ''}"`;
 }
 
 function contentOf(cell: GridCell, height: number): string {

@@ -42,7 +42,7 @@ table{width:100%;table-layout:fixed;border-collapse:collapse}
 p,h1,h2,td,th{font:inherit;text-align:left;white-space:pre-wrap;overflow-wrap:break-word}
 .top>*{vertical-align:top;padding-top:var(--air)}
 .numbers td:first-child{white-space:pre}
-.b{font-weight:700}.center{text-align:center}.right{text-align:right}
+.b{font-weight:700}.center{text-align:center}.right{text-align:right}.rtl{direction:rtl}
 .p{padding-left:${CELL_PADDING - PIXEL}pt;padding-right:${CELL_PADDING - PIXEL}pt}
 .f{border:${RULE_WIDTH}pt solid #000}
 .s{background:${SHADE};background-clip:padding-box}

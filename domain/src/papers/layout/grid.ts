@@ -11,6 +11,8 @@ export type CellStyle = Lettering & {
   framed?: boolean;
   shaded?: boolean;
   rotated?: boolean;
+  /** Wholly in Arabic or Hebrew letters, so its numbers and punctuation go from the right too. */
+  rightToLeft?: boolean;
   span?: number;
   /** A heading beside grouped ones covers two rows: it `starts` in one and `continues` in the next. */
   merge?: 'starts' | 'continues';
@@ -47,7 +49,10 @@ export type Grid = {
 /** Rows with more lines than this read better from the top. */
 const CENTRED_LINES = 16;
 const PLAIN_TEXT = /^[\n -~À-ž]*$/;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_LETTER = /[A-Za-zÀ-ÖØ-öø-ʯ\u0370-\u058f]/;
 
+export const hasRightToLeft = (text: string): boolean => RIGHT_TO_LEFT_LETTER.test(text);
 export const insetOf = ({ padded }: CellStyle): number => (padded ? CELL_PADDING : 0);
 export const textOfCell = ({ lines }: GridCell): string => lines.join('').trimEnd();
 
@@ -55,7 +60,9 @@ export const printable = (text: string): string =>
   PLAIN_TEXT.test(text) ? text : cleanText(text).replace(/\t/g, ' ');
 
 export function gridCell(text: string, width: number, style: CellStyle): GridCell {
-  return { style, width, lines: wrapText(printable(text), width - 2 * insetOf(style), style) };
+  const lines = wrapText(printable(text), width - 2 * insetOf(style), style);
+  const rightToLeft = hasRightToLeft(text) && !LEFT_TO_RIGHT_LETTER.test(text);
+  return { style: rightToLeft ? { ...style, rightToLeft } : style, width, lines };
 }
 
 export const linesIn = (cells: readonly GridCell[]): number =>

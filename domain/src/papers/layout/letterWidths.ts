@@ -26,6 +26,7 @@ const REGULAR = {
   '90': '%',
   '96': 'W',
   '102': '@',
+  '116': 'سشصض',
 };
 const BOLD = {
   '28': "'",
@@ -57,6 +58,7 @@ const BOLD = {
   '94': 'm',
   '98': '@',
   '100': 'W',
+  '128': 'سشصض',
 };
 const UNLISTED_LETTER = 80;
 const UNLISTED_SIGN = 100;
