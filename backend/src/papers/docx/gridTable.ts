@@ -54,7 +54,8 @@ export function gridTable(
       ...(heads && { tableHeader: true }),
     });
 
-  const [beside, above] = [CELL_PADDING - RULE_WIDTH, padding / 2].map(twips);
+  // Rounded down, or the rows of a full page would add up to more than it holds.
+  const [beside, above] = [twips(CELL_PADDING - RULE_WIDTH), Math.floor(twips(padding) / 2)];
   return new Table({
     layout: 'fixed',
     alignment: 'center',

@@ -14,8 +14,6 @@ import type { Lettering } from '@divit/domain/papers/layout/letterWidths';
 import { directionRuns } from '../directionRuns';
 
 const DOUBLE_RULE = { bottom: { style: 'double', size: 4, space: 2, color: '000000' } } as const;
-// In a right-to-left paragraph, Word's left is the page's right.
-const SEEN_FROM_THE_RIGHT = { left: 'right', center: 'center', right: 'left' } as const;
 
 export const twips = (points: number): number => Math.round(points * 20);
 
@@ -54,11 +52,10 @@ function runsOf(cell: GridCell): ParagraphChild[] {
 }
 
 export function cellParagraph(cell: GridCell, options: IParagraphOptions): Paragraph {
-  const { align, bar, leader, rightToLeft } = cell.style;
+  const { align, bar, leader } = cell.style;
   return new Paragraph({
     style: styleId(cell.style),
     alignment: align,
-    ...(rightToLeft && { bidirectional: true, alignment: SEEN_FROM_THE_RIGHT[align ?? 'left'] }),
     children: runsOf(cell),
     ...(leader && { tabStops: [{ type: 'right', position: twips(cell.width), leader: 'dot' }] }),
     ...(bar && {

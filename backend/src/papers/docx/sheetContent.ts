@@ -1,6 +1,7 @@
 import type { Grid } from '@divit/domain/papers/layout/grid';
 import type { LaidSheet } from '@divit/domain/papers/layout/layOutPaper';
-import { sheetAnchor } from '@divit/domain/papers/layout/sheetGrids';
+import { RULE_WIDTH } from '@divit/domain/papers/layout/metrics';
+import { RULE_ROOM, sheetAnchor } from '@divit/domain/papers/layout/sheetGrids';
 import { Bookmark, type Paragraph, type Table } from 'docx';
 import { gridTable } from './gridTable';
 import { proseParagraphs, spacer } from './paragraphs';
@@ -23,10 +24,13 @@ export function sheetContent(sheet: LaidSheet, index: number, nextList: () => nu
 
   function contentOf(some: readonly Grid[], closing: readonly Grid[] = []): (Paragraph | Table)[] {
     const content = some.flatMap((grid, at) => {
-      if (grid.kind !== 'table' && grid.kind !== 'box') return proseParagraphs(grid, nextList());
+      // In Word a rule takes height of its own, which the layout has counted in the gap.
+      const gapAbove = grid.gapAbove - (some[at - 1]?.kind === 'letterhead' ? RULE_ROOM : 0);
+      if (grid.kind !== 'table' && grid.kind !== 'box')
+        return proseParagraphs({ ...grid, gapAbove }, nextList());
       const keepNext = some[at - 1]?.rows.at(-1)?.keepWithNext;
       const inside = at === some.length - 1 && closing.length > 0 ? contentOf(closing) : [];
-      return [spacer(grid.gapAbove, { keepNext }), gridTable(grid, whole, inside)];
+      return [spacer(gapAbove - RULE_WIDTH, { keepNext }), gridTable(grid, whole, inside)];
     });
     // Neither a section nor a cell may end with a table.
     return [...content, spacer(0)];

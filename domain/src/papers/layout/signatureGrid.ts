@@ -23,7 +23,7 @@ function placesOf({ signers, approval }: Signatures, columns: number): Place[][]
 export function signatureGrid(signatures: Signatures, width: number, scale: Scale): Grid {
   const columns = columnCount(signatures, width);
 
-  const rows = placesOf(signatures, columns).flatMap((places): GridRow[] => {
+  const rows = placesOf(signatures, columns).flatMap((places, row): GridRow[] => {
     function line(field: keyof Place | null, bold = false, minHeight = 0) {
       const style = { size: scale.text, bold, padded: true, align: 'center' } as const;
       const cells = countFrom(0, columns - 1).map((at) =>
@@ -34,7 +34,15 @@ export function signatureGrid(signatures: Signatures, width: number, scale: Scal
     const verdict = places.some((place) => place.verdict)
       ? [line('verdict', true), line('date')]
       : [];
-    return [...verdict, line(null, false, scale.signingRoom), line('name', true), line('role')];
+    // A verdict must not seem to belong to the signer above it.
+    const apart = row > 0 && verdict.length > 0 ? [line(null, false, scale.signingRoom / 2)] : [];
+    return [
+      ...apart,
+      ...verdict,
+      line(null, false, scale.signingRoom),
+      line('name', true),
+      line('role'),
+    ];
   });
   return headlessGrid('table', rows, scale.gap + scale.air);
 }

@@ -5,7 +5,7 @@ import { defineStrings } from '../../../i18n/strings';
 import { coursePlanOf, ownOutcomesOf, plannedHours } from '../../../plans/ownPlan';
 import { scheduleYear, type Schedule } from '../../../plans/schedule';
 import { weeklyHoursField } from '../../../records/kinds/coursePlans';
-import { capitals } from '../../../text/text';
+import { capitals, foldText } from '../../../text/text';
 import { courseSchema, schoolYearField, type Course } from '../../../validation/fields';
 import { Refusal } from '../../../validation/refusal';
 import type { HeldSource, PaperOwner, PaperSource } from '../../form';
@@ -23,6 +23,8 @@ const strings = defineStrings('planSource', {
   },
 });
 
+const PRIMARY_EDUCATION_WEEK = /^(ilkogretim haftasi|primary education week)$/;
+
 export const planParams = courseSchema.extend({
   academicYear: schoolYearField.optional(),
   weeklyHours: weeklyHoursField.nullish(),
@@ -33,12 +35,21 @@ export type CourseYear = Course &
   Schedule & {
     year: SchoolYear;
     weeklyHours: number | null;
-    /** Without its exam weeks in a primary school, which holds no written exams. */
     calendar: OfficialEntry[];
   };
 
 export function coursesToFetch({ records }: HeldSource, { subject, grade }: Course): Course[] {
   return ownOutcomesOf(records, { subject, grade }) ? [] : [{ subject, grade }];
+}
+
+/** A primary school holds no written exams, and a high school keeps no İlköğretim Haftası. */
+function calendarOfGrade(calendar: readonly OfficialEntry[], grade: number): OfficialEntry[] {
+  const stage = stageOf(grade);
+  return calendar.filter(({ kind, title }) =>
+    kind === 'exam'
+      ? stage !== 'primary'
+      : stage !== 'high' || !PRIMARY_EDUCATION_WEEK.test(foldText(title)),
+  );
 }
 
 export function courseYearOf(source: PaperSource, params: z.output<typeof planParams>): CourseYear {
@@ -57,9 +68,7 @@ export function courseYearOf(source: PaperSource, params: z.output<typeof planPa
     ...course,
     ...scheduleYear(outcomes, content.calendar, year, moves),
     year,
-    calendar: content.calendar.filter(
-      ({ kind }) => kind !== 'exam' || stageOf(grade) !== 'primary',
-    ),
+    calendar: calendarOfGrade(content.calendar, grade),
     weeklyHours: params.weeklyHours ?? plannedHours(records, course, year),
   };
 }

@@ -166,3 +166,13 @@ test.each([
     expect(JSON.stringify(paper).includes(exams.title)).toBe(planned);
   }
 });
+
+test('İlköğretim Haftası is in a middle school’s plan and not in a high school’s', () => {
+  const plans = [8, 9].map((grade) =>
+    build(annualPlan, { outcomes: makeOutcomes(36, { ...TEST_COURSE, grade }) }, { grade }),
+  );
+  expect(plans.map((plan) => JSON.stringify(plan).includes('İlköğretim Haftası'))).toEqual([
+    true,
+    false,
+  ]);
+});
