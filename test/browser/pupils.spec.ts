@@ -52,9 +52,9 @@ test('a class is measured in one pass with no signal, and 45,5 is 45.5', async (
   for (const [at, weight] of ['45,5', '45.5'].entries()) {
     await expect(phone.byRole('textbox', 'Height (cm)')).toBeFocused();
     await expect(phone.byRole('textbox', 'Height (cm)')).toHaveValue('');
-    await phone.page.keyboard.type('150\n');
+    await phone.type('150\n');
     await expect(phone.byRole('textbox', 'Weight (kg)')).toBeFocused();
-    await phone.page.keyboard.type(weight);
+    await phone.type(weight);
     await expect(phone.text('20.2')).toBeVisible();
     await phone.tap('Save and next');
     await expect(phone.text(`${at + 1} of 3 measured`)).toBeVisible();

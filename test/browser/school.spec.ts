@@ -122,6 +122,9 @@ test('an administrator’s holiday, new year and checklist item reach a teacher�
     await expect(admin.byRole('radio', '2027-2028')).toBeChecked();
     await expect(admin.labelled('Teaching weeks: 37')).toBeVisible();
 
+    await expect(teacher.byRole('radio', '4 Mart, Bugün, Kar tatili')).toBeVisible();
+    await teacher.tap('Diğer', 'tab');
+    await teacher.tap(/^Denetime hazırlık/);
     await admin.page.goBack();
     await admin.tap(/^Inspection checklist/);
     await admin.tap('Move up: Subject group minutes');
@@ -130,12 +133,12 @@ test('an administrator’s holiday, new year and checklist item reach a teacher�
     await admin.fill('Item (Turkish)', 'İmzalı zümre tutanakları');
     await admin.tap('Save');
 
-    await expect(teacher.byRole('radio', '4 Mart, Bugün, Kar tatili')).toBeVisible();
-    await teacher.tap('Diğer', 'tab');
-    await teacher.tap(/^Denetime hazırlık/);
-    await expect(teacher.page.getByRole('checkbox').first()).toHaveAccessibleName(
-      'İmzalı zümre tutanakları',
-    );
+    // A list recycles its rows, so only their places tell their order.
+    const topOf = async (name) => (await teacher.byRole('checkbox', name).boundingBox()).y;
+    await expect(teacher.byRole('checkbox', 'İmzalı zümre tutanakları')).toBeInViewport();
+    await expect
+      .poll(async () => (await topOf('Yıllık planlar')) - (await topOf('İmzalı zümre tutanakları')))
+      .toBeGreaterThan(0);
   } finally {
     await server.stop();
   }

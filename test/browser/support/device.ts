@@ -57,6 +57,11 @@ export async function openDevice(
     labelled: (label) => topmost(page.getByLabel(label, { exact: true })),
     tap: (name, role = 'button') => byRole(role, name).click(),
     fill: (label, text) => byRole('textbox', label).fill(text),
+    async type(text) {
+      // In a browser, a field selects its text a tick after it gains focus. No finger is that quick.
+      await page.evaluate('new Promise((resolve) => setTimeout(resolve))');
+      await page.keyboard.type(text);
+    },
     goOffline: () => gateway.setConnected(false),
     goOnline: () => gateway.setConnected(true),
     async close() {
