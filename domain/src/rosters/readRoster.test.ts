@@ -39,6 +39,7 @@ describe('the same two students are read, with nothing to report,', () => {
       'above a template’s unused rows',
       'Sıra;No;Adı\n1;12;Ali Kurgu\n2;345;Işıl Su Şablon\n3;;\n4;;',
     ],
+    ['between a chat’s fences', '```csv\n12;Ali Kurgu\n345;Işıl Su Şablon\n```'],
     ['with spaces', '12 Ali  Kurgu\n 345\u00a0Işıl Su Şablon '],
     ['with full stops', '12. Ali Kurgu\n345.Işıl Su Şablon'],
     ['with dashes', '12 - Ali Kurgu\n345-Işıl Su Şablon'],

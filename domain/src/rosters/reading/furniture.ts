@@ -21,6 +21,8 @@ const PRINTED_MATTER = [
   /^20\d\d ?[-/–] ?20\d\d\b/,
   // The time and the address that a browser prints on each page.
   /^[\d./]{6,10},? \d\d?:\d\d( [ap]m)?$|^(https?|file|about):/,
+  // The fence around a list that was copied from a chat.
+  /^```/,
 ];
 const LABELS = [
   /^\W*(t\.? ?c\b|s\.? ?no\b|(sira|okul|ogrenci) (no|numarasi)\b|(no|numara|number)\W+(ad|isim|name))/,
