@@ -4,8 +4,8 @@ import type { Courier } from '../sync/courier';
 const POLL_MS = 20_000;
 
 /**
- * Follows whether the server can be reached. The socket tells at once. Some school networks block
- * only WebSockets, so while it is down a sync is tried at intervals, and that has the last word.
+ * Follows whether the server can be reached. The socket tells at once. A school's filter may block
+ * only the socket, so while it is down a sync is tried at intervals, and that has the last word.
  */
 export function followReach(courier: Pick<Courier, 'syncNow' | 'fault'>) {
   // Hopeful at first, so that no offline strip flashes while the socket connects.
