@@ -3,6 +3,8 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.test.tsx'],
+  // React Native's mocks would keep every call, and React reads the mocked clock for each element.
+  clearMocks: true,
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
 });
 

@@ -3,7 +3,7 @@ import { createMemoryServer } from '@divit/dev/memory/server';
 import { App } from '@divit/mobile-app/src/App';
 import { serverCalls } from '@divit/mobile-app/src/lib/api/serverCalls';
 import { SystemDayPicker } from '@divit/mobile-app/src/lib/dates/SystemDayPicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TEST_PROFILE, testClock } from '../../support/defaults';
 import { memoryStorage, memoryVault, plantToken } from '../../support/phoneParts';
@@ -21,6 +21,9 @@ export const fill = async (label, text) => {
 };
 
 export const visit = (path) => act(async () => router.push(path));
+
+/** Compares a count, since each failed comparison of an element prints its whole tree. */
+export const untilGone = (findAll) => waitFor(() => expect(findAll().length).toBe(0));
 
 /** Renders the whole app on the in-memory server, signed in as a teacher who has made `edits`. */
 export async function openApp({

@@ -3,6 +3,9 @@ import 'expo-router/testing-library';
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // Only Metro has `require.context`.
 jest.mock('../../../mobile-app/src/routeFiles', () => ({

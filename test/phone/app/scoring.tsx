@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { assessedClass } from '../support/scoring';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { assessedClass } from '../../support/scoring';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 const NAMES = ['Ali Kurgu', 'Ece Taslak'];
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { dutyListOf } from '../support/duties';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { dutyListOf } from '../../support/duties';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 test('with no signal she notes a meeting and shares the year', async () => {
   const { services, goOffline } = await openApp();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { classWith, create } from '../support/edits';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { classWith, create } from '../../support/edits';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 test('acceptance check 1: after her profile, a new account has no classes and no sample data', async () => {
   const { mails, memory } = await openApp({ signedIn: false });

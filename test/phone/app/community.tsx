@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 const TOPIC = {
   category: 'general',

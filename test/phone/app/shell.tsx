@@ -1,7 +1,7 @@
 import { App } from '@divit/mobile-app/src/App';
 import { NoServerScreen } from '@divit/mobile-app/src/features/shell/NoServerScreen';
 import { act, render, screen } from '@testing-library/react-native';
-import { openApp, tap, visit } from './support/openApp';
+import { openApp, tap, visit } from '../support/openApp';
 
 test('a build with no server address says so', () => {
   render(<NoServerScreen />);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openApp, tap } from './support/openApp';
+import { fill, openApp, tap } from '../support/openApp';
 
 test('a newcomer signs in by code, sets up her profile and keeps her token in the vault', async () => {
   const { mails, services } = await openApp({ signedIn: false });

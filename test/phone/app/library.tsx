@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { fill, openApp, tap, untilGone, visit } from '../support/openApp';
 
 test('acceptance check 9: two library files sent offline show as queued, then as sent', async () => {
   const { teacher, services, goOffline, goOnline } = await openApp();
@@ -52,5 +52,5 @@ test('a dropped agenda item comes back with Undo, and her wording goes with the 
 
   await tap('Go back to the sample');
   await tap('Go back to the sample');
-  await waitFor(() => expect(screen.queryByText('The bus times were explained.')).toBeNull());
+  await untilGone(() => screen.queryAllByText('The bus times were explained.'));
 });

@@ -1,7 +1,7 @@
 import { keepOutcomes } from '@divit/dev/memory/outcomes';
 import { screen } from '@testing-library/react-native';
-import { makeOutcomes, TEST_COURSE } from '../support/outcomes';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { makeOutcomes, TEST_COURSE } from '../../support/outcomes';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 test('acceptance check 2: a plan is blocked until the principal is named, then is sent', async () => {
   const { memory, teacher, mails } = await openApp({ profile: { principalName: '' } });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { classWith } from '../support/edits';
-import { fill, openApp, tap, visit } from './support/openApp';
+import { classWith } from '../../support/edits';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 test('acceptance check 8: 150 cm and 45 kg give a BMI of 20.0, and 300 cm is rejected', async () => {
   const { studentIds, edits } = classWith(['Ali Kurgu']);

@@ -3,13 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { TEST_MONDAY } from '../support/defaults';
-import { classWith } from '../support/edits';
-import { fill, openApp, tap, visit } from './support/openApp';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+import { TEST_MONDAY } from '../../support/defaults';
+import { classWith } from '../../support/edits';
+import { fill, openApp, tap, visit } from '../support/openApp';
 
 function cached(folderName, name) {
   const folder = new Directory(Paths.cache, folderName);

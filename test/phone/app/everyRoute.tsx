@@ -1,11 +1,11 @@
 import { keepOutcomes } from '@divit/dev/memory/outcomes';
 import { sampleEdits } from '@divit/dev/sample/index';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { TEST_TODAY } from '../support/defaults';
-import { everyScreen, idsToShow, SIGNED_OUT_SCREENS } from '../support/everyScreen';
-import { makeOutcomes } from '../support/outcomes';
-import { openApp } from './support/openApp';
+import { TEST_TODAY } from '../../support/defaults';
+import { everyScreen, idsToShow, SIGNED_OUT_SCREENS } from '../../support/everyScreen';
+import { makeOutcomes } from '../../support/outcomes';
+import { openApp, untilGone } from '../support/openApp';
 
 /** Text outside a `Text`, which a browser shows and a phone refuses. */
 const looseTexts = (node) =>
@@ -18,8 +18,7 @@ const looseTexts = (node) =>
 async function expectToRender(screens) {
   for (const { name, path } of screens) {
     await act(async () => router.navigate(path));
-    // A count, because each failed try would otherwise print an element's whole tree.
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+    await untilGone(() => screen.queryAllByLabelText('Loading'));
 
     expect({
       name,
