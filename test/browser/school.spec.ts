@@ -61,19 +61,19 @@ test('she fills in a duty week, is told of a clash, rotates it and prints the mo
   await phone.tap('New duty list');
   await phone.tap('Save');
 
-  await phone.tap('Add a name: Monday, Yard');
+  await phone.tap('Add a name: Monday, Bahçe');
   await phone.labelled('Search or type your own').fill('Çağla Taslak');
   await phone.tap('Use “Çağla Taslak”');
-  await phone.tap('Add a name: Monday, First floor');
+  await phone.tap('Add a name: Monday, 1. kat');
   await phone.tap('Çağla Taslak', 'radio');
   await expect(
-    phone.text('Çağla Taslak is in more than one place on Monday: Yard, First floor.'),
+    phone.text('Çağla Taslak is in more than one place on Monday: Bahçe, 1. kat.'),
   ).toBeVisible();
-  await phone.tap('Monday, First floor: Çağla Taslak, In two places');
+  await phone.tap('Monday, 1. kat: Çağla Taslak, In two places');
   await phone.tap('Murat Kurgu', 'radio');
 
   await phone.tap('By location', 'tab');
-  await phone.tap('Change Yard');
+  await phone.tap('Change Bahçe');
   await phone.tap('Rename');
   await phone.fill('Location', 'Bahçe');
   await phone.tap('Save');
@@ -84,10 +84,10 @@ test('she fills in a duty week, is told of a clash, rotates it and prints the mo
     .toEqual([
       [
         [1, 'Bahçe', 'Çağla Taslak'],
-        [1, 'First floor', 'Murat Kurgu'],
+        [1, '1. kat', 'Murat Kurgu'],
       ],
       [
-        [1, 'First floor', 'Çağla Taslak'],
+        [1, '1. kat', 'Çağla Taslak'],
         [1, 'Bahçe', 'Murat Kurgu'],
       ],
     ]);

@@ -30,6 +30,9 @@ export function useOwnProfile(): Profile {
   return profile;
 }
 
+/** For any text that Divit suggests and a paper will carry. It may differ from the screens'. */
+export const usePaperLanguage = (): Language => useOwnProfile().language;
+
 /** The calendar, default criteria, checklist and templates, in the screens' language unless told. */
 export function useSharedContent(language?: Language): SharedContent {
   const { ledger } = useDesk();

@@ -9,10 +9,10 @@ import { TagList } from '../../components/fields/TagList';
 import { Bound, BoundText } from '../../components/forms/Bound';
 import { FormDialog } from '../../components/forms/FormDialog';
 import { WeekPicker } from '../../components/WeekPicker';
-import { useSharedContent } from '../../hooks/useRecords';
+import { usePaperLanguage, useSharedContent } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
-import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { useStrings } from '../../lib/i18n/useStrings';
 import { useDesk, useServices } from '../../providers/session';
 import { LocationPicker } from './pickers';
 import { dutyStrings } from './strings';
@@ -24,7 +24,7 @@ type Props = { existing?: DutyList; onAdded?: (id: string) => void; onClose: () 
 
 export function DutyListDialog({ existing, onAdded, onClose }: Props) {
   const t = useStrings(dutyStrings);
-  const [language, today, lists] = [useLanguage(), useToday(), useDutyLists()];
+  const [language, today, lists] = [usePaperLanguage(), useToday(), useDutyLists()];
   const { calendar } = useSharedContent();
   const { save } = useDesk();
   const { newId } = useServices();

@@ -10,7 +10,7 @@ import { locationField, type DutyList } from '@divit/domain/records/kinds/dutyLi
 import { parseOrRefuse } from '@divit/domain/validation/refusal';
 import { ChoiceDialog } from '../../components/fields/SelectField';
 import { useAction } from '../../hooks/useAction';
-import { useOwnProfile } from '../../hooks/useRecords';
+import { useOwnProfile, usePaperLanguage } from '../../hooks/useRecords';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { dutyStrings } from './strings';
 import { useAmendDutyList, useDutyLists } from './useDutyLists';
@@ -53,7 +53,7 @@ type LocationProps = {
 
 export function LocationPicker({ taken, onPick, onClose }: LocationProps) {
   const pick = useAction(async (typed: string) => onPick(parseOrRefuse(locationField, typed)));
-  const choices = knownLocations(useDutyLists(), useLanguage())
+  const choices = knownLocations(useDutyLists(), usePaperLanguage())
     .filter((name) => !taken.some((location) => isSameName(location, name)))
     .map((name) => ({ value: name, label: name }));
   return (

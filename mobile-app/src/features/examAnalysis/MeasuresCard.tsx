@@ -12,7 +12,8 @@ import { TextPrompt } from '../../components/forms/TextPrompt';
 import { Row } from '../../components/Layout';
 import { SectionHead } from '../../components/SectionHead';
 import { Words } from '../../components/Words';
-import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
+import { usePaperLanguage } from '../../hooks/useRecords';
+import { useStrings } from '../../lib/i18n/useStrings';
 import { useDesk } from '../../providers/session';
 import { findingsStrings } from './strings';
 
@@ -20,7 +21,7 @@ export function MeasuresCard({ exam, findings }: { exam: Assessment; findings: E
   const t = useStrings(findingsStrings);
   const { save } = useDesk();
   const [editing, setEditing] = useState(false);
-  const lines = measuresFor(exam.measures, findings, useLanguage());
+  const lines = measuresFor(exam.measures, findings, usePaperLanguage());
   const text = lines.join('\n');
 
   async function store(measures: string) {
