@@ -24,3 +24,16 @@ test('signing out warns of what is under Not saved, and no question outlives the
   await screen.findByRole('button', { name: 'Sign in' });
   expect(screen.queryByText('Sign out?')).toBeNull();
 });
+
+test('a screen that fails to draw says so and can be tried again, and the app stays open', async () => {
+  await openApp();
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  const sorting = jest.spyOn(jest.requireActual('@divit/domain/duty/dutyWeek'), 'latestWeekFirst');
+  sorting.mockReturnValue(null);
+  await visit('/duty-lists');
+  expect(await screen.findByText('Your saved records are safe.')).toBeOnTheScreen();
+
+  for (const spy of [logged, sorting]) spy.mockRestore();
+  await tap('Retry');
+  expect(await screen.findByText('No duty lists yet')).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ export const shellStrings = defineStrings('shell', {
     withUnread: '{{tab}}, {{count}} unread messages',
     withUnread_one: '{{tab}}, 1 unread message',
     fetching: 'Fetching your records…',
+    recordsSafe: 'Your saved records are safe.',
     signOut: 'Sign out',
     noServerTitle: 'This copy of Divit has no server',
     noServerAdvice:
@@ -23,6 +24,7 @@ export const shellStrings = defineStrings('shell', {
     more: 'Diğer',
     withUnread: '{{tab}}, {{count}} okunmamış mesaj',
     fetching: 'Kayıtlarınız alınıyor…',
+    recordsSafe: 'Kaydettikleriniz güvende.',
     signOut: 'Çıkış yap',
     noServerTitle: 'Divit’in bu sürümünde sunucu adresi yok',
     noServerAdvice:
