@@ -12,10 +12,10 @@ import { useState } from 'react';
 import { GlyphButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Pills } from '../../components/Choices';
-import { DayField } from '../../components/fields/DayField';
 import { Field } from '../../components/fields/Field';
 import { SelectField } from '../../components/fields/SelectField';
 import { Bound, BoundText } from '../../components/forms/Bound';
+import { BoundDay } from '../../components/forms/BoundDay';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { GoneScreen } from '../../components/GoneScreen';
 import { pupilChoices, PupilLine } from '../../components/PupilLine';
@@ -28,6 +28,7 @@ import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk, useServices } from '../../providers/session';
+import { RescuedNotes } from './RescuedNotes';
 import { interviewStrings } from './strings';
 
 const kind = 'interviews';
@@ -112,6 +113,7 @@ function InterviewEditor({
         )
       }
     >
+      <RescuedNotes name={existing?.id ?? schoolClass.id} opened={opened} form={form} />
       {pupil ? (
         <Card>
           <PupilLine pupil={pupil} />
@@ -135,9 +137,7 @@ function InterviewEditor({
         autoCapitalize="words"
       />
       <BoundText control={control} name="parentRelation" label={t('relation')} />
-      <Bound control={control} name="date">
-        {(field) => <DayField {...field} label={common('date')} />}
-      </Bound>
+      <BoundDay control={control} name="date" label={common('date')} />
       <Field label={t('mode')}>
         <Bound control={control} name="mode">
           {(field) => <Pills {...field} label={t('mode')} choices={modes} />}
@@ -146,11 +146,7 @@ function InterviewEditor({
       <BoundText control={control} name="topic" label={t('topic')} />
       <BoundText control={control} name="notes" label={t('notes')} lines={5} />
       <BoundText control={control} name="actions" label={t('actions')} lines={3} />
-      <Bound control={control} name="followUpDate">
-        {(field) => (
-          <DayField {...field} label={t('followUp')} onClear={() => field.onChange(null)} />
-        )}
-      </Bound>
+      <BoundDay optional control={control} name="followUpDate" label={t('followUp')} />
     </FormScreen>
   );
 }
