@@ -1,5 +1,6 @@
 import { homeworkClass, manyNames } from '../support/homeworkClass';
 import { pdfText } from '../support/paperText';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 const THREE = ['Ali Kurgu', 'Beren Misal', 'Can Eskiz'];
@@ -48,6 +49,7 @@ test('acceptance check 3: two taps make a cell Partial, and its assignment can b
   await expect(phone.text('No assignments this week')).toBeVisible();
   await phone.tap('Previous week');
   await phone.tap('Edit Okuma');
+  await expectAccessible(phone);
   await phone.tap('Rename');
   await phone.fill('Title', 'Şiir');
   await phone.tap('Save');
@@ -104,10 +106,15 @@ test('taps made with no signal outlive a restart, reach her other device and are
   ];
   await expectTotals(phone, { 'Not checked': 3 });
 
+  const place = await cellOf(phone, 'Beren Misal, Okuma').boundingBox();
   phone.goOffline();
+  await expect(phone.text(/^Offline/)).toBeVisible();
+  expect(await cellOf(phone, 'Beren Misal, Okuma').boundingBox()).toEqual(place);
   await cellOf(phone, 'Beren Misal, Okuma').dblclick();
   await phone.tap(/^Mark the rest done: Okuma,/);
+  await expectAccessible(phone);
   await phone.tap('E-mail checklist');
+  await expect(phone.byRole('button', 'Undo')).toBeHidden();
   await phone.tap('Send');
   await expect(phone.page.getByRole('dialog').getByRole('status')).toContainText(/queued/i);
 

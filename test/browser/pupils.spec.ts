@@ -1,11 +1,12 @@
 import { TEST_MONDAY, TEST_TODAY } from '../support/defaults';
 import { classWith, create, put, update } from '../support/edits';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 async function classOfThree(server) {
   const [teacher, made] = [
     await server.teacher(),
-    classWith(['Ali Kurgu', 'Ece Taslak', 'Can Örnek']),
+    classWith(['Ali Kurgu', 'Ece Taslak', 'Ece Taslak']),
   ];
   await teacher.save([
     ...made.edits,
@@ -31,6 +32,7 @@ test('acceptance check 8: 150 cm and 45 kg give a BMI of 20.0, and 300 cm is rej
   await phone.fill('Weight (kg)', '45');
   await phone.tap('Save');
   await expect(phone.text('Enter 220 or less.')).toBeVisible();
+  await expectAccessible(phone);
 
   await phone.fill('Height (cm)', '150');
   await phone.tap('Save');
@@ -69,18 +71,33 @@ test('a class is measured in one pass with no signal, and 45,5 is 45.5', async (
     .toMatchObject([{ weightKg: 45.5 }, { weightKg: 45.5 }]);
 });
 
-test('an interview takes the parent from the roster, and can be edited, printed and deleted', async ({
+test('an interview takes the parent from the roster, outlives a restart unsaved, and can be edited, printed and deleted', async ({
   open,
   server,
 }) => {
   const { teacher, classId } = await classOfThree(server);
-  const phone = await open(teacher, { path: `/class/${classId}?section=interviews` });
+  const phone = await open(teacher, { path: `/class/${classId}?section=interviews`, height: 568 });
   await phone.tap('New interview');
+  await phone.fill('Agreed actions', 'Aranacak');
+  await phone.tap('Save');
+  await expect(phone.byRole('button', 'Student: Choose')).toBeInViewport();
   await phone.tap('Student: Choose');
+  await expect(phone.byRole('radio', '13 Ece Taslak')).toBeVisible();
+  await expectAccessible(phone);
   await phone.tap('12 Ece Taslak', 'radio');
   await expect(phone.byRole('textbox', 'Parent')).toHaveValue('Derya Taslak');
   await phone.fill('Topic', 'Devamsızlık');
+
+  await phone.page.goto(`/class/${classId}?section=interviews`);
+  await phone.tap('New interview');
+  await expect(phone.text(/^The app closed before you saved/)).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Keep editing');
   await phone.tap('Save');
+  await phone.tap('New interview');
+  await expect(phone.byRole('textbox', 'Topic')).toHaveValue('');
+  expect(await phone.page.evaluate('Object.keys(localStorage).join()')).not.toContain('drafts/');
+  await phone.tap('Back');
 
   await phone.tap(/^12 Ece Taslak/);
   await phone.fill('Agreed actions', '<b>Ö&Ç</b>');
@@ -92,6 +109,7 @@ test('an interview takes the parent from the roster, and can be edited, printed 
   await phone.tap(/^12 Ece Taslak/);
   await phone.tap('Delete');
   await expect(phone.text('Delete this interview?')).toBeVisible();
+  await expectAccessible(phone);
   await phone.tap('Delete');
   await expect(phone.text('No interviews yet')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { TEST_TODAY } from '../support/defaults';
 import { classWith, put } from '../support/edits';
 import { pdfPages } from '../support/paperText';
 import { assessedClass, scoredClass } from '../support/scoring';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 const NAMES = ['Ali Kurgu', 'Ece Taslak', 'Can Örnek', 'Nil Model'];
@@ -26,6 +27,7 @@ test('acceptance check 5: 45 out of 40 shows an error, 30 and 50 make 80, and no
   await phone.goOffline();
   await press(phone, '4', '5', 'Next');
   await expect(phone.text('Enter a whole number from 0 to 40.')).toBeVisible();
+  await expectAccessible(phone);
   await expect(phone.labelled('11 Ali Kurgu, not scored, Participation +3 −1')).toBeVisible();
   await press(phone, 'Backspace', 'Backspace', '3', '0', 'Next', '5', '0');
   await expect(phone.labelled('Total: 80')).toBeVisible();
@@ -34,7 +36,9 @@ test('acceptance check 5: 45 out of 40 shows an error, 30 and 50 make 80, and no
   await keyboard.type('0\n0\n');
   await phone.tap('Full marks');
   await expect(phone.labelled('13 Can Örnek, total 100')).toBeVisible();
-  await press(phone, 'Clear', 'Next');
+  await phone.tap('Clear');
+  await expect(phone.labelled('13 Can Örnek, not scored')).toBeVisible();
+  await phone.tap('Next');
   await phone.tap('Absent', 'checkbox');
   await expect(phone.labelled('Average: 40')).toBeVisible();
 
@@ -51,6 +55,9 @@ test('acceptance check 5: 45 out of 40 shows an error, 30 and 50 make 80, and no
   }).toPass();
   await keyboard.type('7');
   await expect(phone.byRole('heading', '50 Öğrenci 40')).toBeVisible();
+  const box = phone.byRole('textbox', 'Düzen, out of 40');
+  await expect(box).toBeFocused();
+  await expect(box).toHaveValue('17');
 
   await phone.page.reload();
   await phone.goOnline();
@@ -66,6 +73,8 @@ test('acceptance check 5: 45 out of 40 shows an error, 30 and 50 make 80, and no
     })
     .toEqual({ 0: 80, 1: 0, 2: null, 3: 'absent', 39: 17 });
 
+  for (const row of [/^11 Ali Kurgu, total 80/, '13 Can Örnek, not scored'])
+    await expect(phone.labelled(row)).toBeVisible();
   await phone.tap('12 Ece Taslak, total 0');
   await keyboard.type('0\n12');
   await expect(phone.byRole('textbox', 'Doğruluk, out of 60')).toHaveValue('12');
@@ -106,11 +115,12 @@ test('a project is given to chosen students with their topics, then changed, cop
   const phone = await open(teacher, { path: `/class/${classId}?section=assessments` });
   await press(phone, 'New assessment', 'Project', 'Save');
   await expect(phone.text('Choose a criteria set.')).toBeVisible();
-  await expect(phone.byRole('textbox', 'Title')).toHaveValue('Term 2 Project 1');
+  await expect(phone.byRole('textbox', 'Title')).toHaveValue('2. Dönem 1. Proje');
   await phone.tap('Criteria set: Choose');
   await phone.tap('Research project', 'radio');
   await phone.tap('Criteria set: Research project');
   await phone.tap('Group project', 'radio');
+  await expect(phone.text('Görev dağılımına katılma')).toBeVisible();
   await phone.tap('Chosen students', 'radio');
   for (const [name, topic] of [
     ['12 Ece Taslak', 'Simetri'],
@@ -128,7 +138,7 @@ test('a project is given to chosen students with their topics, then changed, cop
   await press(phone, 'Save', '14 Nil Model, not scored, Altın oran', 'Full marks', 'Done', 'Back');
   await expect(phone.text('1 of 1 scored')).toBeVisible();
 
-  await press(phone, /Term 2 Project 1/, 'More actions', 'Make a copy');
+  await press(phone, /2. Dönem 1. Proje/, 'More actions', 'Make a copy');
   await phone.tap('Chosen students', 'radio');
   await phone.tap('11 Ali Kurgu', 'checkbox');
   await phone.tap('Class: 7/A Matematik');
@@ -180,6 +190,7 @@ test('an exam is keyed, scored, corrected, analysed and copied to another class'
   );
 
   await phone.tap('Edit measures');
+  await expect(phone.byRole('textbox', 'Measures')).toHaveValue(/^Bu kazanımlar/);
   await phone.fill('Measures', 'İletkiyle ölçüm yapılacak.');
   await press(phone, 'Save', 'Print the analysis');
   await expect(
@@ -193,7 +204,7 @@ test('an exam is keyed, scored, corrected, analysed and copied to another class'
     .poll(() => teacher.get(`/assessments?classId=${parallel.classId}`))
     .toMatchObject([
       {
-        title: 'Term 2 Exam 1',
+        title: '2. Dönem 1. Sınav',
         measures: '',
         criteriaSnapshot: [{ outcome: 'M.1 Oran kurar.' }, { outcome: 'Açı ölçer.' }],
       },

@@ -23,7 +23,7 @@ type Props = {
 
 export function ActionDialog({ title, actions, onClose }: Props & { onClose: () => void }) {
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog low title={title} onClose={onClose}>
       <Column gap={4}>
         {actions
           .filter((action) => action !== false)

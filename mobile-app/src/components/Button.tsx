@@ -4,7 +4,7 @@ import { useInk, type Ink } from '../theme/ink';
 import { RADIUS, themedStyles } from '../theme/theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable } from './Tappable';
-import { Words, LARGEST_TEXT_SCALE } from './Words';
+import { Words } from './Words';
 
 const INKS = {
   primary: 'onAction',
@@ -24,8 +24,6 @@ type Props = {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
-  /** Caps large text, in a bar that does not scroll. */
-  largestScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -36,7 +34,6 @@ export function Button({
   busy,
   disabled,
   grow,
-  largestScale = LARGEST_TEXT_SCALE,
   style,
   onPress,
 }: Props) {
@@ -56,7 +53,7 @@ export function Button({
       ) : (
         icon && <Glyph name={icon} ink={ink} size={17} />
       )}
-      <Words type="strong" ink={ink} center maxFontSizeMultiplier={largestScale}>
+      <Words type="strong" ink={ink} center>
         {label}
       </Words>
     </Tappable>
@@ -70,7 +67,7 @@ export function GlyphButton({
   disabled,
   style,
   onPress,
-}: Omit<Props, 'busy' | 'grow' | 'largestScale'> & { icon: GlyphName }) {
+}: Omit<Props, 'busy' | 'grow'> & { icon: GlyphName }) {
   const styles = useStyles();
   return (
     <Tappable

@@ -4,7 +4,7 @@ import { RADIUS, themedStyles, useGutter } from '../theme/theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { FIXED_TEXT_SCALE, Words } from './Words';
 
 export type Choice<Value> = { value: Value; label: string; hint?: string; icon?: GlyphName };
 
@@ -109,7 +109,11 @@ export function SectionTabs<Value>({ label, choices, value, onChange }: ChoicePr
                 {choice.icon && (
                   <Glyph name={choice.icon} ink={chosen ? 'action' : 'muted'} size={15} />
                 )}
-                <Words type="strong" ink={chosen ? 'action' : 'muted'}>
+                <Words
+                  type="strong"
+                  ink={chosen ? 'action' : 'muted'}
+                  maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+                >
                   {choice.label}
                 </Words>
               </Tappable>

@@ -1,6 +1,7 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-type Props = ViewProps & { gap?: number; grow?: boolean };
+type Props = ViewProps & { gap?: number; grow?: boolean; ref?: Ref<View> };
 
 export function Column({ gap = 12, grow, style, ...rest }: Props) {
   return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;

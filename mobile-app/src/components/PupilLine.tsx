@@ -1,6 +1,7 @@
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '../hooks/useTextRoom';
 import { RADIUS, themedStyles } from '../theme/theme';
 import { Column, Row } from './Layout';
 import { Words } from './Words';
@@ -23,16 +24,20 @@ export function NumberDisc({ number }: { number: number }) {
   );
 }
 
-/** The number in a disc, the name over an optional hint, then whatever is given as children. */
+/** The number in a disc, the name over an optional hint, then a badge and whatever is given as children. */
 export function PupilLine({
   pupil,
   hint,
+  badge,
   children,
 }: {
   pupil: Named;
   hint?: string;
+  /** Goes under the name where it would squeeze it. */
+  badge?: ReactNode;
   children?: ReactNode;
 }) {
+  const cramped = useIsCramped();
   return (
     <Row gap={10}>
       <NumberDisc number={pupil.number} />
@@ -43,7 +48,9 @@ export function PupilLine({
             {hint}
           </Words>
         )}
+        {cramped && !!badge && <Row>{badge}</Row>}
       </Column>
+      {!cramped && badge}
       {children}
     </Row>
   );

@@ -1,14 +1,15 @@
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SyncNotices, WaitingSign } from '../features/sync/SyncSigns';
+import { OfflineNotice, OfflineRibbon, SyncNotices, WaitingSign } from '../features/sync/SyncSigns';
 import { goBack } from '../lib/goBack';
 import { commonStrings } from '../lib/i18n/commonStrings';
 import { useStrings } from '../lib/i18n/useStrings';
 import { COLUMN_WIDTH, themedStyles, TOUCH, useGutter } from '../theme/theme';
 import { GlyphButton } from './Button';
 import { Column, Row } from './Layout';
-import { Words } from './Words';
+import { RevealingScroll } from './RevealingScroll';
+import { FIXED_TEXT_SCALE, TextCap, Words } from './Words';
 
 const TAB_BAR_ROOM = 92;
 
@@ -32,6 +33,8 @@ export type ScreenProps = {
   scroll?: boolean;
   /** Lets a grid use a tablet's width. */
   wide?: boolean;
+  /** For rows that she taps in a lesson: the head stays low, and losing the signal moves nothing. */
+  steady?: boolean;
   /** Replaces the offline strip's usual sentence. */
   offlineText?: string;
   children: ReactNode;
@@ -42,14 +45,9 @@ export function Scroller({ children }: { children: ReactNode }) {
   const gutter = useGutter();
   const padding = { gap: 12, paddingHorizontal: gutter, paddingBottom: useBottomClearance() };
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={padding}
-    >
+    <RevealingScroll style={{ marginHorizontal: -gutter }} contentContainerStyle={padding}>
       {children}
-    </ScrollView>
+    </RevealingScroll>
   );
 }
 
@@ -62,6 +60,7 @@ export function Screen({
   root = tab,
   scroll = true,
   wide,
+  steady,
   offlineText,
   children,
 }: ScreenProps) {
@@ -83,14 +82,25 @@ export function Screen({
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <Column gap={8} grow style={column}>
+        {steady && <OfflineRibbon />}
         <Row gap={4} style={[styles.head, !root && styles.headWithBack]}>
           {!root && <GlyphButton icon="arrow-left" label={t('back')} onPress={goBack} />}
           <Column gap={0} grow>
-            <Words type="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Words
+              type="title"
+              role="heading"
+              numberOfLines={steady ? 1 : 2}
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            >
               {title}
             </Words>
             {!!subtitle && (
-              <Words type="small" ink="muted" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+              <Words
+                type="small"
+                ink="muted"
+                numberOfLines={steady ? 2 : 3}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              >
                 {subtitle}
               </Words>
             )}
@@ -98,7 +108,8 @@ export function Screen({
           {actions}
           <WaitingSign />
         </Row>
-        <SyncNotices offlineText={offlineText} />
+        {!steady && <OfflineNotice text={offlineText} />}
+        <SyncNotices />
         <ClearanceContext value={16 + (footer ? 0 : belowAll)}>
           {scroll ? (
             <Scroller>{children}</Scroller>
@@ -112,7 +123,7 @@ export function Screen({
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: belowAll + 12 }]}>
           <Column gap={8} style={column}>
-            {footer}
+            <TextCap value={FIXED_TEXT_SCALE}>{footer}</TextCap>
           </Column>
         </View>
       )}

@@ -5,6 +5,7 @@ import { themedStyles, useGutter, useIsWide } from '../theme/theme';
 import type { MenuAction } from './ActionMenu';
 import { Button, GlyphButton } from './Button';
 import { Column, Row } from './Layout';
+import { TextCap } from './Words';
 
 type Props = {
   main: MenuAction;
@@ -18,24 +19,25 @@ type Props = {
 export function SectionBar({ main, others = [], children }: Props) {
   const gutter = useGutter();
   const Other = useIsWide() ? Button : GlyphButton;
-  const largestScale = useFittingScale();
   const edges = {
     marginHorizontal: -gutter,
     paddingHorizontal: gutter,
     paddingBottom: useSafeAreaInsets().bottom + 8,
   };
   return (
-    <Column gap={6} style={[useStyles().bar, edges]}>
-      {children}
-      <Row>
-        <Column grow>
-          <Button {...main} largestScale={largestScale} />
-        </Column>
-        {others.map((action) => (
-          <Other key={action.label} look="secondary" {...action} />
-        ))}
-      </Row>
-    </Column>
+    <TextCap value={useFittingScale()}>
+      <Column gap={6} style={[useStyles().bar, edges]}>
+        {children}
+        <Row>
+          <Column grow>
+            <Button {...main} />
+          </Column>
+          {others.map((action) => (
+            <Other key={action.label} look="secondary" {...action} />
+          ))}
+        </Row>
+      </Column>
+    </TextCap>
   );
 }
 

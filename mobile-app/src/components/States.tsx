@@ -41,8 +41,9 @@ type EmptyProps = {
 };
 
 export function EmptyCard({ icon, title, message, action, children }: EmptyProps) {
+  const styles = useStyles();
   return (
-    <Card style={useStyles().empty}>
+    <Card style={styles.empty}>
       <GlyphTile icon={icon} />
       <Words type="cardTitle" center>
         {title}
@@ -52,8 +53,12 @@ export function EmptyCard({ icon, title, message, action, children }: EmptyProps
           {message}
         </Words>
       )}
-      {action && <Button icon="plus" {...action} />}
-      {children}
+      {(action || children) && (
+        <Column gap={8} style={styles.waysOn}>
+          {action && <Button icon="plus" {...action} />}
+          {children}
+        </Column>
+      )}
     </Card>
   );
 }
@@ -65,7 +70,8 @@ export function ErrorCard({
 }: {
   title?: string;
   error: unknown;
-  onRetry: () => unknown;
+  /** Left out when trying again cannot help. */
+  onRetry?: () => unknown;
 }) {
   const t = useStrings(commonStrings);
   return (
@@ -79,7 +85,9 @@ export function ErrorCard({
         </Row>
         <Words ink="danger">{problemOf(error, useLanguage()).message}</Words>
       </Column>
-      <Button look="secondary" icon="refresh-cw" label={t('retry')} onPress={onRetry} />
+      {onRetry && (
+        <Button look="secondary" icon="refresh-cw" label={t('retry')} onPress={onRetry} />
+      )}
     </Card>
   );
 }
@@ -107,6 +115,7 @@ const useStyles = themedStyles((palette) => ({
   square: { width: 40, height: 40 },
   longLine: { width: '70%', height: 12 },
   shortLine: { width: '40%', height: 10 },
+  waysOn: { maxWidth: '100%', paddingTop: 4 },
   empty: {
     gap: 10,
     alignItems: 'center',

@@ -1,8 +1,14 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useInk, type Ink } from '../theme/ink';
 import { TYPE_SCALE, type TypeStep } from '../theme/typeScale';
 
 export const LARGEST_TEXT_SCALE = 2;
+/** For heads, footers and toasts, which do not scroll and must leave room for what does. */
+export const FIXED_TEXT_SCALE = 1.4;
+
+/** How far the text inside it may follow the phone's text size. */
+export const TextCap = createContext(LARGEST_TEXT_SCALE);
 
 type Props = TextProps & { type?: TypeStep; ink?: Ink; center?: boolean; grow?: boolean };
 
@@ -11,7 +17,7 @@ export function Words({ type = 'body', ink = 'text', center, grow, style, ...res
   const color = useInk(ink);
   return (
     <Text
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={use(TextCap)}
       {...rest}
       style={[
         steps[type],

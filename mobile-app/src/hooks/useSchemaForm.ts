@@ -48,7 +48,8 @@ export function useSubmit<Input extends FieldValues, Output>(
   );
 
   const { root, ...fields } = form.formState.errors;
-  const fieldsAtFault = Object.keys(fields).length > 0;
+  // A lone field's error is in plain view.
+  const fieldsAtFault = Object.keys(fields).length > 0 && Object.keys(form.getValues()).length > 1;
   const failure =
     root?.message ?? (fieldsAtFault ? commonStrings.in(language)('checkFields') : undefined);
   return { submit: () => void run(), busy, failure };

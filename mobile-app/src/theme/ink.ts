@@ -6,6 +6,7 @@ export type Ink =
   | Tone
   | 'text'
   | 'muted'
+  | 'placeholder'
   | 'action'
   | 'onAction'
   | 'onActionTint'

@@ -11,7 +11,8 @@ export const BRAND = {
   onNavyMuted: '#e3edff',
   onGold: '#14285f',
   unread: '#dc2626',
-  scrim: 'rgba(8, 17, 31, 0.6)',
+  /** The shadow of what floats over a screen. */
+  lift: '0 7px 14px rgba(11, 27, 66, 0.25)',
 };
 
 export type Tone = 'success' | 'warning' | 'danger' | 'info' | 'neutral';
@@ -26,6 +27,8 @@ export type Palette = Record<Tone, ToneColours> &
     | 'inputBorder'
     | 'text'
     | 'muted'
+    | 'placeholder'
+    | 'scrim'
     | 'action'
     | 'actionTint'
     | 'onAction'
@@ -41,6 +44,8 @@ export const LIGHT: Palette = {
   inputBorder: '#7c8ba1',
   text: '#0f172a',
   muted: '#475569',
+  placeholder: '#64748b',
+  scrim: 'rgba(8, 17, 31, 0.6)',
   action: '#1d4ed8',
   actionTint: '#dbeafe',
   onAction: '#ffffff',
@@ -60,6 +65,8 @@ export const DARK: Palette = {
   inputBorder: '#64748b',
   text: '#e5eefc',
   muted: '#a8b6cc',
+  placeholder: '#7c8ba1',
+  scrim: 'rgba(0, 0, 0, 0.76)',
   action: '#60a5fa',
   actionTint: '#1e3a8a',
   onAction: '#08111f',

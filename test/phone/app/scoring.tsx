@@ -8,9 +8,11 @@ async function press(...keys) {
   for (const key of keys) await tap(key);
 }
 
-test('acceptance check 4: a set of 40 + 40 is refused, and 40 + 60 is saved', async () => {
-  const { teacher } = await openApp();
-  await visit('/criteria-sets/new');
+test('acceptance check 4: a set of 40 + 40 is refused, and 40 + 60 is saved and chosen for her task', async () => {
+  const work = assessedClass(NAMES);
+  const { teacher } = await openApp(work);
+  await visit(`/assessment/new?classId=${work.classId}`);
+  await tap('New set');
   await fill('Set name', 'Afiş');
   await fill('Criterion 1', 'Düzen');
   await fill('Criterion 2', 'Doğruluk');
@@ -21,6 +23,7 @@ test('acceptance check 4: a set of 40 + 40 is refused, and 40 + 60 is saved', as
 
   await fill('Maximum score 2', '60');
   await press('Actions for Criterion 2', 'Move up', 'Save');
+  expect(await screen.findByLabelText('Criteria set: Afiş')).toBeOnTheScreen();
   await waitFor(async () => {
     const saved = (await teacher.get('/criteria-sets')).find(({ name }) => name === 'Afiş');
     expect(saved?.criteria).toMatchObject([

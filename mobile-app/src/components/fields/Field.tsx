@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
 import { RADIUS, themedStyles, TOUCH } from '../../theme/theme';
 import { TYPE_SCALE } from '../../theme/typeScale';
 import { Glyph, type GlyphName } from '../Glyph';
 import { Column, Row } from '../Layout';
+import { useReveal } from '../RevealingScroll';
 import { Tappable } from '../Tappable';
 import { Words } from '../Words';
 
@@ -14,6 +16,8 @@ export type FieldProps = {
   bare?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** Lets a form bring a field that has no cursor into view, when it is the first at fault. */
+  focusRef?: Ref<{ focus: () => void }>;
 };
 
 /** The label above a control, and its error or hint below. */
@@ -23,10 +27,16 @@ export function Field({
   error,
   bare,
   grow,
+  focusRef,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const whole = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(focusRef, () => ({ focus: () => whole.current && reveal(whole.current) }), [
+    reveal,
+  ]);
   return (
-    <Column gap={4} grow={grow}>
+    <Column ref={whole} gap={4} grow={grow}>
       {!bare && (
         <Words type="label" ink="muted">
           {label}
@@ -73,10 +83,11 @@ export function OpenerField({ shown, placeholder, icon, onPress, beside, ...fiel
       <Row gap={4}>
         <Tappable
           label={`${field.label}: ${shown || placeholder}`}
+          accessibilityHint={field.error ?? field.hint}
           onPress={onPress}
           style={[styles.box, styles.opener, !!field.error && styles.atFault]}
         >
-          <Words type="input" ink={shown ? 'text' : 'muted'} grow>
+          <Words type="input" ink={shown ? 'text' : 'placeholder'} grow>
             {shown || placeholder}
           </Words>
           <Glyph name={icon} />

@@ -11,9 +11,15 @@ import { useFocusRing } from './useFocusRing';
 
 export const LONGEST_SEARCH = 100;
 
-type Props = { label: string; value: string; onChange: (text: string) => void; grow?: boolean };
+type Props = {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  onSubmit?: () => void;
+  grow?: boolean;
+};
 
-export function SearchField({ label, value, onChange, grow }: Props) {
+export function SearchField({ label, value, onChange, onSubmit, grow }: Props) {
   const input = useInputStyles();
   const { ring, handlers } = useFocusRing();
   const t = useStrings(commonStrings);
@@ -24,7 +30,7 @@ export function SearchField({ label, value, onChange, grow }: Props) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={usePalette().muted}
+        placeholderTextColor={usePalette().placeholder}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         maxLength={LONGEST_SEARCH}
         autoCorrect={false}
@@ -32,6 +38,7 @@ export function SearchField({ label, value, onChange, grow }: Props) {
         {...handlers}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         style={[input.text, styles.text]}
       />
       {value !== '' && <GlyphButton icon="x" label={t('clear')} onPress={() => onChange('')} />}

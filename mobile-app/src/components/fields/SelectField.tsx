@@ -42,6 +42,7 @@ export function ChoiceDialog<Value>({
     <Dialog
       title={label}
       scroll={false}
+      low
       onClose={onClose}
       footer={
         fromText &&
@@ -59,9 +60,12 @@ export function ChoiceDialog<Value>({
           label={t(fromText ? 'searchOrType' : 'search')}
           value={query}
           onChange={setQuery}
+          onSubmit={() => fromText && isNew && shown.length === 0 && choose(fromText(typed))}
         />
       )}
       <FlatList
+        role="radiogroup"
+        aria-label={label}
         data={shown}
         initialNumToRender={SEARCH_FROM}
         keyboardShouldPersistTaps="handled"

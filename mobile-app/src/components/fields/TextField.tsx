@@ -23,6 +23,7 @@ export function TextField({
   error,
   bare,
   grow,
+  focusRef,
   value,
   onChange,
   lines,
@@ -34,14 +35,16 @@ export function TextField({
   const { ring, handlers } = useFocusRing(input);
   // As the rules count: an emoji is one character.
   const { length } = limit === undefined ? value : [...value];
-  const tall = lines !== undefined && { minHeight: (lines + 1) * TYPE_SCALE.input.lineHeight };
+  const { lineHeight } = TYPE_SCALE.input;
+  const tall = lines !== undefined && { lineHeight, minHeight: (lines + 1) * lineHeight };
   return (
-    <Field label={label} hint={hint} error={error} bare={bare} grow={grow}>
+    <Field label={label} hint={hint} error={error} bare={bare} grow={grow} focusRef={focusRef}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         multiline={!!tall}
         textAlignVertical={tall ? 'top' : 'center'}
-        placeholderTextColor={usePalette().muted}
+        placeholderTextColor={usePalette().placeholder}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         {...input}
         {...handlers}

@@ -6,13 +6,17 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
+import type { FieldProps } from '../fields/Field';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 
 type Binding<Input extends FieldValues, Output, Name> = {
   control: Control<Input, unknown, Output>;
   name: Name;
 };
-type BoundProps<Value> = { value: Value; onChange: (value: Value) => void; error?: string };
+type BoundProps<Value> = Pick<FieldProps, 'error' | 'focusRef'> & {
+  value: Value;
+  onChange: (value: Value) => void;
+};
 
 /** Ties any field to one value of a form: `{(field) => <DayField label="…" {...field} />}`. */
 export function Bound<Input extends FieldValues, Output, Name extends FieldPath<Input>>({
@@ -26,6 +30,7 @@ export function Bound<Input extends FieldValues, Output, Name extends FieldPath<
     value: field.value,
     onChange: field.onChange,
     error: fieldState.error?.message,
+    focusRef: field.ref,
   });
 }
 

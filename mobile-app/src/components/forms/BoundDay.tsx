@@ -18,6 +18,7 @@ export function BoundDay<Input extends FieldValues, Output>({
   return (
     <DayField
       {...props}
+      focusRef={field.ref}
       value={field.value}
       error={fieldState.error?.message}
       onChange={field.onChange}

@@ -53,7 +53,12 @@ export function ParticipantsField({ form: { control, clearErrors } }: DraftFormP
 
   return (
     <>
-      <Field label={t('students')} hint={t('chosenHint')} error={fieldState.error?.message}>
+      <Field
+        label={t('students')}
+        hint={t('chosenHint')}
+        error={fieldState.error?.message}
+        focusRef={wholeClass.ref}
+      >
         <Pills
           label={t('students')}
           choices={[

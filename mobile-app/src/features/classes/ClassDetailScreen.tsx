@@ -17,6 +17,7 @@ export function ClassDetailScreen() {
   return (
     <Screen
       wide
+      steady
       scroll={false}
       actions={<ClassMenu schoolClass={schoolClass} />}
       title={schoolClass.name}

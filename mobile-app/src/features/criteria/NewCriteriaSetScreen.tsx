@@ -10,14 +10,18 @@ import { useUsableSets } from './useUsableSets';
 
 export function NewCriteriaSetScreen() {
   const t = useStrings(criteriaStrings);
-  const { copyOf, kind } = useLocalSearchParams<{ copyOf?: string; kind?: string }>();
+  const { id, copyOf, kind } = useLocalSearchParams<{
+    id?: string;
+    copyOf?: string;
+    kind?: string;
+  }>();
   const { newId } = useServices();
   const { save } = useDesk();
   const original = useUsableSets().find(({ id }) => id === copyOf);
 
   const blankCriterion = () => ({ id: newId(), label: '', maxScore: '' });
   const [initial] = useState(() => ({
-    id: newId(),
+    id: id ?? newId(),
     kind: original?.kind ?? CRITERIA_KINDS.find((known) => known === kind) ?? 'performance',
     name: original ? t('copyName', { name: original.name }) : '',
     criteria: original ? withTypedMaxima(original.criteria) : [blankCriterion(), blankCriterion()],

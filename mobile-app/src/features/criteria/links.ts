@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 export const openCriteriaSet = (id: string) => router.push(`/criteria-sets/${id}`);
 
-export const newSetLink = (params: { copyOf?: string; kind?: string } = {}) => ({
+export const newSetLink = (params: { id?: string; copyOf?: string; kind?: string } = {}) => ({
   pathname: '/criteria-sets/new',
   params,
 });

@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { useOwnProfile } from '../../hooks/useRecords';
+import { useHasLargeText } from '../../hooks/useTextRoom';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { RADIUS, themedStyles } from '../../theme/theme';
 import type { NameSlot } from './pickers';
@@ -49,13 +50,18 @@ function NameTag({ list, slot, onOpen }: PostsProps & { slot: NameSlot }) {
 }
 
 export function PostLine({ label, children }: { label: string; children: ReactNode }) {
+  const styles = useStyles();
+  const stacked = useHasLargeText();
+  const Line = stacked ? Column : Row;
   return (
-    <Row gap={0}>
-      <Words type="label" ink="muted" style={useStyles().label}>
+    <Line gap={0}>
+      <Words type="label" ink="muted" style={!stacked && styles.label}>
         {label}
       </Words>
-      {children}
-    </Row>
+      <Row gap={0} grow={!stacked}>
+        {children}
+      </Row>
+    </Line>
   );
 }
 

@@ -73,6 +73,7 @@ function MeasuringRound({ roster, first }: { roster: Pupil[]; first: Pupil }) {
   const progress = t('progress', { done, all: roster.length });
   return (
     <Screen
+      steady
       title={t('measureClass')}
       subtitle={progress}
       footer={

@@ -25,9 +25,11 @@ function MissedMost({ standings }: { standings: HomeworkStanding[] }) {
       <SectionHead title={t('missedMost')} />
       <Card>
         {behind.map(({ pupil, tally }) => (
-          <PupilLine key={pupil.id} pupil={pupil}>
-            <MarkCount status="missing" count={tally.missing} />
-          </PupilLine>
+          <PupilLine
+            key={pupil.id}
+            pupil={pupil}
+            badge={<MarkCount status="missing" count={tally.missing} />}
+          />
         ))}
       </Card>
     </Column>

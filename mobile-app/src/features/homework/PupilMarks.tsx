@@ -28,7 +28,7 @@ export function PupilMarks({ pupil }: { pupil: Pupil }) {
           <Words
             grow
             type={hasDisc ? 'strong' : 'label'}
-            numberOfLines={3}
+
             maxFontSizeMultiplier={GRID_TEXT_SCALE}
           >
             {pupil.fullName}
@@ -39,4 +39,4 @@ export function PupilMarks({ pupil }: { pupil: Pupil }) {
   );
 }
 
-const styles = StyleSheet.create({ number: { minWidth: 22, maxWidth: 44, flexShrink: 0 } });
+const styles = StyleSheet.create({ number: { minWidth: 22, maxWidth: 56, flexShrink: 0 } });

@@ -2,6 +2,7 @@ import { markOf, restDone, restUndone, statusAfterTap } from '@divit/domain/home
 import type { HomeworkItem, HomeworkMark } from '@divit/domain/records/kinds/homework';
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import { useMemo } from 'react';
+import { pupilLabel } from '../../components/PupilLine';
 import { useQuickSave } from '../../hooks/useAction';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
@@ -23,12 +24,13 @@ export function useMarking() {
         const status = statusAfterTap(markOf(records, homeworkId, studentId));
         return put([{ homeworkId, studentId, status }]);
       },
-      async markMissing(homeworkId: string, { id: studentId, fullName }: Pupil) {
+      async markMissing(homeworkId: string, pupil: Pupil) {
+        const studentId = pupil.id;
         const before = { homeworkId, studentId, status: markOf(records, homeworkId, studentId) };
         // A thumb that only rested on the cell gets here too, so this is announced.
         if (await put([{ ...before, status: 'missing' }]))
           toast({
-            text: t('markedMissing', { name: fullName }),
+            text: t('markedMissing', { name: pupilLabel(pupil) }),
             tone: 'info',
             onUndo: () => void put([before]),
           });

@@ -26,7 +26,7 @@ function SignButton({ pupil, today, sign }: Props & { sign: Sign }) {
 
   async function give() {
     if (!(await add(sign, 1))) return;
-    const text = t(`${sign}Given`, { name: pupil.fullName });
+    const text = t(`${sign}Given`, { name: pupilLabel(pupil) });
     toast({ text, tone: 'info', onUndo: () => void add(sign, -1) });
   }
 

@@ -25,9 +25,11 @@ function MatchLine({ match }: { match: Match }) {
   const renamed = pupil && changes.fullName && t('wasNamed', { name: pupil.fullName });
   return (
     <View style={styles.inset}>
-      <PupilLine pupil={listed} hint={renamed || contactLine({ ...(pupil ?? listed), ...changes })}>
-        {outcome !== 'unchanged' && <Badge {...OUTCOME_LOOKS[outcome]} text={t(outcome)} />}
-      </PupilLine>
+      <PupilLine
+        pupil={listed}
+        hint={renamed || contactLine({ ...(pupil ?? listed), ...changes })}
+        badge={outcome !== 'unchanged' && <Badge {...OUTCOME_LOOKS[outcome]} text={t(outcome)} />}
+      />
     </View>
   );
 }

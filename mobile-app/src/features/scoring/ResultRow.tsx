@@ -54,10 +54,12 @@ function PlainResultRow({
         style={[StyleSheet.absoluteFill, styles.card, active && styles.active]}
       />
       <View aria-hidden style={styles.content}>
-        <PupilLine pupil={pupil} hint={hint}>
-          {mark ? (
-            <Badge {...SCORE_MARK_LOOKS[mark]} text={standing} />
-          ) : (
+        <PupilLine
+          pupil={pupil}
+          hint={hint}
+          badge={mark && <Badge {...SCORE_MARK_LOOKS[mark]} text={standing} />}
+        >
+          {!mark && (
             <Words type="title" ink={total === null ? 'muted' : 'action'} style={styles.total}>
               {total ?? NO_SCORE}
             </Words>

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { FieldFault } from '../../components/fields/Field';
 import { Column, Row } from '../../components/Layout';
 import { Words } from '../../components/Words';
-import { useFittingScale } from '../../hooks/useTextRoom';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { CriteriaStrip } from './CriteriaStrip';
 import { PadHead } from './PadHead';
@@ -34,7 +33,6 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
   const criteria = assessment.criteriaSnapshot;
   const name = criterionName(assessment.kind, criterion, useLanguage());
   const max = criterion.maxScore;
-  const largestScale = useFittingScale();
   const entry = useScoreEntry(target);
   const mark = result.score?.mark ?? null;
 
@@ -94,7 +92,7 @@ export function ScorePad({ results, participationTerm, onMove, ...target }: Prop
             <Button
               look="secondary"
               label={t('giveMaximum', { max })}
-              largestScale={largestScale}
+
               onPress={giveMaximum}
             />
           </Row>

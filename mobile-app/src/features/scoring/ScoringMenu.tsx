@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { GlyphButton } from '../../components/Button';
+import { pupilLabel } from '../../components/PupilLine';
 import { useQuickSave } from '../../hooks/useAction';
 import { goBack } from '../../lib/goBack';
 import { commonStrings } from '../../lib/i18n/commonStrings';
@@ -50,7 +51,7 @@ export const ScoringMenu = memo(function ScoringMenu({ assessment, pupil }: Prop
           },
           { label: t('studentForms'), icon: 'users', onPress: () => printForms() },
           !!pupil && {
-            label: t('oneForm', { name: pupil.fullName }),
+            label: t('oneForm', { name: pupilLabel(pupil) }),
             icon: 'user',
             onPress: () => printForms(pupil.id),
           },

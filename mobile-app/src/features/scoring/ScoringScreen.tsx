@@ -80,6 +80,7 @@ function Scoring({ assessment, schoolClass }: ClassAssessment) {
 
   return (
     <Screen
+      steady
       title={schoolClass.name}
       subtitle={assessment.title}
       scroll={false}

@@ -11,6 +11,7 @@ import {
 } from '@divit/domain/scoring/entry';
 import { pointsOf, type PupilResult } from '@divit/domain/scoring/results';
 import { useState } from 'react';
+import { pupilLabel } from '../../components/PupilLine';
 import { useQuickSave } from '../../hooks/useAction';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
@@ -63,7 +64,7 @@ export function useScoreEntry({
     const hadPoints = Object.keys(score?.values ?? {}).length > 0;
     if ((await store(patch)) && hadPoints) {
       toast({
-        text: t(news, { name: pupil.fullName }),
+        text: t(news, { name: pupilLabel(pupil) }),
         onUndo: () => void store(backTo(score, criteria)),
       });
     }

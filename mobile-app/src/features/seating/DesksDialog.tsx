@@ -5,6 +5,7 @@ import {
   ROOM_SIDES,
 } from '@divit/domain/records/kinds/seatingPlans';
 import type { Pupil } from '@divit/domain/records/kinds/students';
+import { sameValue } from '@divit/domain/records/sameValue';
 import { changeDesks } from '@divit/domain/seating/moves';
 import { seatNumbers, type Room } from '@divit/domain/seating/room';
 import { useState } from 'react';
@@ -16,6 +17,7 @@ import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { pupilLabel } from '../../components/PupilLine';
 import { Words } from '../../components/Words';
+import { useConfirmLeaving } from '../../hooks/useLeaveGuard';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
@@ -36,6 +38,7 @@ export function DesksDialog({ room: before, onSave, onClose }: Props) {
   const t = useStrings(seatingStrings);
   const common = useStrings(commonStrings);
   const { confirm } = useOverlays();
+  const confirmLeaving = useConfirmLeaving();
   const [desks, setDesks] = useState(before.desks);
   const [seats, students] = [seatNumbers(desks).length, before.roster.length];
 
@@ -52,10 +55,14 @@ export function DesksDialog({ room: before, onSave, onClose }: Props) {
       onSave(room);
   }
 
+  async function close() {
+    if (sameValue(desks, before.desks) || (await confirmLeaving())) onClose();
+  }
+
   return (
     <Dialog
       title={t('desks')}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={common('save')} onPress={save} />}
     >
       {COUNTS.map(([name, most]) => (

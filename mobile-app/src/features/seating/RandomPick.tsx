@@ -16,6 +16,8 @@ import { useStrings } from '../../lib/i18n/useStrings';
 import { SignButtons } from '../participation/SignButtons';
 import { seatingStrings } from './strings';
 
+const LONGEST_LARGE_NAME = 20;
+
 type Props = {
   classId: string;
   roster: readonly Pupil[];
@@ -59,7 +61,12 @@ export function RandomPick({ classId, roster, children }: Props) {
               <Words type="section" ink="gold" center>
                 {pupil.number}
               </Words>
-              <Words type="display" ink="onNavy" center maxFontSizeMultiplier={1}>
+              <Words
+                type={pupil.fullName.length > LONGEST_LARGE_NAME ? 'title' : 'display'}
+                ink="onNavy"
+                center
+                maxFontSizeMultiplier={1}
+              >
                 {pupil.fullName}
               </Words>
             </Column>

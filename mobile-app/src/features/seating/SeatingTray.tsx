@@ -4,7 +4,6 @@ import { Pills } from '../../components/Choices';
 import { Column } from '../../components/Layout';
 import { pupilLabel, PupilLine } from '../../components/PupilLine';
 import { Words } from '../../components/Words';
-import { useFittingScale } from '../../hooks/useTextRoom';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { seatingStrings } from './strings';
 import type { Seating } from './useSeating';
@@ -12,7 +11,6 @@ import type { Seating } from './useSeating';
 /** Stays below the room, and says what the next tap on a seat will do. */
 export function SeatingTray({ room, held, next, choose, unseatHeld }: Seating) {
   const t = useStrings(seatingStrings);
-  const scale = useFittingScale();
   if (held)
     return (
       <PupilLine pupil={held} hint={t('moveHint')}>
@@ -25,10 +23,8 @@ export function SeatingTray({ room, held, next, choose, unseatHeld }: Seating) {
   const isFull = seatedCount(room) === seatNumbers(room.desks).length;
   return (
     <Column gap={0}>
-      <Words type="strong" maxFontSizeMultiplier={scale}>
-        {heading}
-      </Words>
-      <Words type="small" ink={isFull ? 'warning' : 'muted'} maxFontSizeMultiplier={scale}>
+      <Words type="strong">{heading}</Words>
+      <Words type="small" ink={isFull ? 'warning' : 'muted'}>
         {t(isFull ? 'roomFull' : 'placeHint')}
       </Words>
       <Pills

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: RADIUS.tabBar,
     backgroundColor: BRAND.navy,
-    boxShadow: '0 7px 14px rgba(11, 27, 66, 0.25)',
+    boxShadow: BRAND.lift,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 11 },
   badge: { position: 'absolute', top: 4, left: '54%' },

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { OverlayOutlet } from '../../components/OverlayOutlet';
+import { ToastTimer } from '../../components/Toast';
 import { createOverlays, OverlayContext } from '../../providers/overlays';
 import { useSession } from '../../providers/session';
 import { DARK, LIGHT } from '../../theme/palette';
@@ -36,6 +37,7 @@ export function RootFrame() {
           </Stack.Protected>
         </PlainStack>
         <OverlayOutlet />
+        <ToastTimer />
       </OverlayContext>
     </PaletteContext>
   );

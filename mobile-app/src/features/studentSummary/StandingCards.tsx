@@ -45,10 +45,8 @@ export function HomeworkStandingCard({ homework, missed }: PupilStanding) {
             {missed.length > MISSED_SHOWN ? t('latest', counts) : t('missed')}
           </Words>
           {missed.slice(-MISSED_SHOWN).map(({ id, title, weekStart }) => (
-            <Row key={id} top>
-              <Words type="small" grow>
-                {title}
-              </Words>
+            <Row key={id} gap={2} spread wrap>
+              <Words type="small">{title}</Words>
               <Words type="small" ink="muted">
                 {showDay(weekStart)}
               </Words>

@@ -48,19 +48,11 @@ export function AddStudentDialog({ classId, onClose }: { classId: string; onClos
       title={t('add')}
       onClose={close}
       footer={
-        <>
-          <Button
-            look="secondary"
-            icon="user-plus"
-            label={t('addAnother')}
-            onPress={another.submit}
-          />
-          {lastAdded && !isDirty ? (
-            <Button label={common('done')} onPress={onClose} />
-          ) : (
-            <SubmitBar {...last} />
-          )}
-        </>
+        <SubmitBar
+          {...last}
+          {...(lastAdded && !isDirty && { label: common('done'), submit: onClose })}
+          beside={<Button grow look="secondary" label={t('addAnother')} onPress={another.submit} />}
+        />
       }
     >
       {!!lastAdded && <Notice tone="success" text={t('added', { name: lastAdded })} />}

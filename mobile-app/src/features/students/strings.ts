@@ -55,7 +55,7 @@ export const studentStrings = defineStrings('students', {
     details: 'Veli ve özel notlar',
     notes: 'Özel notlar',
     notesHint: 'Bunları yalnızca siz görürsünüz; hiçbir evraka yazılmaz.',
-    addAnother: 'Kaydet ve yenisini ekle',
+    addAnother: 'Kaydet, yeni ekle',
     added: '{{name}} eklendi.',
     actions: 'İşlemler: {{name}}',
     summary: 'Öğrenci durum özeti',

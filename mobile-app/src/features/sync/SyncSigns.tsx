@@ -1,6 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import { router, useRoute } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { useToneStyle } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -8,6 +9,7 @@ import { Words } from '../../components/Words';
 import { problemOf } from '../../lib/i18n/problemOf';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useDesk, useOnline } from '../../providers/session';
+import { useGutter } from '../../theme/theme';
 import { syncStrings } from './strings';
 
 /** Floats in the head's corner, so that its coming and going never moves a grid under her thumb. */
@@ -26,11 +28,31 @@ export function WaitingSign() {
   );
 }
 
-export function SyncNotices({ offlineText }: { offlineText?: string }) {
+export function OfflineNotice({ text }: { text?: string }) {
+  const t = useStrings(syncStrings);
+  if (useOnline()) return null;
+  return <Notice slim tone="warning" icon="wifi-off" text={text ?? t('offline')} />;
+}
+
+/** The offline strip in the room above a head, where it takes none from the rows. */
+export function OfflineRibbon() {
+  const t = useStrings(syncStrings);
+  const look = [styles.ribbon, useToneStyle('warning'), { paddingHorizontal: useGutter() }];
+  if (useOnline()) return null;
+  return (
+    <Row gap={6} accessible role="status" style={look}>
+      <Glyph name="wifi-off" ink="warning" size={11} />
+      <Words type="caption" ink="warning" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {t('offline')}
+      </Words>
+    </Row>
+  );
+}
+
+export function SyncNotices() {
   const t = useStrings(syncStrings);
   const language = useLanguage();
   const { ledger, courier } = useDesk();
-  const online = useOnline();
   const count = useSelector(() => ledger.notSaved.items.get().length);
   const setBack = useSelector(() => courier.setback.get() !== null);
   const tooOld = useSelector(() => {
@@ -42,7 +64,6 @@ export function SyncNotices({ offlineText }: { offlineText?: string }) {
 
   return (
     <>
-      {!online && <Notice slim tone="warning" icon="wifi-off" text={offlineText ?? t('offline')} />}
       {!!tooOld && <Notice slim tone="danger" text={tooOld} />}
       {elsewhere && setBack && (
         <Notice slim tone="danger" text={t('setbackStrip')} onPress={openList} />
@@ -55,5 +76,6 @@ export function SyncNotices({ offlineText }: { offlineText?: string }) {
 }
 
 const styles = StyleSheet.create({
-  sign: { position: 'absolute', top: 2, right: 0, pointerEvents: 'none' },
+  ribbon: { position: 'absolute', top: 0, left: 0, right: 0, paddingVertical: 1 },
+  sign: { position: 'absolute', top: 1, right: 0, pointerEvents: 'none' },
 });

@@ -70,6 +70,7 @@ export function TimetableScreen() {
 
   return (
     <Screen
+      steady
       title={t('title')}
       subtitle={academicYear}
       actions={
