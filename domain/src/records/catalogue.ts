@@ -66,6 +66,10 @@ export function cellKey(...parts: readonly unknown[]): string {
   return parts.join('/');
 }
 
+export function firstOfKey(key: string): string {
+  return key.split('/', 1)[0] ?? key;
+}
+
 export function keyOf(kind: RecordKind, row: AnyRow): string {
   return cellKey(...keyFieldsOf(kind).map((field) => row[field]));
 }

@@ -1,6 +1,7 @@
 import { missingRecord } from '../validation/refusal';
-import { keyOf, parentOf, type RecordKind, type RowOf } from './catalogue';
+import { firstOfKey, keyOf, parentOf, type RecordKind, type RowOf } from './catalogue';
 import type { AnyRow } from './definition';
+import { SealedLots, type SealedRows } from './sealedRows';
 
 /** Lists come in no set order, and stay the same array until one of their rows changes. */
 export type RecordReader = {
@@ -52,7 +53,16 @@ class RowsByField {
 }
 
 class KindRows extends Rows {
-  readonly indexes = new Map<string, RowsByField>();
+  readonly lots = new SealedLots();
+  private readonly indexes = new Map<string, RowsByField>();
+
+  /** Gives the row that was there. */
+  replace(key: string, after: AnyRow | undefined): AnyRow | undefined {
+    const before = this.byKey.get(key);
+    this.write(key, after);
+    this.indexes.forEach((index) => index.follow(key, before, after));
+    return before;
+  }
 
   /** Built when it is first asked for, and kept up to date from then on. */
   indexBy(field: string): RowsByField {
@@ -78,8 +88,16 @@ export class RecordSet implements RecordReader {
     return rows;
   }
 
+  /** A kind's rows, with those unpacked that `key`, an id or a cell's key, may concern; or all. */
+  private opened(kind: RecordKind, key?: string): KindRows {
+    const rows = this.rowsOf(kind);
+    if (rows.lots.rowCount === 0) return rows;
+    for (const row of rows.lots.take(key && firstOfKey(key))) rows.replace(keyOf(kind, row), row);
+    return rows;
+  }
+
   get<Kind extends RecordKind>(kind: Kind, key: string) {
-    return this.rowsOf(kind).byKey.get(key) as RowOf<Kind> | undefined;
+    return this.opened(kind, key).byKey.get(key) as RowOf<Kind> | undefined;
   }
 
   need<Kind extends RecordKind>(kind: Kind, key: string): RowOf<Kind> {
@@ -89,7 +107,7 @@ export class RecordSet implements RecordReader {
   }
 
   all<Kind extends RecordKind>(kind: Kind) {
-    return this.rowsOf(kind).list() as readonly RowOf<Kind>[];
+    return this.opened(kind).list() as readonly RowOf<Kind>[];
   }
 
   under<Kind extends RecordKind>(kind: Kind, parentId: string) {
@@ -98,24 +116,26 @@ export class RecordSet implements RecordReader {
 
   /** The rows whose `field` names the given record. */
   pointingAt(kind: RecordKind, field: string, id: string): readonly AnyRow[] {
-    return this.rowsOf(kind).indexBy(field).having(id).list();
+    return this.opened(kind, id).indexBy(field).having(id).list();
   }
 
   count(kind: RecordKind): number {
-    return this.rowsOf(kind).byKey.size;
+    const { byKey, lots } = this.rowsOf(kind);
+    return byKey.size + lots.rowCount;
   }
 
   /** Stores or removes one row and checks no rule. */
   write(kind: RecordKind, key: string, after: AnyRow | undefined): RowWrite {
-    const rows = this.rowsOf(kind);
-    const before = rows.byKey.get(key);
-    rows.write(key, after);
-    rows.indexes.forEach((index) => index.follow(key, before, after));
-    return { kind, key, before, after };
+    return { kind, key, before: this.opened(kind, key).replace(key, after), after };
   }
 
   load(kind: RecordKind, rows: readonly AnyRow[]): void {
     for (const row of rows) this.write(kind, keyOf(kind, row), row);
+  }
+
+  /** As `load`, but unpacks the rows when they are first needed. Their keys must begin with one of `ids`. */
+  loadLater(kind: RecordKind, lot: SealedRows): void {
+    this.rowsOf(kind).lots.add(lot);
   }
 
   undo(writes: readonly RowWrite[]): void {

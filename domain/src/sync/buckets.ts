@@ -2,7 +2,7 @@ import { classIdOf } from '../records/ancestry';
 import { definitionOf, RECORD_KINDS, type RecordKind } from '../records/catalogue';
 import type { AnyRow } from '../records/definition';
 import { RecordSet, type RecordReader } from '../records/recordSet';
-import { packRows, unpackRows, type PackedRows } from './packing';
+import { packRows, sealRows, unpackRows, type PackedRows } from './packing';
 
 /** The two buckets that hold no records. */
 export const PROFILE_BUCKET = 'profile';
@@ -46,10 +46,19 @@ export function unpackBucket(packed: PackedBucket): [RecordKind, AnyRow[]][] {
   });
 }
 
+/** Cells such as marks are nearly all of an account, and most are never looked at again, so they wait. */
+export function loadBucket(records: RecordSet, packed: PackedBucket): void {
+  for (const kind of RECORD_KINDS) {
+    const [rows, { cellKey, references = [] }] = [packed[kind], definitionOf(kind)];
+    if (!rows) continue;
+    const idFields = references.map(({ field }) => field);
+    if (cellKey && cellKey[0] === idFields[0]) records.loadLater(kind, sealRows(rows, idFields));
+    else records.load(kind, unpackRows(rows));
+  }
+}
+
 export function recordsIn(buckets: Record<string, PackedBucket>): RecordSet {
   const records = new RecordSet();
-  for (const packed of Object.values(buckets)) {
-    for (const [kind, rows] of unpackBucket(packed)) records.load(kind, rows);
-  }
+  for (const packed of Object.values(buckets)) loadBucket(records, packed);
   return records;
 }

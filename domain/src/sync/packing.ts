@@ -1,4 +1,5 @@
 import type { AnyRow } from '../records/definition';
+import type { SealedRows } from '../records/sealedRows';
 
 /**
  * Rows are stored column by column. A column that repeats itself lists each value once and
@@ -51,6 +52,22 @@ function unpackColumn(column: Column): unknown[] {
   return (unpackColumn(column.keys) as string[][]).map((keys, row) =>
     Object.fromEntries(keys.map((key, at) => [key, values[row]?.[at]])),
   );
+}
+
+function lengthOf(column: Column): number {
+  if (Array.isArray(column)) return column.length;
+  return 'picks' in column ? column.picks.length : lengthOf(column.keys);
+}
+
+/** Describes packed rows without unpacking them. `idFields` hold the ids that they point at. */
+export function sealRows(packed: PackedRows, idFields: readonly string[]): SealedRows {
+  const [count = 0, ...others] = Object.values(packed).map(lengthOf);
+  if (others.some((length) => length !== count)) throw new Error('Columns of unequal length');
+  const ids = idFields.flatMap((field) => {
+    const column = packed[field] as Column;
+    return 'choices' in column ? column.choices : unpackColumn(column);
+  });
+  return { count, ids, unpack: () => unpackRows(packed) };
 }
 
 /** Packs rows that come as one list of values for each field. */

@@ -5,6 +5,7 @@ import { RecordSet, type RowWrite } from '@divit/domain/records/recordSet';
 import { sameValue } from '@divit/domain/records/sameValue';
 import {
   CONTENT_BUCKET,
+  loadBucket,
   PROFILE_BUCKET,
   unpackBucket,
   type PackedBucket,
@@ -30,10 +31,12 @@ export async function storedProfile(locker: Locker): Promise<Profile | undefined
   return teacherProfileSchema.safeParse(bucket?.contents).data;
 }
 
-function rowsIn(name: string, bucket: Bucket | undefined) {
-  if (!bucket || name === PROFILE_BUCKET || name === CONTENT_BUCKET) return [];
-  return unpackBucket(bucket.contents as PackedBucket);
+function packedIn(name: string, bucket: Bucket | undefined): PackedBucket {
+  if (!bucket || name === PROFILE_BUCKET || name === CONTENT_BUCKET) return {};
+  return bucket.contents as PackedBucket;
 }
+
+const rowsIn = (name: string, bucket: Bucket | undefined) => unpackBucket(packedIn(name, bucket));
 
 /** The account as the server last described it. */
 export class Snapshot {
@@ -53,7 +56,7 @@ export class Snapshot {
       try {
         const bucket = bucketSchema.parse(stored);
         if (name === PROFILE_BUCKET) teacherProfileSchema.parse(bucket.contents);
-        for (const [kind, rows] of rowsIn(name, bucket)) records.load(kind, rows);
+        loadBucket(records, packedIn(name, bucket));
         this.buckets.set(name, bucket);
       } catch {
         this.unsaved.add(name);
@@ -79,7 +82,7 @@ export class Snapshot {
     for (const name of answer ? Object.keys(answer.manifest) : this.buckets.keys()) {
       const contents = answer?.buckets[name];
       const bucket = contents ? { tag: '', contents } : this.buckets.get(name);
-      for (const [kind, rows] of rowsIn(name, bucket)) records.load(kind, rows);
+      loadBucket(records, packedIn(name, bucket));
     }
     return records;
   }
