@@ -18,7 +18,7 @@ const strings = defineStrings('meetingDetails', {
 /** The first edit also stores what the draft took over from the meeting before it. */
 export function draftEdit({ draft, saved }: Meeting, patch: DraftPatch) {
   const { meetingType, term, academicYear, circle } = draft;
-  const base = saved ? { meetingType, term, academicYear, circle } : draft;
+  const base = saved ? { meetingType, term, academicYear, circle } : { ...draft, seen: draft };
   return { kind: 'meeting-drafts', op: 'put', data: { ...base, ...patch } } as const;
 }
 

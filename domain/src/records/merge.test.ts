@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { dutiesIn, dutyListOf } from '@divit/test/support/duties';
 import { put, update } from '@divit/test/support/edits';
 import { paperSource } from '@divit/test/support/paperSource';
@@ -5,6 +6,10 @@ import { assessedClass, FORTY_SIXTY } from '@divit/test/support/scoring';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { withLocationRenamed, withName } from '../duty/posts';
+import { withEntry } from '../meetings/agenda';
+import { draftEdit } from '../meetings/draftEdits';
+import { meetingOf } from '../meetings/meeting';
+import { ownOutcomesEdit, ownOutcomesOf } from '../plans/ownPlan';
 import { changeDesks, setSeat, swapSeats } from '../seating/moves';
 import { roomEdit, roomOf } from '../seating/room';
 import { definitionOf, keyOf } from './catalogue';
@@ -173,3 +178,48 @@ test.each([undefined, 7, 'text', { locations: 'text' }, { locations: [null] }])(
     expect(list.locations).toEqual(['Kantin']);
   },
 );
+
+test('minutes begun on four phones keep each one’s room, new item, rewording and dropped item', () => {
+  const kind = { meetingType: 'subjectGroup', term: 'second' };
+  const meetingIn = (records) => meetingOf({ ...paperSource(), records }, kind);
+  const worded = (id, title) => ({ id, wording: { title, text: 'Görüşüldü.', decision: '' } });
+  const sample = meetingIn(paperSource().records).agenda.map(({ entry }) => entry);
+  const [reworded, added] = [worded(sample[0].id, 'Açılış'), worded(randomUUID(), 'Gezi')];
+
+  const records = afterPhones(
+    [put('meeting-drafts', { ...kind, term: 'first', place: 'Kütüphane' })],
+    ...[
+      { place: 'Salon' },
+      { agenda: withEntry(sample, added) },
+      { agenda: withEntry(sample, reworded) },
+      { agenda: sample.toSpliced(1, 1) },
+    ].map((patch) => (held) => draftEdit(meetingIn(held), patch)),
+  );
+  expect(meetingIn(records).draft).toMatchObject({
+    place: 'Salon',
+    agenda: [reworded, ...sample.slice(2, -1), added, sample.at(-1)],
+  });
+});
+
+test('her own outcomes keep what each phone changed, and their repeats', () => {
+  const course = { subject: 'Satranç', grade: 5 };
+  const listing =
+    (...texts) =>
+    (records) =>
+      ownOutcomesEdit(
+        records,
+        course,
+        texts.map((text) => ({ text })),
+      );
+  const records = afterPhones(
+    [listing('Tekrar', 'Şah', 'Tekrar')(paperSource().records)],
+    listing('Tekrar', 'Şah', 'Tekrar', 'Mat'),
+    listing('Tekrar', 'Rok', 'Tekrar'),
+  );
+  expect(ownOutcomesOf(records, course).map(({ text }) => text)).toEqual([
+    'Tekrar',
+    'Rok',
+    'Tekrar',
+    'Mat',
+  ]);
+});

@@ -13,6 +13,7 @@ import { because, courseSchema, proseField, wholeField } from '../../validation/
 import { badField } from '../../validation/refusal';
 import { validationStrings } from '../../validation/strings';
 import type { KindDefinition } from '../definition';
+import { byItem, type Merger } from '../merge';
 
 const strings = defineStrings('coursePlanRules', {
   en: { tooLong: 'Your own outcomes for one course may hold {{limit}} characters in all.' },
@@ -69,9 +70,23 @@ const ownOutcomesFields = courseSchema.extend({
 });
 export type OwnOutcomes = z.output<typeof ownOutcomesFields>;
 
+/** Her outcomes have no ids, so each is known by all its fields, and a repeat by its turn too. */
+function named(outcomes: OutcomeFields[]) {
+  const turns = new Map<string, number>();
+  return outcomes.map((outcome) => {
+    const fields = JSON.stringify(outcome, Object.keys(outcomeFieldsSchema.shape));
+    turns.set(fields, (turns.get(fields) ?? 0) + 1);
+    return { name: fields + turns.get(fields), outcome };
+  });
+}
+const byName = byItem<ReturnType<typeof named>[number]>(({ name }) => name);
+const mergeOutcomes: Merger<OutcomeFields[]> = (seen, wanted, stored) =>
+  byName(named(seen), named(wanted), named(stored)).map(({ outcome }) => outcome);
+
 export const ownOutcomesKind: KindDefinition<typeof ownOutcomesFields, OwnOutcomes> = {
   fields: ownOutcomesFields,
   cellKey: ['grade', 'subject'],
   limit: 60,
+  merge: { outcomes: mergeOutcomes },
   shelf: () => 'outcomes',
 };

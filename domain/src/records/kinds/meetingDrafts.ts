@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineStrings } from '../../i18n/strings';
+import { mergeAgendas, unlessUntouched } from '../../meetings/merging';
 import {
   because,
   dayField,
@@ -86,5 +87,13 @@ export const meetingDraftKind: KindDefinition<typeof meetingDraftFields, Meeting
   fields: meetingDraftFields,
   cellKey: ['meetingType', 'term', 'academicYear', 'circle'],
   limit: 2000,
+  merge: {
+    date: unlessUntouched,
+    time: unlessUntouched,
+    place: unlessUntouched,
+    chair: unlessUntouched,
+    attendees: unlessUntouched,
+    agenda: mergeAgendas,
+  },
   shelf: ({ meetingType, academicYear = '' }) => meetingType + academicYear.slice(0, 4),
 };
