@@ -32,7 +32,7 @@ export const privacyStrings = defineStrings('privacyNotice', {
       'Data travels encrypted between your phone and the server. Your phone keeps a copy so that you can work offline: lock it with a passcode. Signing out removes that copy.',
     period: 'How long it is kept',
     periodText:
-      'Until you delete it. The content of a requested paper is dropped once it is no longer needed for sending. Deleted data can remain in the operator’s backups until those expire.',
+      'Until you delete it. The content of a requested paper is dropped once it is no longer needed for sending. When you delete your account, your forum posts stay without your name unless you have them erased, and a one-way mark that holds no name or address is kept so that your phones wipe themselves. Deleted data can remain in the operator’s backups until those expire.',
     rights: 'Your rights',
     rightsText:
       'In Profile you can correct your details, export everything and delete your account. Without the app, use {{deletionUrl}}. For any other request under Personal Data Protection Law No. 6698, write to {{contact}}.',
@@ -58,7 +58,7 @@ export const privacyStrings = defineStrings('privacyNotice', {
       'Veriler telefonunuzla sunucu arasında şifreli taşınır. Çevrim dışı çalışabilmeniz için telefonunuzda bir kopya tutulur; telefonunuzu ekran kilidiyle koruyun. Çıkış yaptığınızda bu kopya silinir.',
     period: 'Saklama süresi',
     periodText:
-      'Siz silene kadar. İstediğiniz belgenin içeriği, gönderim için gerekmediği anda silinir. Silinen veriler, süreleri dolana kadar işletenin yedeklerinde kalabilir.',
+      'Siz silene kadar. İstediğiniz belgenin içeriği, gönderim için gerekmediği anda silinir. Hesabınızı sildiğinizde forum gönderileriniz, silinmelerini istemezseniz adınız olmadan kalır; telefonlarınızdaki kopyaların da silinmesi için ad ve adres içermeyen tek yönlü bir iz saklanır. Silinen veriler, süreleri dolana kadar işletenin yedeklerinde kalabilir.',
     rights: 'Haklarınız',
     rightsText:
       'Profil ekranından bilgilerinizi düzeltebilir, tüm verilerinizi dışa aktarabilir ve hesabınızı silebilirsiniz. Uygulamanız yoksa {{deletionUrl}} adresini kullanın. 6698 sayılı Kişisel Verilerin Korunması Kanunu kapsamındaki diğer talepleriniz için {{contact}} adresine yazın.',

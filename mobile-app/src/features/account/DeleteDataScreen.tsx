@@ -25,8 +25,8 @@ export function DeleteDataScreen() {
 
   const deleting = useAction(async () => {
     const question = {
-      title: t('confirmTitle', { email }),
-      message: promise('phones'),
+      title: t('confirmTitle'),
+      message: `${email}\n\n${promise('phones')}`,
       action: promise('confirm'),
       danger: true,
     };
@@ -54,9 +54,6 @@ export function DeleteDataScreen() {
     >
       <Card tone="danger">
         <Words ink="danger">{promise('goes')}</Words>
-        <Words type="strong" ink="danger">
-          {promise('phones')}
-        </Words>
       </Card>
       <Card>
         <Words type="cardTitle">{t('keepCopy')}</Words>

@@ -12,6 +12,7 @@ import { WhenRead } from '../../components/States';
 import { Words } from '../../components/Words';
 import { useAction } from '../../hooks/useAction';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk } from '../../providers/session';
@@ -25,7 +26,7 @@ function DeviceCard({ deviceName, current, createdAt, lastUsedAt }: SignedInDevi
   return (
     <Card>
       <Row gap={12}>
-        <GlyphTile icon="smartphone" />
+        {!useIsCramped() && <GlyphTile icon="smartphone" />}
         <Column gap={0} grow>
           <Row wrap>
             <Words type="strong">{deviceName || t('unnamed')}</Words>

@@ -17,7 +17,7 @@ export const accountStrings = defineStrings('account', {
     exporting: 'Preparing your export…',
     deleteHint: 'Remove your account and all its records.',
     keepCopy: 'Keep a copy first',
-    confirmTitle: 'Delete {{email}}?',
+    confirmTitle: 'Delete this account?',
   },
   tr: {
     offline: 'Çevrim dışısınız. Bu işlem için bağlantı gerekir.',
@@ -35,6 +35,6 @@ export const accountStrings = defineStrings('account', {
     exporting: 'Dosyanız hazırlanıyor…',
     deleteHint: 'Hesabınızı ve tüm kayıtlarını kaldırın.',
     keepCopy: 'Önce bir kopya alın',
-    confirmTitle: '{{email}} silinsin mi?',
+    confirmTitle: 'Bu hesap silinsin mi?',
   },
 });

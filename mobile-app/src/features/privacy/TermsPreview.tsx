@@ -23,6 +23,9 @@ export function TermsPreview() {
 
   return (
     <>
+      <Words type="small" ink="muted">
+        {useStrings(termsStrings)('agreement')}
+      </Words>
       <WhenRead read={read}>
         {({ privacy, rules }) => (
           <>
@@ -41,9 +44,6 @@ export function TermsPreview() {
           </>
         )}
       </WhenRead>
-      <Words type="small" ink="muted">
-        {useStrings(termsStrings)('agreement')}
-      </Words>
       {opened && (
         <Dialog title={opened.title} onClose={() => setOpened(null)}>
           <TermsBody {...opened} />

@@ -3,6 +3,7 @@ import { SectionHead } from '../../components/SectionHead';
 import { useOwnProfile } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { AccountCards } from '../account/AccountCards';
+import { useUnsentMessageCount } from '../messages/useUnsentMessageCount';
 import { ProfileFields } from './ProfileFields';
 import { SignOutButton } from './SignOutButton';
 import { profileStrings } from './strings';
@@ -16,7 +17,7 @@ export function OwnProfileScreen() {
       <ProfileFields control={form.control} />
       <SectionHead title={t('account')} hint={useOwnProfile().email} />
       <AccountCards />
-      <SignOutButton />
+      <SignOutButton unsentMessages={useUnsentMessageCount()} />
     </FormScreen>
   );
 }

@@ -1,17 +1,15 @@
-import { Button } from '../../components/Button';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Screen } from '../../components/Screen';
 import { useSubmit } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
-import { useSession } from '../../providers/session';
 import { ProfileFields } from './ProfileFields';
+import { SignOutButton } from './SignOutButton';
 import { profileStrings } from './strings';
 import { useProfileForm } from './useProfileForm';
 
 /** Stands in for Home until the account has a name. */
 export function ProfileSetupScreen() {
   const t = useStrings(profileStrings);
-  const session = useSession();
   const { form, save } = useProfileForm();
   const submission = useSubmit(form, save);
   return (
@@ -22,7 +20,7 @@ export function ProfileSetupScreen() {
       footer={<SubmitBar {...submission} />}
     >
       <ProfileFields control={form.control} />
-      <Button look="quiet" label={t('signOut')} onPress={() => session.signOut()} />
+      <SignOutButton />
     </Screen>
   );
 }

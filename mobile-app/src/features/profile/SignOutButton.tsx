@@ -4,16 +4,14 @@ import { useStrings } from '../../lib/i18n/useStrings';
 import { sessionStrings } from '../../lib/session/strings';
 import { useOverlays } from '../../providers/overlays';
 import { useDesk, useSession } from '../../providers/session';
-import { useUnsentMessageCount } from '../messages/useUnsentMessageCount';
 import { profileStrings } from './strings';
 
-export function SignOutButton() {
+export function SignOutButton({ unsentMessages = 0 }) {
   const t = useStrings(profileStrings);
   const warning = useStrings(sessionStrings);
   const session = useSession();
   const { courier, ledger, online$, undecidedCount } = useDesk();
   const { confirm } = useOverlays();
-  const unsentMessages = useUnsentMessageCount();
 
   const { run, busy } = useAction(async () => {
     if (online$.peek()) await courier.syncNow();

@@ -71,7 +71,7 @@ export function GreetingScreen() {
       <Column gap={16} style={[styles.column, styles.footer]}>
         {cancelled && <Notice text={t('cancelled')} />}
         {!!endedBy && !begun && (
-          <Notice tone="warning" text={problemOf(endedBy, language).message} />
+          <Notice slim tone="warning" text={problemOf(endedBy, language).message} />
         )}
         <Button look="gold" label={t('signIn')} onPress={begin} />
       </Column>

@@ -13,8 +13,15 @@ import { COLUMN_WIDTH, RADIUS, themedStyles } from '../../theme/theme';
 import { Circles } from './Circles';
 import { signInStrings } from './strings';
 
+type Props = {
+  intro?: string;
+  children: ReactNode;
+  /** Stays in view below what scrolls. */
+  footer?: ReactNode;
+};
+
 /** A blue head over a rounded sheet. */
-export function SignInSheet({ children }: { children: ReactNode }) {
+export function SignInSheet({ intro, children, footer }: Props) {
   const styles = useStyles();
   const t = useStrings(signInStrings);
   const { top, bottom } = useSafeAreaInsets();
@@ -39,12 +46,17 @@ export function SignInSheet({ children }: { children: ReactNode }) {
           <Words type="title" ink="onNavy" role="heading" style={styles.title}>
             {t('signIn')}
           </Words>
-          <Words ink="onNavy">{t('addressIntro')}</Words>
+          {!!intro && <Words ink="onNavy">{intro}</Words>}
         </Column>
         <View style={[styles.fill, styles.sheet, { paddingBottom: bottom }]}>
           <Column style={styles.column}>{children}</Column>
         </View>
       </ScrollView>
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <Column style={[styles.column, styles.low]}>{footer}</Column>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -53,6 +65,8 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: BRAND.blue },
   fill: { flexGrow: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH.dialog, alignSelf: 'center', padding: 24 },
+  footer: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.card },
+  low: { paddingVertical: 12 },
   cancel: { marginRight: -14 },
   title: { marginTop: 12 },
   sheet: {
