@@ -9,7 +9,7 @@ import {
   topicPatchSchema,
   type TopicFields,
 } from '@divit/domain/forum/post';
-import { foundPassage, holdsTerms, searchTerms } from '@divit/domain/forum/search';
+import { foundReply, holdsTerms, searchTerms } from '@divit/domain/forum/search';
 import {
   asPost,
   missingPost,
@@ -47,7 +47,7 @@ function searched(call: MemoryCall, topic: StoredPost, query: string) {
   const reply = listed(call, topic.id).find(
     ({ body, hiddenReason }) => !hiddenReason && holdsTerms(body, terms),
   );
-  return reply ? { ...shown(call, topic), foundInReply: foundPassage(reply.body, terms) } : [];
+  return reply ? { ...shown(call, topic), foundInReply: foundReply(reply, terms) } : [];
 }
 
 function openTopic({ state, account, ids: [id = ''] }: MemoryCall): StoredPost {

@@ -77,7 +77,7 @@ onBothServers('The forum', (server) => {
     const replies = `/forum/topics/${id}/replies`;
     const reply = await author.post(replies, { body: 'Biz geçen yıl bu iş için İLETKİ aldık.' });
     expect(await admin.get('/forum/topics?q=iletki')).toMatchObject([
-      { id, foundInReply: '…bu iş için İLETKİ aldık.' },
+      { id, foundInReply: { id: reply.id, passage: '…bu iş için İLETKİ aldık.' } },
     ]);
     expect(await search(admin, { q: 'iletki', category: 'plans' })).toEqual([]);
 

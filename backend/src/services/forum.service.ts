@@ -1,5 +1,5 @@
 import type { Reply, Topic, TopicFilter } from '@divit/domain/forum/post';
-import { foundPassage, holdsTerms, searchTerms, type SearchTerm } from '@divit/domain/forum/search';
+import { foundReply, holdsTerms, searchTerms, type SearchTerm } from '@divit/domain/forum/search';
 import { asReply, asTopic, missingPost, opensFor } from '@divit/domain/forum/storedPost';
 import type { Language } from '@divit/domain/i18n/language';
 import type { Page } from '@divit/domain/paging';
@@ -38,9 +38,9 @@ async function searchTopics(
     matchingReplies(db, ids, terms),
   ]);
   const data = page.data.map((topic) => {
-    const reply = replies.get(topic.id);
+    const reply = replies.find(({ topicId }) => topicId === topic.id);
     return reply && !holdsTerms(`${topic.title} ${topic.body}`, terms)
-      ? { ...topic, foundInReply: foundPassage(reply, terms) }
+      ? { ...topic, foundInReply: foundReply(reply, terms) }
       : topic;
   });
   return { ...page, data };

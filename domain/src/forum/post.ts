@@ -51,8 +51,8 @@ export const topicSchema = postSchema.extend({
   category: categoryField,
   title: z.string(),
   replyCount: z.int(),
-  /** In a search that found it by a reply: that reply's words around the match. */
-  foundInReply: z.string().optional(),
+  /** In a search that found it by a reply: that reply, and its words around the match. */
+  foundInReply: z.object({ id: idField, passage: z.string() }).optional(),
 });
 export const replySchema = postSchema.extend({ topicId: idField });
 

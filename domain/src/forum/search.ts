@@ -42,7 +42,7 @@ export function holdsTerms(text: string, terms: readonly SearchTerm[]): boolean 
 }
 
 /** The part of a text that shows why a search found it. */
-export function foundPassage(text: string, terms: readonly SearchTerm[]): string {
+function foundPassage(text: string, terms: readonly SearchTerm[]): string {
   const words = text.split(/\s+/);
   const first = words.findIndex((word) => terms.some((term) => holdsTerms(word, [term])));
   const start = Math.max(0, first - PASSAGE_LEAD);
@@ -51,3 +51,8 @@ export function foundPassage(text: string, terms: readonly SearchTerm[]): string
     (start > 0 ? '…' : '') + words.slice(start, end).join(' ') + (end < words.length ? '…' : '')
   );
 }
+
+export const foundReply = (
+  { id, body }: { id: string; body: string },
+  terms: readonly SearchTerm[],
+) => ({ id, passage: foundPassage(body, terms) });

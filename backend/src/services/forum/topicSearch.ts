@@ -100,18 +100,17 @@ export async function findTopicIds(db: Database, scope: Scope, terms: readonly S
   );
 }
 
-/** The text of each topic's first reply that matches. */
+/** Each topic's first reply that matches. */
 export async function matchingReplies(
   db: Database,
   topicIds: string[],
   terms: readonly SearchTerm[],
 ) {
-  const { topicId, body, hiddenReason } = forumPosts;
-  if (topicIds.length === 0) return new Map<string | null, string>();
-  const replies = await db
-    .selectDistinctOn([topicId], { topicId, body })
+  const { id, topicId, body, hiddenReason } = forumPosts;
+  if (topicIds.length === 0) return [];
+  return db
+    .selectDistinctOn([topicId], { id, topicId, body })
     .from(forumPosts)
     .where(and(inArray(topicId, topicIds), isNull(hiddenReason), readsAs(terms)))
     .orderBy(topicId, ...OLDEST_POSTS.by);
-  return new Map(replies.map((reply) => [reply.topicId, reply.body]));
 }

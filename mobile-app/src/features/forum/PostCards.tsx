@@ -34,10 +34,16 @@ export function OpeningPost({ topic, actions }: { topic: Topic; actions: readonl
   );
 }
 
-export function ReplyCard({ reply, onMenu }: { reply: Reply; onMenu?: () => void }) {
+type ReplyProps = {
+  reply: Reply;
+  /** A search led her to this one. */ found: boolean;
+  onMenu?: () => void;
+};
+
+export function ReplyCard({ reply, found, onMenu }: ReplyProps) {
   const label = useStrings(forumStrings)('actionsFor', { name: reply.authorName });
   return (
-    <Card>
+    <Card tone={found ? 'info' : undefined}>
       <Byline post={reply}>
         {onMenu && (
           <GlyphButton icon="more-vertical" label={label} onPress={onMenu} style={styles.menu} />

@@ -18,8 +18,9 @@ const EXCERPT_LENGTH = 280;
 export function TopicCard({ topic }: { topic: Topic }) {
   const t = useStrings(forumStrings);
   const replyInk = topic.replyCount > 0 ? 'action' : 'muted';
+  const atReply = topic.foundInReply ? `?reply=${topic.foundInReply.id}` : '';
   return (
-    <Card onPress={() => router.push(`/topic/${topic.id}`)}>
+    <Card onPress={() => router.push(`/topic/${topic.id}${atReply}`)}>
       <Row spread>
         <Row wrap grow>
           <Badge text={useStrings(categoryStrings)(topic.category)} />
@@ -35,7 +36,7 @@ export function TopicCard({ topic }: { topic: Topic }) {
         </Words>
         <Words type="small" ink="muted" numberOfLines={2}>
           {topic.foundInReply
-            ? t('inReply', { text: topic.foundInReply })
+            ? t('inReply', { text: topic.foundInReply.passage })
             : cleanLine(topic.body.slice(0, EXCERPT_LENGTH))}
         </Words>
       </Column>

@@ -17,10 +17,10 @@ import { categoryStrings, forumStrings } from './strings';
 import { SuspensionNotice } from './SuspensionNotice';
 import { useForumWrite } from './useForumWrite';
 import { useLiveTopic } from './useLiveTopic';
-import { useNewestReplies } from './useNewestReplies';
 import { usePostActions } from './usePostActions';
+import { useReplyPlace } from './useReplyPlace';
 
-function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: () => void }) {
+function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: (id: string) => void }) {
   const t = useStrings(forumStrings);
   const { toast } = useOverlays();
   const write = useForumWrite();
@@ -28,7 +28,7 @@ function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: () => void
   async function post(id: string, body: string) {
     await write('POST', `/forum/topics/${topicId}/replies`, { id, body });
     toast({ text: t('replyPosted') });
-    onPosted();
+    onPosted(id);
   }
 
   if (useOwnProfile().suspended) return <SuspensionNotice />;
@@ -46,10 +46,10 @@ function ReplyBox({ topicId, onPosted }: { topicId: string; onPosted: () => void
 
 export function TopicScreen() {
   const [t, categoryName] = [useStrings(forumStrings), useStrings(categoryStrings)];
-  const { read, replies } = useLiveTopic(useLocalSearchParams<{ id: string }>().id);
-  const { list, onViewableItemsChanged, unseen, goToReply } = useNewestReplies({ read, replies });
+  const linked = useLocalSearchParams<{ id: string; reply?: string }>();
+  const { read, replies } = useLiveTopic(linked.id);
+  const { listProps, unseen, goToReply } = useReplyPlace({ read, replies }, linked.reply);
   const { actionsOn, openMenu, dialog } = usePostActions();
-  const replyCount = read.data?.replyCount ?? 0;
 
   function refetch() {
     void read.refetch();
@@ -64,21 +64,19 @@ export function TopicScreen() {
       subtitle={read.data && categoryName(read.data.category)}
       offlineText={t('offline')}
       footer={
-        read.data?.hidden === false && (
-          <ReplyBox topicId={read.data.id} onPosted={() => goToReply(replyCount + 1)} />
-        )
+        read.data?.hidden === false && <ReplyBox topicId={read.data.id} onPosted={goToReply} />
       }
     >
       <WhenRead read={read}>
         {(topic) => (
           <PagedList
-            ref={list}
-            onViewableItemsChanged={onViewableItemsChanged}
+            {...listProps}
             read={{ ...replies, refetch }}
             keyOf={({ id }) => id}
             row={(reply) => (
               <ReplyCard
                 reply={reply}
+                found={reply.id === linked.reply}
                 onMenu={actionsOn(reply).length > 0 ? () => openMenu(reply) : undefined}
               />
             )}
@@ -106,7 +104,7 @@ export function TopicScreen() {
         <Button
           icon="arrow-down"
           label={t('newReplies', { count: unseen })}
-          onPress={() => goToReply(replyCount)}
+          onPress={() => goToReply()}
           style={styles.floating}
         />
       )}
