@@ -127,7 +127,8 @@ test('a topic written offline survives a restart, and is then found, reported an
   await his.tap('Send report');
   await expect(his.text(/^Thank you/)).toBeVisible();
 
-  const admins = await open(await server.admin(), { path: '/admin/reports' });
+  const admins = await open(await server.admin(), { path: '/admin' });
+  await admins.tap(/reported posts? waits? for your review/);
   await expect(admins.text('“Yanlış kategoride”')).toBeVisible();
   await admins.page
     .getByRole('group', { name: 'IŞIK ünitesi için sorular' })
@@ -138,4 +139,27 @@ test('a topic written offline survives a restart, and is then found, reported an
   await Promise.all([hers.page.reload(), his.page.reload()]);
   await expect(hers.text(/^Hidden from other teachers by an administrator/)).toBeVisible();
   await expect(his.text('Nothing here')).toBeVisible();
+});
+
+test('a search opens a long topic at the reply that it found, and a new reply is one tap away', async ({
+  server,
+  open,
+}) => {
+  const [ayse, bora] = await twoTeachers(server);
+  const { id } = await startTopic(bora, 'Uzun bir konu');
+  await server.query(
+    `insert into forum_posts (id, topic_id, body, words, created_at)
+      select gen_random_uuid(), $1, 'Öneri' || n, ('oneri' || n)::tsvector, $2::timestamptz + n * interval '1 ms'
+      from generate_series(1, 110) n`,
+    [id, server.clock()],
+  );
+  const phone = await open(ayse, { path: '/forum' });
+  await phone.byRole('searchbox', 'Search topics').fill('öneri60');
+  await phone.tap(/Uzun bir konu In a reply: Öneri60/);
+  await expect(phone.text('Öneri60')).toBeInViewport();
+
+  await bora.post(`/forum/topics/${id}/replies`, { body: 'En yenisi' });
+  await phone.tap('1 new reply');
+  await expect(phone.text('En yenisi')).toBeInViewport();
+  await expect(phone.page.getByText('1 new reply')).toHaveCount(0);
 });

@@ -4,6 +4,7 @@ import { firstYearOf, schoolYearOf, type SchoolYear } from '../dates/schoolYear'
 import { latestWeekFirst, spanOfDutyWeek } from '../duty/dutyWeek';
 import { circleChoices, circleOf } from '../meetings/circles';
 import { findDraft } from '../meetings/drafts';
+import { meetingNames } from '../meetings/meetingNames';
 import { compareCourses, distinctCourses } from '../outcomes/courses';
 import type { HeldSource } from '../papers/form';
 import { interviewsOfClass } from '../pupils/interviews';
@@ -80,16 +81,22 @@ export function meetingsInScope(
   meetingType: MeetingKind['meetingType'],
 ) {
   const { records, year, classes } = source;
-  const circles = circleChoices(source, meetingType, year).filter(
-    ({ name, params }) => !params.classId || classes.some((one) => one.name === name),
-  );
-  return circles.flatMap(({ name, params }) =>
+  const meetingsOf = ({ name, params }: (typeof circles)[number]) =>
     MEETING_TERMS.map((term) => {
       const choice = { ...params, meetingType, term, academicYear: year };
       const { drafted } = findDraft(records, choice, year, circleOf(source, choice, year));
       return { name, choice, drafted };
-    }),
-  );
+    });
+
+  const circles = circleChoices(source, meetingType, year);
+  // A counsellor has no class or subject, and may still have written minutes.
+  if (circles.length === 0) {
+    const name = meetingNames.in(source.language)(meetingType);
+    return meetingsOf({ name, params: {} }).filter(({ drafted }) => drafted);
+  }
+  return circles
+    .filter(({ name, params }) => !params.classId || classes.some((one) => one.name === name))
+    .flatMap(meetingsOf);
 }
 
 /** The subject group meets at the start of each term and at the year's end. */

@@ -88,6 +88,13 @@ test('minutes drafted for last year’s meeting do not count for this one', () =
   ).toEqual(['First term: draft ready for Matematik', 'Only the sample so far: Second term']);
 });
 
+test('a teacher with no class still has her parents’ meeting counted', () => {
+  const edits = [put('meeting-drafts', { meetingType: 'parents', term: 'first' })];
+  expect(said('parentsMeeting', { edits })).toEqual([
+    'First term: draft ready for Parents’ meeting',
+  ]);
+});
+
 test('moving an item renumbers only what it passes, and settles equal positions', () => {
   const items = (...positions) => positions.map((position, at) => ({ id: 'abc'[at], position }));
   expect(itemsAfterMove(items(1, 2, 3), 2, 1)).toEqual([

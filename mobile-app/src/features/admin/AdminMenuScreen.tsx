@@ -1,4 +1,8 @@
+import type { QueuedReport } from '@divit/domain/forum/report';
+import { router } from 'expo-router';
 import { Menu } from '../../components/Menu';
+import { Notice } from '../../components/Notice';
+import { usePagedQuery } from '../../hooks/useServerQuery';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { SharedContentScreen } from './SharedContentScreen';
 import { adminStrings } from './strings';
@@ -15,8 +19,18 @@ const ENTRIES = [
 
 export function AdminMenuScreen() {
   const t = useStrings(adminStrings);
+  const reports = usePagedQuery<QueuedReport>('/admin/reports', { staleTime: 0 });
+  const count = new Set(reports.data?.map(({ post }) => post.id)).size;
   return (
     <SharedContentScreen title={t('title')} subtitle={t('subtitle')}>
+      {count > 0 && (
+        <Notice
+          tone="warning"
+          icon="flag"
+          text={t('waiting', { count })}
+          onPress={() => router.push('/admin/reports')}
+        />
+      )}
       <Menu strings={adminStrings} entries={ENTRIES} />
     </SharedContentScreen>
   );

@@ -14,6 +14,7 @@ import { Card, useToneStyle } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
 import { Column, Row } from '../../components/Layout';
 import { Words } from '../../components/Words';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { RADIUS } from '../../theme/theme';
 import { ENTRY_SIGNS } from './entrySigns';
@@ -49,7 +50,7 @@ export function EntryCard({ entry, onEdit }: Props) {
             <Words type="small" ink="muted">{`${nameOf(type)} · ${when}`}</Words>
           </Row>
         </Column>
-        {onEdit && <Glyph name="edit-2" ink="action" size={16} />}
+        {!useIsCramped() && onEdit && <Glyph name="edit-2" ink="action" size={16} />}
       </Row>
     </Card>
   );

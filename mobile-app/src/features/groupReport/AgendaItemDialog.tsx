@@ -49,7 +49,7 @@ export function AgendaItemDialog({ editor: { meeting, entries, amend }, item, on
         lines={2}
         autoFocus={!item}
       />
-      <BoundText control={form.control} name="text" label={t('discussion')} lines={9} />
+      <BoundText control={form.control} name="text" label={t('discussion')} lines={7} />
       <BoundText
         control={form.control}
         name="decision"

@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/Layout';
 import { NumberDisc } from '../../components/PupilLine';
 import { SplitCard } from '../../components/SplitCard';
 import { Words } from '../../components/Words';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useStrings } from '../../lib/i18n/useStrings';
 
@@ -18,11 +19,12 @@ type Props = {
 
 export function AgendaRow({ number, title, text, badge, beside, onEdit }: Props) {
   const t = useStrings(commonStrings);
+  const cramped = useIsCramped();
   return (
     <SplitCard accessibilityHint={t('edit')} onPress={onEdit} beside={beside}>
-      <NumberDisc number={number} />
+      {!cramped && <NumberDisc number={number} />}
       <Column gap={2} grow>
-        <Words type="strong">{title}</Words>
+        <Words type="strong">{cramped ? `${number}. ${title}` : title}</Words>
         {!!text && (
           <Words type="small" ink="muted" numberOfLines={2}>
             {text}

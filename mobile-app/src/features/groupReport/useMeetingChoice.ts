@@ -7,6 +7,7 @@ import {
   MEETING_TYPES,
   type MeetingKind,
 } from '@divit/domain/records/kinds/meetingDrafts';
+import { schoolYearField } from '@divit/domain/validation/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
@@ -20,7 +21,9 @@ export function useMeetingChoice() {
     meetingType: MEETING_TYPES.find((type) => type === linked.meetingType) ?? 'subjectGroup',
     term: MEETING_TERMS.find((term) => term === linked.term) ?? nearestMeetingTerm(context.today),
   });
-  const [year, setYear] = useState(nearestMeetingYear(context.today));
+  const [year, setYear] = useState(
+    schoolYearField.catch(nearestMeetingYear(context.today)).parse(linked.academicYear),
+  );
   const [circleName, setCircleName] = useState('');
 
   const years = [...plannableYears(context.today), ...useRecords(draftedYears)];

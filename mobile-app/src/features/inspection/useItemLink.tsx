@@ -1,5 +1,10 @@
 import type { SchoolYear } from '@divit/domain/dates/schoolYear';
-import { CLASS_HOLDINGS, isClassPart, type ClassPart } from '@divit/domain/inspection/holdings';
+import {
+  CLASS_HOLDINGS,
+  isClassPart,
+  MEETING_OF_PART,
+  type ClassPart,
+} from '@divit/domain/inspection/holdings';
 import type { InspectionTarget } from '@divit/domain/inspection/targets';
 import { classesOfYear } from '@divit/domain/records/classesOfYear';
 import { router } from 'expo-router';
@@ -27,7 +32,8 @@ export function useItemLink(year: SchoolYear) {
 
   function follow(target: InspectionTarget) {
     const [first, second] = classes;
-    if (!isClassPart(target)) router.push(SCREEN_OF_TARGET[target]);
+    const inYear = target in MEETING_OF_PART ? `&academicYear=${year}` : '';
+    if (!isClassPart(target)) router.push(SCREEN_OF_TARGET[target] + inYear);
     else if (!first) router.dismissTo('/classes');
     else if (second) setAsked(target);
     else openSection(first.value, target);

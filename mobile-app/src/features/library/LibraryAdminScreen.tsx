@@ -8,9 +8,9 @@ import {
 import { checkUploadSize, labelsFromName } from '@divit/domain/library/upload';
 import { useState } from 'react';
 import { Button, GlyphButton } from '../../components/Button';
-import { LongList } from '../../components/LongList';
+import { PagedList } from '../../components/PagedList';
 import { SplitCard } from '../../components/SplitCard';
-import { EmptyCard, WhenRead } from '../../components/States';
+import { EmptyCard } from '../../components/States';
 import { useAction } from '../../hooks/useAction';
 import { commonStrings } from '../../lib/i18n/commonStrings';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
@@ -81,29 +81,24 @@ export function LibraryAdminScreen() {
       footer={<Button {...pick} />}
     >
       <FileFilter value={filter} onChange={setFilter} />
-      <WhenRead read={read}>
-        {(files) => (
-          <LongList
-            items={files}
-            keyOf={({ id }) => id}
-            onEndReached={read.loadMore}
-            empty={
-              filter.q || filter.category ? (
-                <NoFilesMatch onReset={() => setFilter(NO_FILTER)} />
-              ) : (
-                <EmptyCard icon="folder" title={emptyTitle} action={pick} />
-              )
-            }
-            row={(file) => (
-              <ShelvedRow
-                file={file}
-                onEdit={() => setEdited(file)}
-                onRemove={(title) => removal.run(file, title)}
-              />
-            )}
+      <PagedList
+        read={read}
+        keyOf={({ id }) => id}
+        empty={
+          filter.q || filter.category ? (
+            <NoFilesMatch onReset={() => setFilter(NO_FILTER)} />
+          ) : (
+            <EmptyCard icon="folder" title={emptyTitle} action={pick} />
+          )
+        }
+        row={(file) => (
+          <ShelvedRow
+            file={file}
+            onEdit={() => setEdited(file)}
+            onRemove={(title) => removal.run(file, title)}
           />
         )}
-      </WhenRead>
+      />
       {pending && (
         <FileLabelsDialog
           title={t('upload')}

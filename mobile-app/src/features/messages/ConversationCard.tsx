@@ -6,6 +6,7 @@ import { UnreadCount } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Words } from '../../components/Words';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useToday } from '../../hooks/useToday';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useDesk } from '../../providers/session';
@@ -32,7 +33,7 @@ export function ConversationCard({ conversation, unsent }: Props) {
   return (
     <Card tone={count > 0 ? 'info' : undefined} onPress={() => showThread(reads, conversation)}>
       <Row gap={12}>
-        <Avatar {...partner} />
+        {!useIsCramped() && <Avatar {...partner} />}
         <Column gap={0} grow>
           <Row>
             <Words type="strong" numberOfLines={1} grow>

@@ -35,7 +35,7 @@ export const moderationStrings = defineStrings('moderation', {
     noSuspendedHint: 'Suspend an author from a reported or hidden post.',
   },
   tr: {
-    title: 'Bildirimler',
+    title: 'Bildirilen gönderiler',
     subtitle: '{{count}} kez bildirilen gönderi, siz inceleyene kadar gizli kalır.',
     open: 'Açık',
     hidden: 'Gizli',

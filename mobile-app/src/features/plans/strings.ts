@@ -86,7 +86,7 @@ export const planStrings = defineStrings('plans', {
     moreOutcomes: 've {{count}} kazanım daha',
     noCalendar: 'Takvimde {{year}} henüz yok; haftalar yalnızca numarayla gösterilir.',
     weeklyHours: 'Haftalık ders saati',
-    hoursFromTimetable: 'Ders programınızdan',
+    hoursFromTimetable: 'Programa göre',
     hoursSet: 'Sizin seçiminiz',
     hoursUnset: 'Belirtilmedi',
     search: 'Kazanımlarda ara',

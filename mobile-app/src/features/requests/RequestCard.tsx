@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { GlyphTile } from '../../components/MenuCard';
 import { Words } from '../../components/Words';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useToday } from '../../hooks/useToday';
 import { useLanguage, useStrings } from '../../lib/i18n/useStrings';
 import { useOnline } from '../../providers/session';
@@ -32,12 +33,12 @@ export function RequestCard({
   return (
     <Card>
       <Row gap={12} top>
-        <GlyphTile icon={type === 'libraryFiles' ? 'folder' : 'file-text'} />
+        {!useIsCramped() && <GlyphTile icon={type === 'libraryFiles' ? 'folder' : 'file-text'} />}
         <Column gap={0} grow>
           <Words type="strong" numberOfLines={4}>
             {title}
           </Words>
-          <Words type="small" ink="muted" numberOfLines={2}>
+          <Words type="small" ink="muted">
             {toEmail ? `${when} · ${toEmail}` : when}
           </Words>
         </Column>

@@ -63,7 +63,7 @@ export function RequestHistoryScreen() {
   );
 
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')} scroll={false}>
+    <Screen title={t('title')} subtitle={t('subtitle')} offlineText={t('offline')} scroll={false}>
       <PagedList
         read={{ ...history, data: history.data || requests.length > 0 ? requests : undefined }}
         keyOf={({ id }) => id}

@@ -4,6 +4,7 @@ export const requestStrings = defineStrings('requestScreens', {
   en: {
     title: 'Requests',
     subtitle: 'The documents that you asked for by e-mail.',
+    offline: 'You are offline. This is the list as it was last read.',
     queued: 'Queued',
     sent: 'Sent',
     failed: 'Failed',
@@ -27,6 +28,7 @@ export const requestStrings = defineStrings('requestScreens', {
   tr: {
     title: 'İstekler',
     subtitle: 'E-postayla istediğiniz belgeler.',
+    offline: 'Çevrim dışısınız. Listenin son okunan hâli gösteriliyor.',
     queued: 'Sırada',
     sent: 'Gönderildi',
     failed: 'Gönderilemedi',
