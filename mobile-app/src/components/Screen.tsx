@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineNotice, OfflineRibbon, SyncNotices, WaitingSign } from '../features/sync/SyncSigns';
+import { useFittingScale } from '../hooks/useTextRoom';
 import { goBack } from '../lib/goBack';
 import { commonStrings } from '../lib/i18n/commonStrings';
 import { useStrings } from '../lib/i18n/useStrings';
@@ -33,7 +34,7 @@ export type ScreenProps = {
   scroll?: boolean;
   /** Lets a grid use a tablet's width. */
   wide?: boolean;
-  /** For rows that she taps in a lesson: the head stays low, and losing the signal moves nothing. */
+  /** For rows that she taps in a lesson: head and footer stay low, and losing the signal moves nothing. */
   steady?: boolean;
   /** Replaces the offline strip's usual sentence. */
   offlineText?: string;
@@ -71,6 +72,8 @@ export function Screen({
     styles.column,
     { maxWidth: COLUMN_WIDTH[wide ? 'grid' : 'reading'], paddingHorizontal: useGutter() },
   ];
+  const fitting = useFittingScale();
+  const fixedScale = steady ? fitting : FIXED_TEXT_SCALE;
   const belowAll = bottom + (tab ? TAB_BAR_ROOM : 0);
 
   return (
@@ -90,7 +93,7 @@ export function Screen({
               type="title"
               role="heading"
               numberOfLines={steady ? 1 : 2}
-              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              maxFontSizeMultiplier={fixedScale}
             >
               {title}
             </Words>
@@ -99,7 +102,7 @@ export function Screen({
                 type="small"
                 ink="muted"
                 numberOfLines={steady ? 2 : 3}
-                maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+                maxFontSizeMultiplier={fixedScale}
               >
                 {subtitle}
               </Words>
@@ -123,7 +126,7 @@ export function Screen({
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: belowAll + 12 }]}>
           <Column gap={8} style={column}>
-            <TextCap value={FIXED_TEXT_SCALE}>{footer}</TextCap>
+            <TextCap value={fixedScale}>{footer}</TextCap>
           </Column>
         </View>
       )}
