@@ -28,3 +28,11 @@ test('acceptance check 8: 150 cm and 45 kg give a BMI of 20.0, and 300 cm is rej
   expect(await screen.findByRole('button', { name: 'Actions for 27.02.2026' })).toBeOnTheScreen();
   expect(screen.getByText('20.0')).toBeOnTheScreen();
 });
+
+test('last year’s class takes no plus today, since its totals would never show it', async () => {
+  const { classId, edits } = classWith(['Ali Kurgu'], { academicYear: '2024-2025' });
+  await openApp({ edits });
+  await visit(`/class/${classId}?section=participation`);
+  expect(await screen.findByText('Ali Kurgu')).toBeOnTheScreen();
+  expect(screen.queryAllByLabelText(/^Plus for/).length).toBe(0);
+});

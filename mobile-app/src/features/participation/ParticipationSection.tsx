@@ -1,4 +1,5 @@
 import type { Day, DaySpan } from '@divit/domain/dates/days';
+import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { addUp, participationTotals, showPlusMinus } from '@divit/domain/participation/totals';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { rosterOf, type Pupil } from '@divit/domain/records/kinds/students';
@@ -68,7 +69,7 @@ export function ParticipationSection({ schoolClass }: { schoolClass: SchoolClass
         }
         ListFooterComponent={
           <Words type="small" ink="muted">
-            {t('howTo')}
+            {t(schoolClass.academicYear === schoolYearOf(today) ? 'howTo' : 'otherYear')}
           </Words>
         }
       />

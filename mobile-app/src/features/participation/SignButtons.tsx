@@ -1,4 +1,5 @@
 import type { Day } from '@divit/domain/dates/days';
+import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { MOST_IN_A_DAY } from '@divit/domain/records/kinds/participation';
 import type { Pupil } from '@divit/domain/records/kinds/students';
 import { useToneStyle } from '../../components/Card';
@@ -7,6 +8,7 @@ import { Row } from '../../components/Layout';
 import { pupilLabel } from '../../components/PupilLine';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
+import { useRecords } from '../../hooks/useRecords';
 import { useStrings } from '../../lib/i18n/useStrings';
 import { useOverlays } from '../../providers/overlays';
 import { RADIUS, themedStyles } from '../../theme/theme';
@@ -47,7 +49,10 @@ function SignButton({ pupil, today, sign }: Props & { sign: Sign }) {
   );
 }
 
+/** Nothing in a class of another year, whose totals would never count today. */
 export function SignButtons(props: Props) {
+  const year = useRecords((records) => records.get('classes', props.pupil.classId)?.academicYear);
+  if (year !== schoolYearOf(props.today)) return null;
   return (
     <Row gap={6}>
       <SignButton {...props} sign="minus" />

@@ -11,6 +11,7 @@ export const participationStrings = defineStrings('participation', {
     minusGiven: 'Minus for {{name}}',
     correct: 'Correct any day',
     howTo: 'The buttons count today. Tap a name to correct any day.',
+    otherYear: 'This class is of another year. Tap a name to correct a day of it.',
     recordedDays: 'Days with a record',
   },
   tr: {
@@ -23,6 +24,8 @@ export const participationStrings = defineStrings('participation', {
     minusGiven: '{{name}} eksi aldı',
     correct: 'Günlük kayıtları düzelt',
     howTo: 'Düğmeler bugünü sayar. Düzeltmek için öğrencinin adına dokunun.',
+    otherYear:
+      'Bu sınıf başka bir yıla ait. O yılın bir gününü düzeltmek için öğrencinin adına dokunun.',
     recordedDays: 'Kayıt olan günler',
   },
 });
