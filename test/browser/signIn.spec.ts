@@ -16,8 +16,18 @@ test('a newcomer creates an account, fills in her profile and reaches Home', asy
   const [phone, email] = [await open(), freshAddress()];
   await enterCode(phone, server, email);
   await expect(phone.text(`There is no account for ${email} yet.`)).toBeVisible();
+  // Her code runs out while she reads the terms.
+  await server.query(`update challenges set expires_at = '2020-01-01' where email = $1`, [email]);
+  await phone.tap('Create account');
+  await phone.tap('Send a new code');
+  await expect(phone.text('A new code is on its way.')).toBeVisible();
+  await phone.fill('Code', await server.inbox.nextCode(email));
+  await phone.tap('Continue');
   await phone.tap('Create account');
 
+  await phone.tap('Sign out');
+  await expect(phone.text('Sign out?')).toBeVisible();
+  await phone.tap('Cancel');
   await phone.tap('Save');
   await expect(phone.text('This is required.')).toBeVisible();
   await phone.fill('Display name', 'Işıl Kurgu');
