@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
-import { storageFull } from '../../lib/storage/storageFull';
-import { useOverlays } from '../../providers/overlays';
-import { useDesk, useServices } from '../../providers/session';
+import { storageFull } from '../lib/storage/storageFull';
+import { useOverlays } from '../providers/overlays';
+import { useDesk, useServices } from '../providers/session';
 
 const FOLDER = 'drafts/';
 

@@ -8,9 +8,9 @@ import { TextField } from '../../components/fields/TextField';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
 import { problemOf } from '../../lib/i18n/problemOf';
 import { useLanguage } from '../../lib/i18n/useStrings';
-import { useDraft } from './useDraft';
 
 const draftSchema = z.string();
 // Past one line of a small phone, the box grows and shows its counter.

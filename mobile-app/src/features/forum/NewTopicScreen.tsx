@@ -10,6 +10,7 @@ import { Button, GlyphButton } from '../../components/Button';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/States';
+import { useDraft, type DraftKeeper } from '../../hooks/useDraft';
 import { useOwnProfile } from '../../hooks/useRecords';
 import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -17,7 +18,6 @@ import { useOverlays } from '../../providers/overlays';
 import { forumStrings } from './strings';
 import { SuspensionNotice } from './SuspensionNotice';
 import { TopicInputs } from './TopicInputs';
-import { useDraft, type DraftKeeper } from './useDraft';
 import { useForumWrite } from './useForumWrite';
 
 const BLANK: TopicFields = { category: 'general', title: '', body: '' };

@@ -3,9 +3,9 @@ import { changedFields } from '@divit/domain/records/sameValue';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { Notice } from '../../components/Notice';
+import { useDraft } from '../../hooks/useDraft';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
-import { useDraft } from '../forum/useDraft';
 import { interviewStrings } from './strings';
 
 const typedSchema = z.record(z.string(), z.string().nullable());
