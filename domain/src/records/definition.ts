@@ -31,6 +31,8 @@ export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRo
   fixed?: readonly (keyof Row & string)[];
   /** Fields in which two phones' changes are joined. In any other, the later replaces the earlier. */
   merge?: { [Field in keyof z.output<Schema>]?: Merger<z.output<Schema>[Field]> };
+  /** What the merging fields count as while a cell is empty. */
+  empty?: Partial<z.output<Schema>>;
   /** How many one account may hold. Left out only where the key allows few. */
   limit?: number;
   /** Keeps the rows in the bucket of the classes themselves, for a kind that is read across classes. */

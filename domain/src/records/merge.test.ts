@@ -9,6 +9,7 @@ import { withLocationRenamed, withName } from '../duty/posts';
 import { withEntry } from '../meetings/agenda';
 import { draftEdit } from '../meetings/draftEdits';
 import { meetingOf } from '../meetings/meeting';
+import { participationTotals } from '../participation/totals';
 import { ownOutcomesEdit, ownOutcomesOf } from '../plans/ownPlan';
 import { changeDesks, setSeat, swapSeats } from '../seating/moves';
 import { roomEdit, roomOf } from '../seating/room';
@@ -74,6 +75,20 @@ describe('a seating plan changed on two phones', () => {
   test('seats a student whom both moved where the later put her', () => {
     const { seats } = roomAfter(seated, swap(0, 4), swap(0, 5));
     expect(seats.slice(0, 6)).toEqual([null, ece, can, nil, null, ali]);
+  });
+
+  test('leaves everyone in exactly one seat, whichever seats the two swap', () => {
+    const aSwap = fc.tuple(fc.nat(5), fc.nat(5));
+    const holds = (first, second) => {
+      const { seats } = roomAfter(seated, swap(...first), swap(...second));
+      expect(seats.filter(Boolean).sort()).toEqual(studentIds.toSorted());
+    };
+    fc.assert(fc.property(aSwap, aSwap, holds), { seed: 9, numRuns: 100 });
+  });
+
+  test('takes out the student whom one phone unseated, not the one who sits there by now', () => {
+    const { seats } = roomAfter(seated, swap(0, 1), seat(0, null));
+    expect(seats.slice(0, 4)).toEqual([ece, null, can, nil]);
   });
 
   test('keeps the desks that one added while the other swapped seats', () => {
@@ -162,12 +177,20 @@ test('a set takes one phone’s wording and the other’s order, but never point
   expect(after(withAnother('Sunum'), withAnother('Kaynak'))).toEqual(withAnother('Kaynak'));
 });
 
-test('a plus given on each of two phones makes two', () => {
-  const { studentIds, edits } = assessedClass(NAMES);
-  const plus = () =>
-    put('participation', { studentId: studentIds[0], date: '2026-03-04', plus: 1 });
-  expect(afterPhones(edits, plus, plus).all('participation')).toMatchObject([{ plus: 2 }]);
-});
+test.each([
+  [0, 1, 1, 2],
+  [1, 0, 2, 1],
+  [2, 0, 1, 0],
+])(
+  '%i pluses that one phone makes %i and the other %i become %i',
+  (before, first, second, after) => {
+    const { studentIds, edits } = assessedClass(NAMES);
+    const giving = (plus) => () =>
+      put('participation', { studentId: studentIds[0], date: '2026-03-04', plus });
+    const records = afterPhones([...edits, giving(before)()], giving(first), giving(second));
+    expect(participationTotals(records, studentIds[0]).plus).toBe(after);
+  },
+);
 
 test.each([undefined, 7, 'text', { locations: 'text' }, { locations: [null] }])(
   'an edit whose `seen` is %j is stored all the same',
@@ -222,4 +245,11 @@ test('her own outcomes keep what each phone changed, and their repeats', () => {
     'Tekrar',
     'Mat',
   ]);
+});
+
+test('the first outcomes of a course, typed on two phones, all stay', () => {
+  const course = { subject: 'Satranç', grade: 5 };
+  const adding = (text) => (records) => ownOutcomesEdit(records, course, [{ text }]);
+  const records = afterPhones([], adding('Şah'), adding('Mat'));
+  expect(ownOutcomesOf(records, course)).toMatchObject([{ text: 'Şah' }, { text: 'Mat' }]);
 });

@@ -39,16 +39,20 @@ export function withSeen({ merge = {} }: KindDefinition, data: AnyRow, held?: An
   return { ...data, seen: Object.fromEntries(merging.map((field) => [field, source?.[field]])) };
 }
 
-/** The fields of a row once an edit is laid over it. Without a valid `seen`, each is replaced whole. */
-export function mergedDraft(definition: KindDefinition, data: AnyRow, stored?: AnyRow) {
-  const { fields, merge } = definition;
-  const wanted = parseOrRefuse(fields, stored ? { ...stored, ...data } : data);
+/** The fields of a row once an edit is laid over it. With nothing `seen`, each is replaced whole. */
+export function mergedDraft(definition: KindDefinition, data: AnyRow, previous?: AnyRow) {
+  const { fields, merge, empty } = definition;
+  const wanted = parseOrRefuse(fields, previous ? { ...previous, ...data } : data);
+  const stored = previous ?? empty;
   if (!stored || !merge || !data.seen || typeof data.seen !== 'object') return wanted;
 
-  const seen = fields.safeParse({ ...wanted, ...(withSeen(definition, data).seen as AnyRow) }).data;
-  if (!seen) return wanted;
-  const merged = Object.entries(merge)
-    .filter(([field]) => field in data && !sameValue(seen[field], stored[field]))
-    .map(([field, merger]) => [field, merger?.(seen[field], wanted[field], stored[field])]);
+  const merged = Object.entries(merge).flatMap(([field, merger]) => {
+    if (!(field in data)) return [];
+    const given = fields.shape[field].safeParse((data.seen as AnyRow)[field]);
+    const seen = given.success ? given.data : empty?.[field];
+    if (seen === undefined || sameValue(seen, stored[field])) return [];
+    return [[field, merger?.(seen, wanted[field], stored[field])]];
+  });
+  if (merged.length === 0) return wanted;
   return parseOrRefuse(fields, { ...wanted, ...Object.fromEntries(merged) });
 }

@@ -88,5 +88,6 @@ export const ownOutcomesKind: KindDefinition<typeof ownOutcomesFields, OwnOutcom
   cellKey: ['grade', 'subject'],
   limit: 60,
   merge: { outcomes: mergeOutcomes },
+  empty: { outcomes: [] },
   shelf: () => 'outcomes',
 };

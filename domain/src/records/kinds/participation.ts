@@ -24,5 +24,6 @@ export const participationKind: KindDefinition<typeof participationFields, Parti
   limit: 500_000,
   shelf: () => 'scores',
   merge: { plus: addChange, minus: addChange },
+  empty: { plus: 0, minus: 0 },
   settle: (draft) => (draft.plus + draft.minus > 0 ? draft : null),
 };

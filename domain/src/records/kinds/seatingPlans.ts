@@ -28,15 +28,19 @@ export const seatingPlanFields = z.object({
 export type SeatingPlan = z.output<typeof seatingPlanFields>;
 export type Seats = SeatingPlan['seats'];
 
-/** Seat by seat. A student whom both phones moved sits where the later one put her. */
+/** Each student whom the later phone moved trades places with whoever sits there by now. */
 function mergeSeats(seen: Seats, wanted: Seats, stored: Seats): Seats {
-  const isChanged = (seat: number) => (seen[seat] ?? null) !== (wanted[seat] ?? null);
-  const placed = wanted.filter((_, seat) => isChanged(seat));
-  const staying = stored.map((id) => (placed.includes(id) ? null : id));
-  return Array.from(
-    { length: Math.max(wanted.length, stored.length) },
-    (_, seat) => (isChanged(seat) ? wanted : staying)[seat] ?? null,
-  );
+  const seats = Array.from({ length: Math.max(wanted.length, stored.length) }, (_, seat) => {
+    const id = stored[seat] ?? null;
+    return seen.includes(id) && !wanted.includes(id) ? null : id;
+  });
+  wanted.forEach((id, seat) => {
+    if (!id || id === seen[seat]) return;
+    const from = seats.indexOf(id);
+    if (from >= 0) seats[from] = seats[seat] ?? null;
+    seats[seat] = id;
+  });
+  return seats;
 }
 
 export const seatingPlanKind: KindDefinition<typeof seatingPlanFields, SeatingPlan> = {
