@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { classWith, create, remove, update } from '../support/edits';
+import { classWith, create, put, remove, update } from '../support/edits';
 import { headlessPhone } from '../support/headlessPhone';
 import { startTestServer } from '../support/server';
 
@@ -53,6 +53,20 @@ test.each([
     expect(clearFiles).toHaveBeenCalled();
   },
 );
+
+test('a plus counts once when the app is killed just after its sync', async () => {
+  const { phone, studentIds, teacher, reconnect } = await phoneWithUnsent();
+  await phone.save(put('participation', { studentId: studentIds[0], date: '2026-03-04', plus: 1 }));
+  const clearing = vi.spyOn(phone.storage, 'multiRemove');
+  clearing.mockReturnValueOnce(new Promise(() => undefined));
+  void reconnect();
+  await expect.poll(() => clearing).toHaveBeenCalled();
+
+  await Object.assign(phone, { network: 'down' }).restart();
+  expect(phone.records.all('participation')).toMatchObject([{ plus: 1 }]);
+  expect([...phone.storage.values.keys()].join()).not.toContain('outbox');
+  expect(await teacher.get('/participation')).toMatchObject([{ plus: 1 }]);
+});
 
 test('a full phone signs out, says why it cannot sign in, and leaves her code good', async () => {
   const { teacher, phone } = await phoneWithUnsent();

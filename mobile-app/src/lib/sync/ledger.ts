@@ -21,7 +21,7 @@ import type { Locker } from '../storage/locker';
 import { storageFull } from '../storage/storageFull';
 import { liveRecords } from './liveRecords';
 import { namesAround, NotSavedList, type RefusedChange } from './notSaved';
-import { intoRuns, nextBatch, readOutbox, slipName, type Slip } from './outbox';
+import { intoRuns, nextBatch, readOutbox, receiptFor, slipName, type Slip } from './outbox';
 import { Snapshot } from './snapshot';
 import { ledgerStrings as strings } from './strings';
 import { Watched } from './watched';
@@ -74,7 +74,7 @@ export class Ledger {
   async load(): Promise<void> {
     const { clock, newId, language } = this.around;
     await Promise.all([this.snapshot.load(this.locker, this.set), this.notSaved.load()]);
-    const { slips, damaged, lastOrder } = await readOutbox(this.locker);
+    const { slips, damaged, finished, lastOrder } = await readOutbox(this.locker);
     this.lastOrder = lastOrder;
     this.replay(slips);
 
@@ -82,7 +82,7 @@ export class Ledger {
     const at = clock().toISOString();
     await this.notSaved
       .add(damaged.map(() => ({ id: newId(), at, change: null, problem, about: [] })))
-      .then(() => this.locker.remove(damaged))
+      .then(() => this.locker.remove([...damaged, ...finished]))
       .catch(() => undefined);
   }
 
@@ -203,18 +203,15 @@ export class Ledger {
       answer,
     );
 
-    const [refusalsKept, snapshotKept] = await Promise.allSettled([
-      noted,
-      this.snapshot.save(this.locker),
-    ]);
     // With no room for its refusal a slip stays in storage, and the next start hears the verdict again.
-    const finished = sent.filter(
-      ({ changes }) =>
-        refusalsKept.status === 'fulfilled' || !changes.some(({ seq }) => problems.get(seq)),
+    const finished = await noted.then(
+      () => sent,
+      () => sent.filter(({ changes }) => !changes.some(({ seq }) => problems.get(seq))),
     );
+    const saveSnapshot = () => this.snapshot.save(this.locker, receiptFor(finished));
+    const [snapshotKept] = await Promise.allSettled([saveSnapshot()]);
     await this.locker.remove(finished.map(slipName));
     // The outbox may have been what filled the phone. If not, the server has it all and a later sync saves it.
-    if (snapshotKept.status === 'rejected')
-      await this.snapshot.save(this.locker).catch(() => undefined);
+    if (snapshotKept.status === 'rejected') await saveSnapshot().catch(() => undefined);
   }
 }

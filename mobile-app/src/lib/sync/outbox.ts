@@ -10,6 +10,7 @@ import type { Locker } from '../storage/locker';
 import { ledgerStrings } from './strings';
 
 const FOLDER = 'outbox/';
+const RECEIPT = 'receipt';
 // The rest of a request's body is left to the bucket tags.
 const CHANGE_BYTES = MAX_BODY_BYTES - 256 * 1024;
 // Small enough to get through on a weak signal before the call times out.
@@ -24,17 +25,27 @@ export type Slip = z.output<typeof slipSchema>;
 
 export const slipName = ({ order }: Slip): string => FOLDER + order;
 
+const receiptSchema = z.object({ launchId: z.string(), orders: z.array(z.number()) });
+
+/** Stored with a snapshot, so that a slip which it already holds is not counted twice after a kill. */
+export const receiptFor = (batch: readonly Slip[]) =>
+  [RECEIPT, { launchId: batch[0]?.launchId, orders: batch.map(({ order }) => order) }] as const;
+
 export async function readOutbox(locker: Locker) {
   const slips: Slip[] = [];
   const damaged: string[] = [];
+  const finished: string[] = [];
   let lastOrder = 0;
+  const { data: receipt } = receiptSchema.safeParse(await locker.read(RECEIPT));
   for (const [name, stored] of await locker.readFolder(FOLDER)) {
     const { data: slip } = slipSchema.safeParse(stored);
-    if (slip) slips.push(slip);
-    else damaged.push(FOLDER + name);
+    if (!slip) damaged.push(FOLDER + name);
+    else if (slip.launchId === receipt?.launchId && receipt.orders.includes(slip.order))
+      finished.push(FOLDER + name);
+    else slips.push(slip);
     lastOrder = Math.max(lastOrder, Number(name) || 0);
   }
-  return { slips: slips.sort((a, b) => a.order - b.order), damaged, lastOrder };
+  return { slips: slips.sort((a, b) => a.order - b.order), damaged, finished, lastOrder };
 }
 
 /** Cuts changes into runs that each fit one sync. */

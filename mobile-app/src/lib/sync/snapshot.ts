@@ -119,7 +119,7 @@ export class Snapshot {
     return writes;
   }
 
-  async save(locker: Locker): Promise<void> {
+  async save(locker: Locker, receipt: readonly [string, unknown]): Promise<void> {
     const names = [...this.unsaved];
     if (names.length === 0) return;
     const held = names.filter((name) => this.buckets.has(name));
@@ -129,6 +129,7 @@ export class Snapshot {
     await locker.write([
       ...held.map((name) => [FOLDER + name, this.buckets.get(name)] as const),
       [CHECKPOINT, this.checkpoint],
+      receipt,
     ]);
     this.unsaved.clear();
   }
