@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { groupInto } from '@divit/domain/lists';
 import { applyEdit, type RecordEdit } from '@divit/domain/records/applyEdit';
 import { dependantsOf, RECORD_KINDS } from '@divit/domain/records/catalogue';
@@ -12,6 +13,8 @@ import type { Account } from '../accounts.service';
 import { readContent } from '../content.service';
 import { retagBuckets } from './manifest';
 import { loadWorkingSet } from './workingSet';
+
+const LONGEST_TURN_MS = 10;
 
 /** Writes the net effect of many edits with at most two statements for each kind. */
 async function storeWrites(
@@ -70,14 +73,21 @@ export async function runEdits(
     unloaded,
   };
 
-  const results = edits.map((edit) => {
-    try {
-      return applyEdit(records, edit, context);
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
+  const results: (RowWrite[] | Refusal)[] = [];
+  let turnBegan = performance.now();
+  for (const edit of edits) {
+    // Thousands of small edits to one long list would keep every other teacher waiting for minutes.
+    if (performance.now() - turnBegan > LONGEST_TURN_MS) {
+      await setImmediate();
+      turnBegan = performance.now();
     }
-  });
+    try {
+      results.push(applyEdit(records, edit, context));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      results.push(error);
+    }
+  }
   const writes = results.flatMap((result) => (result instanceof Refusal ? [] : result));
   await storeWrites(tx, account.id, records, writes);
 
