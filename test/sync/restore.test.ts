@@ -140,6 +140,7 @@ test('accounts deleted since the backup are deleted again from the log, and thei
   for (const phone of phones)
     await Object.assign(phone, { network: 'down' }).save(classWith(['Can Taslak']).edits);
   await leaver.delete('/me', { eraseForumText: true });
+  server.backend.log.level = 'silent';
   await passing.delete('/me');
   await restore();
 

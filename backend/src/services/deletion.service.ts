@@ -38,7 +38,8 @@ async function erase(
 
 function makeKnown(backend: Backend, { userId, partnerIds, eraseForumText }: Erased): void {
   const deletion: LoggedDeletion = { erasure: erasureOf(userId), eraseForumText };
-  backend.log.warn(deletion, 'account deleted');
+  // Whatever LOG_LEVEL says, since a restore depends on this line.
+  backend.log.child({}, { level: 'warn' }).warn(deletion, 'account deleted');
   announceDeparture(backend, partnerIds);
   // A phone that is turned away asks why, hears that the account is gone, and wipes itself.
   backend.sockets.in(accountRoom(userId)).disconnectSockets(true);
