@@ -1,10 +1,13 @@
+import { isUtf8 } from 'node:buffer';
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { MEGABYTE } from '@divit/domain/library/libraryFile';
 import { badField, Refusal } from '@divit/domain/validation/refusal';
-import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
+import type { UnzipFileInfo, Unzipped } from 'fflate';
+import { unzipWhole } from './unzipWhole';
 
 export const MAX_UNPACKED_DOCX_BYTES = 50 * MEGABYTE;
 const MAX_DOCX_PARTS = 2000;
+const MAIN_PART = /^word\/document\d*\.xml$/;
 
 const strings = defineStrings('docxParts', {
   en: {
@@ -36,8 +39,9 @@ function withinLimits(): (entry: UnzipFileInfo) => true {
 
 export function unpackDocx(bytes: Uint8Array): Unzipped {
   try {
-    const parts = unzipSync(bytes, { filter: withinLimits() });
-    if (Object.keys(parts).some((name) => /^word\/document\d*\.xml$/.test(name))) return parts;
+    const parts = unzipWhole(bytes, withinLimits());
+    if (Object.entries(parts).some(([name, xml]) => MAIN_PART.test(name) && isUtf8(xml)))
+      return parts;
   } catch (error) {
     if (error instanceof Refusal) throw error;
   }

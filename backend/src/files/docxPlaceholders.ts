@@ -1,6 +1,8 @@
 import {
+  braced,
   fillPlaceholders,
   PLACEHOLDER,
+  PLACEHOLDER_NAMES,
   placeholderFault,
   type PlaceholderValues,
 } from '@divit/domain/content/placeholders';
@@ -10,15 +12,23 @@ import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
 import { unpackDocx } from './docxParts';
 
 const PART_WITH_TEXT = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
-const PARAGRAPH_EDGE = /(?=<w:p[ >]|<\/w:p>)/;
-const RUN_TEXT = /<w:t(?: [^<>]*)?>([^<]*)<\/w:t>/g;
+const PARAGRAPH_EDGE = /(?=<w:p[\s>]|<\/w:p>)/;
+const RUN_TEXT = /<w:t(?:\s[^<>]*)?>([^<]*)<\/w:t>/g;
+/** A known name that lacks a brace would reach every teacher as it stands. */
+const MISBRACED = new RegExp(`\\{\\{? ?(${PLACEHOLDER_NAMES.join('|')}) ?\\}\\}?`);
 
 /** Bounds how much a file can grow when it is filled. */
 const MAX_PLACEHOLDERS = 5000;
 
 const strings = defineStrings('docxPlaceholders', {
-  en: { tooMany: 'A Word file can hold at most {{limit}} placeholders.' },
-  tr: { tooMany: 'Bir Word belgesinde en fazla {{limit}} yer tutucu olabilir.' },
+  en: {
+    tooMany: 'A Word file can hold at most {{limit}} placeholders.',
+    misbraced: 'A brace is missing in {{typed}}. Write {{meant}}.',
+  },
+  tr: {
+    tooMany: 'Bir Word belgesinde en fazla {{limit}} yer tutucu olabilir.',
+    misbraced: '{{typed}} yer tutucusunda süslü ayraç eksik. {{meant}} biçiminde yazın.',
+  },
 });
 
 const asXmlText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
@@ -64,6 +74,8 @@ export function docxHasPlaceholders(bytes: Uint8Array): boolean {
     throw badField('file', strings.phrase('tooMany', { limit: MAX_PLACEHOLDERS }));
   const fault = placeholderFault(placeholders.join(''));
   if (fault) throw badField('file', fault);
+  const [typed, name = ''] = MISBRACED.exec(texts.join('\n').replace(PLACEHOLDER, '')) ?? [];
+  if (typed) throw badField('file', strings.phrase('misbraced', { typed, meant: braced(name) }));
   return placeholders.length > 0;
 }
 

@@ -121,6 +121,13 @@ test('a PDF page with one damaged byte is refused, not read as other names', asy
   expect(await refusalOf('liste.pdf', file)).toMatchObject({ code: 'unreadable_file' });
 });
 
+test('a workbook with one damaged byte is refused, not read as other names', async () => {
+  const parts = unzipSync(workbookFile({ '7-A': [[12, 'Ali Kurgu']] }));
+  const file = Buffer.from(zipSync(parts, { level: 0 }));
+  file[file.indexOf('Kurgu')] ^= 1;
+  expect(await refusalOf('liste.xlsx', file)).toMatchObject({ code: 'unreadable_file' });
+});
+
 const pictureOnly = (options) => drawn((pdf) => pdf.rect(0, 0, 90, 90).fill(), options);
 
 function lockedWorkbook() {

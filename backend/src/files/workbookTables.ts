@@ -1,8 +1,9 @@
 import type { NamedTable } from '@divit/domain/tables/table';
 import { read, utils, type CellObject, type WorkSheet } from '@e965/xlsx';
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import { oversizedFile } from './fileRefusal';
 import { checkExtent, MAX_UNPACKED_MB } from './tableLimits';
+import { unzipWhole } from './unzipWhole';
 
 export type TableOptions = { fillMerged?: boolean };
 
@@ -20,12 +21,10 @@ const VALUES_ONLY = {
  */
 export function withinUnpackedCap(zipped: Uint8Array): Uint8Array {
   let megabytes = 0;
-  const parts = unzipSync(zipped, {
-    filter({ size, originalSize }) {
-      megabytes += Math.max(size, originalSize) / 2 ** 20;
-      if (megabytes <= MAX_UNPACKED_MB) return true;
-      throw oversizedFile('unpacks_too_large', { limit: MAX_UNPACKED_MB });
-    },
+  const parts = unzipWhole(zipped, ({ size, originalSize }) => {
+    megabytes += Math.max(size, originalSize) / 2 ** 20;
+    if (megabytes <= MAX_UNPACKED_MB) return true;
+    throw oversizedFile('unpacks_too_large', { limit: MAX_UNPACKED_MB });
   });
   return zipSync(parts, { level: 0 });
 }
