@@ -112,6 +112,12 @@ test('an interview takes the parent from the roster, outlives a restart unsaved,
   await expectAccessible(phone);
   await phone.tap('Delete');
   await expect(phone.text('No interviews yet')).toBeVisible();
+
+  await phone.tap('New interview');
+  await phone.fill('Topic', 'Yarım kalan');
+  await teacher.delete('/me/sessions');
+  await expect(phone.text('Your session has ended. Sign in again.')).toBeVisible();
+  expect(await phone.page.evaluate('Object.values(localStorage).join()')).toContain('Yarım kalan');
 });
 
 test('a student’s summary shows her homework, and no other student on screen or on paper', async ({

@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useDraft } from '../../hooks/useDraft';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useStrings } from '../../lib/i18n/useStrings';
+import { useSession } from '../../providers/session';
 import { interviewStrings } from './strings';
 
 const typedSchema = z.record(z.string(), z.string().nullable());
@@ -23,6 +24,7 @@ type Props = {
  */
 export function RescuedNotes({ name, opened, form: { subscribe, reset } }: Props) {
   const t = useStrings(interviewStrings);
+  const session = useSession();
   const { draft, keep } = useDraft(`interview/${name}`, typedSchema);
   const [found, setFound] = useState(draft);
   if (found === undefined && draft !== undefined) setFound(draft);
@@ -39,9 +41,10 @@ export function RescuedNotes({ name, opened, form: { subscribe, reset } }: Props
     });
     return () => {
       stop();
-      keep(null);
+      // A session that the server ends closes the form without asking her.
+      if (session.desk.get()) keep(null);
     };
-  }, [found, opened, subscribe, reset, keep]);
+  }, [found, opened, subscribe, reset, keep, session]);
 
   return found ? <Notice icon="rotate-ccw" text={t('rescued')} /> : null;
 }
