@@ -11,10 +11,12 @@ import { checkedByService, optionalFields, optionalId } from './openBodies';
 
 /** The controllers of one kind of own record. */
 export function recordControllers(kind: RecordKind) {
-  const { fields } = definitionOf(kind);
+  const { fields, cellKey } = definitionOf(kind);
   const answer: z.ZodType<AnyRow> = z.looseObject({
     ...fields.shape,
     ...ownerStamp(kind, idField.nullable()),
+    ...(!cellKey && { createdAt: z.iso.datetime().optional() }),
+    ...(kind === 'scores' && { total: z.int().nullable() }),
   });
   const filters = listFiltersOf(kind);
   const query = z.object(Object.fromEntries(filters.map((field) => [field, idField.optional()])));
