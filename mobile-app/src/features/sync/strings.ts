@@ -21,9 +21,9 @@ export const syncStrings = defineStrings('sync', {
     unreadable: 'Unreadable edit',
     setbackTitle: 'The server went back to an earlier backup',
     setbackMessage:
-      'This phone holds {{count}} records that the server lacks or has in another form. Nothing is synced until you choose.',
+      'This phone holds {{count}} records that the server lacks or has in another form. Sending them back replaces the server’s, even those since changed on another phone. Nothing is synced until you choose.',
     setbackMessage_one:
-      'This phone holds one record that the server lacks or has in another form. Nothing is synced until you choose.',
+      'This phone holds one record that the server lacks or has in another form. Sending it back replaces the server’s, even if since changed on another phone. Nothing is synced until you choose.',
     sendBack: 'Send them back',
     takeServers: 'Use the server’s copy',
     takeServersMessage: 'What only this phone holds will be lost for good.',
@@ -46,7 +46,7 @@ export const syncStrings = defineStrings('sync', {
     unreadable: 'Okunamayan değişiklik',
     setbackTitle: 'Sunucu eski bir yedeğe dönmüş',
     setbackMessage:
-      'Bu telefonda, sunucuda bulunmayan ya da farklı olan {{count}} kayıt var. Siz seçene kadar eşitleme yapılmaz.',
+      'Bu telefonda, sunucuda bulunmayan ya da farklı olan {{count}} kayıt var. Geri gönderirseniz, başka bir telefonda sonradan değiştirilmiş olsalar da sunucudakilerin yerine geçer. Siz seçene kadar eşitleme yapılmaz.',
     sendBack: 'Geri gönder',
     takeServers: 'Sunucudakini kullan',
     takeServersMessage: 'Yalnızca bu telefonda olan kayıtlar kalıcı olarak kaybolur.',
