@@ -9,8 +9,10 @@ export const SERVER_MAIN = fileURLToPath(new URL('../../backend/dist/main.js', i
 export async function startServerProcess(environment) {
   const child = spawn(process.execPath, [SERVER_MAIN], {
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  let complaints = '';
+  child.stderr.on('data', (text) => (complaints += text)).pipe(process.stderr, { end: false });
   const killNow = () => child.kill('SIGKILL');
   process.once('exit', killNow);
   const ended = once(child, 'exit').finally(() => process.off('exit', killNow));
@@ -29,6 +31,7 @@ export async function startServerProcess(environment) {
     pid: child.pid,
     port,
     url: `http://127.0.0.1:${port}`,
+    complaints: () => complaints,
     /** Gives the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
