@@ -129,6 +129,21 @@ onBothServers('a teacher’s own records', (server) => {
     expect(await teacher.get('/marks')).toEqual([]);
   });
 
+  test('a deleted class takes its minutes, and an offline phone’s later edit does not bring them back', async () => {
+    const { teacher, classId } = await teacherWithHomework();
+    const minutes = (meetingType, circle) =>
+      put('meeting-drafts', { meetingType, term: 'first', academicYear: '2025-2026', circle });
+    const ofClass = [minutes('parents', classId), minutes('classBoard', classId)];
+    const { manifest: known } = await teacher.sync([...ofClass, minutes('subjectGroup', 'Fizik')]);
+    expect(await teacher.get('/meeting-drafts')).toHaveLength(3);
+
+    await teacher.delete(`/classes/${classId}`);
+    const { verdicts, manifest } = await teacher.sync(ofClass, { known });
+    expect(verdicts.map(({ error }) => error.code)).toEqual(['not_found', 'not_found']);
+    expect(manifest['account/parents2025']).not.toBe(known['account/parents2025']);
+    expect(await teacher.get('/meeting-drafts')).toMatchObject([{ circle: 'Fizik' }]);
+  });
+
   test('a sync sends only the buckets that differ', async () => {
     const { teacher, mark } = await teacherWithHomework();
     const { manifest: known } = await teacher.sync([]);

@@ -14,10 +14,10 @@ function form(name, contents, fields = {}) {
 
 function recordSamples(rows) {
   const samples = RECORD_KINDS.map((kind) => {
-    const { cellKey, references } = definitionOf(kind);
+    const { cellKey, references, tiedTo } = definitionOf(kind);
     const [body, ids] = [rows[kind], [rows[kind].id]];
     // What hangs under her class is hers to add. Anything else, each teacher adds to her own account.
-    const adders = references ? 'owner' : 'teachers';
+    const adders = references || tiedTo ? 'owner' : 'teachers';
     const reads = [
       [`GET /${kind}`, 'teachers'],
       ...(references ? [[`GET /${kind}`, 'owner', { query: { classId: rows.classes.id } }]] : []),

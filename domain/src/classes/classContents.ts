@@ -2,6 +2,7 @@ import { mondayOf, type Day } from '../dates/days';
 import { sumOf } from '../lists';
 import type { RecordKind } from '../records/catalogue';
 import type { RecordReader } from '../records/recordSet';
+import { fateOfMinutes } from './classRemoval';
 
 /** The figures on a class's card. With no day given, homework is counted over its whole year. */
 export function classFigures(records: RecordReader, classId: string, weekOf?: Day) {
@@ -32,6 +33,7 @@ export function classContents(records: RecordReader, classId: string) {
     ['participation', countUnder('participation', students)],
     ['measurements', countUnder('measurements', students)],
     ['interviews', countUnder('interviews', students)],
+    ['meeting-drafts', fateOfMinutes(records, classId).deleted],
     ['seating-plans', records.under('seating-plans', classId).length],
     ['lessons', records.under('lessons', classId).length],
   ] as const;

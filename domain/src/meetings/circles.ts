@@ -3,7 +3,7 @@ import type { Language } from '../i18n/language';
 import { groupInto } from '../lists';
 import type { HeldSource } from '../papers/form';
 import { isClassTeachersCourse, isPrimaryGrade } from '../papers/schoolStage';
-import { classesOfYear } from '../records/classesOfYear';
+import { classesOfYear, namesakesOf } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
 import type { MeetingKind } from '../records/kinds/meetingDrafts';
 import { idField, type Course } from '../validation/fields';
@@ -37,7 +37,7 @@ function circleOfCourse({ subject, grade }: Course, language: Language): Circle 
 export function circleName({ records, language }: HeldSource, key: string): string {
   if (/^\d$/.test(key)) return gradeGroupName(Number(key), language);
   if (!idField.safeParse(key).success) return key;
-  return records.get('classes', key)?.name ?? meetingNames.in(language)('deletedClass');
+  return records.get('classes', key)?.name ?? '';
 }
 
 /** A year's classes, once each though she may teach one of them several subjects. */
@@ -89,9 +89,8 @@ function subjectCircle(
 }
 
 function classCircle({ records }: HeldSource, schoolClass: SchoolClass): Circle {
-  const { id, name, subject, grade, academicYear } = schoolClass;
-  const namesakes = classesOfYear(records, academicYear).filter((other) => other.name === name);
-  const keys: Circle['keys'] = [id, ...namesakes.map((other) => other.id)];
+  const { id, subject, grade } = schoolClass;
+  const keys: Circle['keys'] = [id, ...namesakesOf(records, schoolClass).map((other) => other.id)];
   return { subject, grade, primary: isPrimaryGrade(grade), schoolClass, keys };
 }
 

@@ -11,7 +11,6 @@ export const meetingNames = defineStrings('meetingNames', {
     yearEnd: 'Year end',
     gradeGroup: 'Grade {{grade}}',
     preSchool: 'Pre-school',
-    deletedClass: 'A deleted class',
   },
   tr: {
     subjectGroup: 'Zümre',
@@ -22,6 +21,5 @@ export const meetingNames = defineStrings('meetingNames', {
     yearEnd: 'Sene sonu',
     gradeGroup: '{{grade}}. Sınıflar',
     preSchool: 'Okul Öncesi',
-    deletedClass: 'Silinmiş sınıf',
   },
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idField } from '../validation/fields';
 import { badField, missingRecord, parseOrRefuse, Refusal } from '../validation/refusal';
 import { validationStrings as strings } from '../validation/strings';
 import { classIdOf } from './ancestry';
@@ -50,8 +51,12 @@ export function targetKey({ kind, data }: RecordEdit): string {
 }
 
 function checkReferences(records: RecordSet, kind: RecordKind, draft: AnyRow): void {
+  const { references = [], tiedTo } = definitionOf(kind);
+  if (tiedTo && idField.safeParse(draft[tiedTo.field]).success)
+    records.need(tiedTo.kind, String(draft[tiedTo.field]));
+
   let sharedClassId: string | null = null;
-  for (const { field, kind: target, borrowed } of definitionOf(kind).references ?? []) {
+  for (const { field, kind: target, borrowed } of references) {
     if (borrowed) continue;
     const classId = classIdOf(records, target, records.need(target, String(draft[field])));
     sharedClassId ??= classId;

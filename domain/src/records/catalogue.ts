@@ -78,11 +78,17 @@ export function parentOf(kind: RecordKind): Reference | undefined {
   return definitionOf(kind).references?.[0];
 }
 
-/** The kinds whose rows point at `target`, each with the field that does. */
-export function dependantsOf(target: RecordKind): Reference[] {
-  return RECORD_KINDS.flatMap((kind) =>
-    (definitionOf(kind).references ?? [])
+/** The kinds whose rows point at `target`, each with the field that does and whether the database deletes them. */
+export function dependantsOf(target: RecordKind): (Reference & { cascades: boolean })[] {
+  return RECORD_KINDS.flatMap((kind) => {
+    const { references = [], tiedTo } = definitionOf(kind);
+    return references
+      .concat(tiedTo ?? [])
       .filter((reference) => reference.kind === target)
-      .map((reference) => ({ ...reference, kind })),
-  );
+      .map((reference) => ({
+        ...reference,
+        kind,
+        cascades: !reference.borrowed && reference !== tiedTo,
+      }));
+  });
 }

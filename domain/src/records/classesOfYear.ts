@@ -12,3 +12,10 @@ export function classesOfYear(records: RecordReader, year: SchoolYear): SchoolCl
     .filter(({ academicYear }) => academicYear === year)
     .sort(byClassName);
 }
+
+/** The same students under her other subjects. */
+export function namesakesOf(records: RecordReader, { id, name, academicYear }: SchoolClass) {
+  return classesOfYear(records, academicYear).filter(
+    (other) => other.name === name && other.id !== id,
+  );
+}

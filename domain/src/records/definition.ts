@@ -27,6 +27,11 @@ export type KindDefinition<Schema extends z.ZodObject = z.ZodObject, Row = AnyRo
   cellKey?: readonly (keyof Row & string)[];
   /** What the row hangs under. The first is its parent, by which rows are listed. */
   references?: readonly Reference[];
+  /**
+   * A field that holds an id in some rows only. Such a row needs that record and is deleted with it,
+   * but stays in the account's buckets, and no foreign key guards it.
+   */
+  tiedTo?: Reference;
   /** Fields that never change once stored. An id record's references never do. */
   fixed?: readonly (keyof Row & string)[];
   /** Fields in which two phones' changes are joined. In any other, the later replaces the earlier. */

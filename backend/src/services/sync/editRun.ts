@@ -40,7 +40,7 @@ async function storeWrites(
     }
 
     for (const { bucket } of kept) touched.names.add(bucket);
-    if (removed.length > 0 && dependantsOf(kind).some(({ borrowed }) => !borrowed)) {
+    if (removed.length > 0 && dependantsOf(kind).some(({ cascades }) => cascades)) {
       await prepareForCascades(tx);
       // The database cascades into buckets that were never loaded.
       for (const { id, bucket } of removed) {

@@ -35,7 +35,7 @@ export async function loadWorkingSet(
 
   for (const [kind, ofKind] of editsByKind) {
     const deleted = ofKind.filter(({ op }) => op === 'delete').map(({ data }) => data);
-    for (const { kind: user, field } of dependantsOf(kind).filter(({ borrowed }) => borrowed)) {
+    for (const { kind: user, field } of dependantsOf(kind).filter(({ cascades }) => !cascades)) {
       const samples = keysAmong(kind, deleted).map(({ id }) => ({ [field]: id }));
       records.load(user, await selectRowsLike(db, ownerId, user, [field], samples));
     }
@@ -51,9 +51,9 @@ export async function loadWorkingSet(
     ]);
     records.load(kind, await selectRowsLike(db, ownerId, kind, keyFieldsOf(kind), keys));
 
-    const { references = [], limit } = definitionOf(kind);
+    const { references = [], tiedTo, limit } = definitionOf(kind);
     const rows: AnyRow[] = [...sent, ...records.all(kind)];
-    for (const reference of references) {
+    for (const reference of references.concat(tiedTo ?? [])) {
       for (const row of rows) referred.get(reference.kind)?.add(row[reference.field]);
     }
     const mayAdd =

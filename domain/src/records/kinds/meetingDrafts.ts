@@ -86,6 +86,7 @@ export type MeetingDraft = z.output<typeof meetingDraftFields>;
 export const meetingDraftKind: KindDefinition<typeof meetingDraftFields, MeetingDraft> = {
   fields: meetingDraftFields,
   cellKey: ['meetingType', 'term', 'academicYear', 'circle'],
+  tiedTo: { field: 'circle', kind: 'classes' },
   limit: 2000,
   merge: {
     date: unlessUntouched,

@@ -1,4 +1,5 @@
 import { classContents } from '@divit/domain/classes/classContents';
+import { classRemovalEdits } from '@divit/domain/classes/classRemoval';
 import type { SchoolClass } from '@divit/domain/records/kinds/classes';
 import { useState } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
@@ -29,8 +30,7 @@ export function ClassMenu({ schoolClass }: { schoolClass: SchoolClass }) {
     if (!(await confirm({ title, message, action: t('delete'), danger: true }))) return;
     // Leaves first, or this screen would flash "Nothing here".
     goBack();
-    if (await save({ kind: 'classes', op: 'delete', data: { id } }))
-      toast({ text: t('deleted', { name }) });
+    if (await save(classRemovalEdits(records, id))) toast({ text: t('deleted', { name }) });
   }
 
   return (
