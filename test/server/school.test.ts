@@ -75,3 +75,11 @@ test('a restart neither overwrites an administrator’s edit nor brings back wha
   expect(await everything()).toEqual(expected);
   expect(await server.query('select id from content_items')).toHaveLength(expected.flat().length);
 });
+
+test('a server from before the mid-term minutes gets their templates at its next start', async () => {
+  await server.query(`with unknown as (delete from content_items where item->>'key' = 'subjectGroup.midTerm' returning id)
+    delete from installed_starters where id in (table unknown)`);
+  await server.restart();
+  const templates = await (await server.admin()).get('/admin/templates');
+  expect(templates.slice(-7).map(({ key }) => key)).toEqual(Array(7).fill('subjectGroup.midTerm'));
+});

@@ -1,20 +1,21 @@
 import { z } from 'zod';
 import type { Localized } from '../i18n/language';
-import {
-  agendaWordingSchema,
-  MEETING_TERMS,
-  MEETING_TYPES,
-  type MeetingKind,
-} from '../records/kinds/meetingDrafts';
+import { distinct } from '../lists';
+import { isMidTerm, MEETING_TYPES, termsOfMeeting, type MeetingKind } from '../meetings/kinds';
+import { agendaWordingSchema } from '../records/kinds/meetingDrafts';
 import { bilingualField, idField, wholeField } from '../validation/fields';
 import { placeholderFault } from './placeholders';
 
-export const meetingKey = ({ meetingType, term }: MeetingKind) => `${meetingType}.${term}` as const;
+/** Both mid-term meetings start from one sample. */
+export const sampleTermOf = (term: MeetingKind['term']) => (isMidTerm(term) ? 'midTerm' : term);
+
+export const meetingKey = ({ meetingType, term }: MeetingKind) =>
+  `${meetingType}.${sampleTermOf(term)}` as const;
 
 export const MEETING_KINDS: MeetingKind[] = MEETING_TYPES.flatMap((meetingType) =>
-  MEETING_TERMS.map((term) => ({ meetingType, term })),
+  termsOfMeeting(meetingType).map((term) => ({ meetingType, term })),
 );
-export const TEMPLATE_KEYS = [...MEETING_KINDS.map(meetingKey), 'planNote' as const];
+export const TEMPLATE_KEYS = [...distinct(MEETING_KINDS.map(meetingKey)), 'planNote' as const];
 export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
 
 export const TEMPLATE_STAGES = ['any', 'primary', 'secondary'] as const;

@@ -6,7 +6,7 @@ import { courseKey, findCourse } from '../outcomes/courses';
 import type { HeldSource } from '../papers/form';
 import { ownOutcomesOf } from '../plans/ownPlan';
 import type { SchoolClass } from '../records/kinds/classes';
-import { MEETING_TERMS } from '../records/kinds/meetingDrafts';
+import { MEETING_TERMS } from '../meetings/kinds';
 import { lessonsOfWeek } from '../timetable/week';
 import type { Course } from '../validation/fields';
 import type { FileScope } from './fileChoice';

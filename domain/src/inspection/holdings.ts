@@ -11,7 +11,7 @@ import { interviewsOfClass } from '../pupils/interviews';
 import { classesOfYear } from '../records/classesOfYear';
 import type { Assessment, AssessmentKind } from '../records/kinds/assessments';
 import type { DutyList } from '../records/kinds/dutyLists';
-import { MEETING_TERMS, type MeetingKind } from '../records/kinds/meetingDrafts';
+import { REGULAR_TERMS, termsOfMeeting, type MeetingKind } from '../meetings/kinds';
 import { rosterOf } from '../records/kinds/students';
 import type { RecordReader } from '../records/recordSet';
 import { byDateHeld } from '../scoring/naming';
@@ -82,7 +82,7 @@ export function meetingsInScope(
 ) {
   const { records, year, classes } = source;
   const meetingsOf = ({ name, params }: (typeof circles)[number]) =>
-    MEETING_TERMS.map((term) => {
+    termsOfMeeting(meetingType).map((term) => {
       const choice = { ...params, meetingType, term, academicYear: year };
       const { drafted } = findDraft(records, choice, year, circleOf(source, choice, year));
       return { name, choice, drafted };
@@ -100,7 +100,10 @@ export function meetingsInScope(
 }
 
 /** The subject group meets at the start of each term and at the year's end. */
-export function groupMeetingsDue({ content, today }: HeldSource, year: SchoolYear) {
+export function groupMeetingsDue(
+  { content, today }: HeldSource,
+  year: SchoolYear,
+): MeetingKind['term'][] {
   const lastDay =
     officialTerms(content.calendar, year).at(-1)?.to ?? `${firstYearOf(year) + 1}-06-30`;
   const dueFrom = {
@@ -108,5 +111,5 @@ export function groupMeetingsDue({ content, today }: HeldSource, year: SchoolYea
     second: termHalves(content.calendar, year)[2].from,
     yearEnd: shiftDay(lastDay, -DAYS_BEFORE_YEAR_END),
   };
-  return MEETING_TERMS.filter((term) => dueFrom[term] <= today);
+  return REGULAR_TERMS.filter((term) => dueFrom[term] <= today);
 }

@@ -88,6 +88,14 @@ test('minutes drafted for last year’s meeting do not count for this one', () =
   ).toEqual(['First term: draft ready for Matematik', 'Only the sample so far: Second term']);
 });
 
+test('a mid-term meeting counts once she drafts it, and is never lacking', () => {
+  const edits = [put('meeting-drafts', { meetingType: 'subjectGroup', term: 'secondMid' })];
+  expect(said('groupReport', { edits, today: '2026-06-30' })).toEqual([
+    'Mid-term 2: draft ready for Matematik',
+    'Only the sample so far: First term, Second term, Year end',
+  ]);
+});
+
 test('a teacher with no class still has her parents’ meeting counted', () => {
   const edits = [put('meeting-drafts', { meetingType: 'parents', term: 'first' })];
   expect(said('parentsMeeting', { edits })).toEqual([

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Day } from '../dates/days';
 import { schoolYearOf, type SchoolYear } from '../dates/schoolYear';
 import { courseKey } from '../outcomes/courses';
-import { meetingKindSchema } from '../records/kinds/meetingDrafts';
+import { meetingKindSchema } from '../meetings/kinds';
 import type { DocRequest } from '../requests/request';
 import { foldText } from '../text/text';
 import { courseSchema, dayField } from '../validation/fields';

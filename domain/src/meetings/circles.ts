@@ -5,7 +5,7 @@ import type { HeldSource } from '../papers/form';
 import { isClassTeachersCourse, isPrimaryGrade } from '../papers/schoolStage';
 import { classesOfYear, namesakesOf } from '../records/classesOfYear';
 import type { SchoolClass } from '../records/kinds/classes';
-import type { MeetingKind } from '../records/kinds/meetingDrafts';
+import type { MeetingKind } from './kinds';
 import { idField, type Course } from '../validation/fields';
 import { meetingNames } from './meetingNames';
 

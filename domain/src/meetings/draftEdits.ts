@@ -1,10 +1,7 @@
 import { schoolYearOf } from '../dates/schoolYear';
 import { defineStrings } from '../i18n/strings';
-import {
-  meetingDetailFields,
-  type MeetingDraft,
-  type MeetingKind,
-} from '../records/kinds/meetingDrafts';
+import type { MeetingKind } from './kinds';
+import { meetingDetailFields, type MeetingDraft } from '../records/kinds/meetingDrafts';
 import { because } from '../validation/fields';
 import { nearestMeetingYear, type Meeting } from './meeting';
 

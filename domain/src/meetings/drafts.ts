@@ -1,12 +1,8 @@
 import { firstYearOf, schoolYearOf, type SchoolYear } from '../dates/schoolYear';
 import { distinct } from '../lists';
 import { keyOf } from '../records/catalogue';
-import {
-  MEETING_TERMS,
-  meetingDetailFields,
-  type MeetingDraft,
-  type MeetingKind,
-} from '../records/kinds/meetingDrafts';
+import { MEETING_TERMS, type MeetingKind } from './kinds';
+import { meetingDetailFields, type MeetingDraft } from '../records/kinds/meetingDrafts';
 import type { RecordReader } from '../records/recordSet';
 import { sameValue } from '../records/sameValue';
 import type { Circle } from './circles';

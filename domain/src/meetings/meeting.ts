@@ -5,7 +5,7 @@ import type { Day } from '../dates/days';
 import { schoolYearOf, shiftSchoolYear, type SchoolYear } from '../dates/schoolYear';
 import { distinct } from '../lists';
 import type { HeldSource } from '../papers/form';
-import type { MeetingKind } from '../records/kinds/meetingDrafts';
+import type { MeetingKind } from './kinds';
 import { agendaOf, type AgendaItem } from './agenda';
 import { circleOf, type Circle, type MeetingChoice } from './circles';
 import { findDraft, type FoundDraft } from './drafts';

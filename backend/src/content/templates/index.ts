@@ -7,11 +7,13 @@ import { parentsSecond } from './parentsSecond';
 import { parentsYearEnd } from './parentsYearEnd';
 import { planNoteTemplates } from './planNote';
 import { subjectGroupFirst } from './subjectGroupFirst';
+import { subjectGroupMidTerm } from './subjectGroupMidTerm';
 import { subjectGroupSecond } from './subjectGroupSecond';
 import { subjectGroupYearEnd } from './subjectGroupYearEnd';
 
 export const starterTemplates: Starters<'templates'> = {
   ...subjectGroupFirst,
+  ...subjectGroupMidTerm,
   ...subjectGroupSecond,
   ...subjectGroupYearEnd,
   ...classBoardFirst,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineStrings } from '../../i18n/strings';
+import { heldInItsTerm, meetingKindSchema } from '../../meetings/kinds';
 import { mergeAgendas, unlessUntouched } from '../../meetings/merging';
 import {
   because,
@@ -12,8 +13,6 @@ import {
 } from '../../validation/fields';
 import type { KindDefinition } from '../definition';
 
-export const MEETING_TYPES = ['subjectGroup', 'classBoard', 'parents'] as const;
-export const MEETING_TERMS = ['first', 'second', 'yearEnd'] as const;
 export const MAX_AGENDA_ITEMS = 40;
 export const MAX_ATTENDEES = 60;
 
@@ -24,12 +23,6 @@ const strings = defineStrings('meetingDraftRules', {
     twice: 'Bir gündem maddesi yalnızca bir kez yer alabilir.',
   },
 });
-
-export const meetingKindSchema = z.object({
-  meetingType: z.enum(MEETING_TYPES),
-  term: z.enum(MEETING_TERMS),
-});
-export type MeetingKind = z.output<typeof meetingKindSchema>;
 
 /** A school returns minutes in which an item was never discussed, so `text` is required. */
 export const agendaWordingSchema = z.object({
@@ -64,23 +57,25 @@ export const meetingDetailFields = z.object({
 });
 
 /** A draft that names no year, or no circle, stands for each that has no draft of its own. */
-export const meetingDraftFields = meetingKindSchema.extend({
-  academicYear: schoolYearField.or(z.literal('')).default(''),
-  /** Whose meeting it is: a subject's name, a primary grade's number or a class's id. */
-  circle: lineField(100).default(''),
-  ...meetingDetailFields.shape,
-  /** Null stands for the sample's agenda. */
-  agenda: z
-    .array(agendaEntrySchema)
-    .min(1)
-    .max(MAX_AGENDA_ITEMS)
-    .refine(
-      (entries) => new Set(entries.map(({ id }) => id)).size === entries.length,
-      because(strings.phrase('twice')),
-    )
-    .nullable()
-    .default(null),
-});
+export const meetingDraftFields = meetingKindSchema
+  .extend({
+    academicYear: schoolYearField.or(z.literal('')).default(''),
+    /** Whose meeting it is: a subject's name, a primary grade's number or a class's id. */
+    circle: lineField(100).default(''),
+    ...meetingDetailFields.shape,
+    /** Null stands for the sample's agenda. */
+    agenda: z
+      .array(agendaEntrySchema)
+      .min(1)
+      .max(MAX_AGENDA_ITEMS)
+      .refine(
+        (entries) => new Set(entries.map(({ id }) => id)).size === entries.length,
+        because(strings.phrase('twice')),
+      )
+      .nullable()
+      .default(null),
+  })
+  .check(heldInItsTerm);
 export type MeetingDraft = z.output<typeof meetingDraftFields>;
 
 export const meetingDraftKind: KindDefinition<typeof meetingDraftFields, MeetingDraft> = {

@@ -1,9 +1,5 @@
 import { meetingNames } from '@divit/domain/meetings/meetingNames';
-import {
-  MEETING_TERMS,
-  MEETING_TYPES,
-  type MeetingKind,
-} from '@divit/domain/records/kinds/meetingDrafts';
+import { MEETING_TYPES, termsOfMeeting, type MeetingKind } from '@divit/domain/meetings/kinds';
 import { Pills } from '../../components/Choices';
 import { Field } from '../../components/fields/Field';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -27,7 +23,10 @@ export function MeetingPicker({ value, onChange }: Props) {
       <Field label={t('term')}>
         <Pills
           label={t('term')}
-          choices={MEETING_TERMS.map((term) => ({ value: term, label: nameOf(term) }))}
+          choices={termsOfMeeting(value.meetingType).map((term) => ({
+            value: term,
+            label: nameOf(term),
+          }))}
           value={value.term}
           onChange={(term) => onChange({ ...value, term })}
         />

@@ -5,8 +5,9 @@ import { plannableYears } from '@divit/domain/plans/ownPlan';
 import {
   MEETING_TERMS,
   MEETING_TYPES,
+  nearestHeld,
   type MeetingKind,
-} from '@divit/domain/records/kinds/meetingDrafts';
+} from '@divit/domain/meetings/kinds';
 import { schoolYearField } from '@divit/domain/validation/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -17,7 +18,7 @@ import { usePaperContext } from '../papers/usePaperContext';
 export function useMeetingChoice() {
   const linked = useLocalSearchParams();
   const context = usePaperContext();
-  const [kind, setKind] = useState<MeetingKind>({
+  const [wanted, setKind] = useState<MeetingKind>({
     meetingType: MEETING_TYPES.find((type) => type === linked.meetingType) ?? 'subjectGroup',
     term: MEETING_TERMS.find((term) => term === linked.term) ?? nearestMeetingTerm(context.today),
   });
@@ -26,6 +27,7 @@ export function useMeetingChoice() {
   );
   const [circleName, setCircleName] = useState('');
 
+  const kind = nearestHeld(wanted);
   const years = [...plannableYears(context.today), ...useRecords(draftedYears)];
   const circles = useRecords((records) =>
     circleChoices({ ...context, records }, kind.meetingType, year),

@@ -2,7 +2,7 @@ import { defineStrings } from '@divit/domain/i18n/strings';
 import { nearestMeetingTerm } from '@divit/domain/meetings/meeting';
 import { groupReport } from '@divit/domain/papers/forms/meetings/groupReport';
 import type { HeldSource } from '@divit/domain/papers/form';
-import type { MeetingKind } from '@divit/domain/records/kinds/meetingDrafts';
+import type { MeetingKind } from '@divit/domain/meetings/kinds';
 import { blankSource } from '../blankSource';
 import { starterForm } from '../starterForm';
 

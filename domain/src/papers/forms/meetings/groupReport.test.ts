@@ -27,7 +27,7 @@ test.each([
   ['tr', 'Açılış ve yoklama', 'Dilek, temenniler ve kapanış'],
   ['en', 'Opening and roll call', 'Wishes and closing'],
 ])(
-  'all nine samples differ, discuss every item and leave no placeholder (%s)',
+  'all ten samples differ, discuss every item and leave no placeholder (%s)',
   (language, opening, closing) => {
     const source = paperSource({ language });
     const agendas = MEETING_KINDS.map((kind) => {
@@ -41,9 +41,30 @@ test.each([
       expect(JSON.stringify(sheet)).not.toContain('{{');
       return agenda.join();
     });
-    expect(new Set(agendas).size).toBe(9);
+    expect(new Set(agendas).size).toBe(10);
   },
 );
+
+test('only a subject group meets in mid-term, once a term, and no other meeting is renumbered', () => {
+  const source = paperSource();
+  const [november, april] = ['firstMid', 'secondMid'].map((term) => ({ ...FIRST, term }));
+  write(source, november, 'Kasım');
+  expect([november, april].map((choice) => firstItem(source, choice))).toEqual([
+    'Kasım',
+    'Açılış ve yoklama',
+  ]);
+  expect(minutes(source, april).title[1]).toBe(
+    'MATEMATİK 2. DÖNEM ARA ZÜMRE ÖĞRETMENLER KURULU TOPLANTI TUTANAĞI',
+  );
+  expect(
+    [november, SECOND].map((choice) => factsOf(minutes(source, choice))['Toplantı No']),
+  ).toEqual(['1. ara toplantı', '2']);
+  expect(JSON.stringify(minutes(paperSource({ profile: PRIMARY }), april))).not.toMatch(/sınav/i);
+
+  const ofParents = { ...april, meetingType: 'parents' };
+  expect(groupReport.params.safeParse(ofParents).success).toBe(false);
+  expect(() => source.apply(put('meeting-drafts', ofParents))).toThrow('invalid');
+});
 
 test('her colleagues attend and sign, once each, and the principal approves', () => {
   const sheet = minutes(paperSource({ profile: { colleagues: ['Can Deneme', 'Işıl Kurgu'] } }));

@@ -1,7 +1,12 @@
 import { countFrom } from '../../../lists';
 import { decisionsOf } from '../../../meetings/agenda';
 import { meetingOf, type Meeting } from '../../../meetings/meeting';
-import { MEETING_TERMS, meetingKindSchema } from '../../../records/kinds/meetingDrafts';
+import {
+  heldInItsTerm,
+  isMidTerm,
+  meetingKindSchema,
+  REGULAR_TERMS,
+} from '../../../meetings/kinds';
 import { capitals, cleanLine } from '../../../text/text';
 import {
   gradeField,
@@ -34,7 +39,7 @@ function unnamedMembers({ draft, circle, members, attendees }: Meeting): number 
 function namesOf({ language }: PaperOwner, { circle, draft: { meetingType, term } }: Meeting) {
   const t = strings.in(language);
   const ofGroup = meetingType === 'subjectGroup';
-  const rest = t(meetingType, { term: t(ofGroup ? `group.${term}` : term) });
+  const rest = t(meetingType, { term: t(ofGroup && !isMidTerm(term) ? `group.${term}` : term) });
   const className = circle.schoolClass?.name ?? '';
   const who = ofGroup ? circle.subject : className && t('ofClass', { name: className });
   const heading = ofGroup
@@ -48,11 +53,15 @@ function factBlocks({ language }: PaperOwner, meeting: Meeting): Block[] {
   const t = strings.in(language);
   const unnamed = unnamedMembers(meeting) > 0 ? [DOTTED_LINE] : [];
   const others = draft.meetingType === 'parents' ? [t('parentsPresent')] : unnamed;
+  // Counted apart, so that holding one never renumbers minutes that are already signed.
+  const number = isMidTerm(draft.term)
+    ? t(`number.${draft.term}`)
+    : String(REGULAR_TERMS.indexOf(draft.term) + 1);
   return [
     {
       type: 'facts',
       facts: [
-        { label: t('number'), value: String(MEETING_TERMS.indexOf(draft.term) + 1) },
+        { label: t('number'), value: number },
         { label: t('date'), value: dateOrDots(draft.date) },
         { label: t('time'), value: orDots(draft.time) },
         { label: t('place'), value: orDots(draft.place) },
@@ -106,12 +115,14 @@ function signersOf(owner: PaperOwner, meeting: Meeting): Signer[] {
 }
 
 export const groupReport = defineForm({
-  params: meetingKindSchema.extend({
-    subject: subjectField.optional(),
-    grade: gradeField.optional(),
-    classId: idField.optional(),
-    academicYear: schoolYearField.optional(),
-  }),
+  params: meetingKindSchema
+    .extend({
+      subject: subjectField.optional(),
+      grade: gradeField.optional(),
+      classId: idField.optional(),
+      academicYear: schoolYearField.optional(),
+    })
+    .check(heldInItsTerm),
   // With no class named, a parents' meeting may still list the students of her only one.
   classes: ({ meetingType, classId }) => {
     if (meetingType !== 'parents') return [];
