@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CONTENT_KINDS } from '@divit/domain/content/sharedContent';
+import { localize } from '@divit/domain/i18n/language';
 import { countFrom } from '@divit/domain/lists';
 import { expect, test } from 'vitest';
 import { TEST_MONDAY, TEST_TODAY } from '../support/defaults';
@@ -116,6 +117,38 @@ onBothServers('the calendar, duty lists and the checklist', (server) => {
     },
   );
 
+  test('what an administrator writes in one language stands in for the other', async () => {
+    const admin = await server.admin();
+    const [tr, en] = [
+      { tr: 'Yalnız Türkçe', en: ' ' },
+      { tr: '', en: 'English only' },
+    ];
+    const items = {
+      calendar: { title: tr, kind: 'exam', date: TEST_TODAY },
+      'inspection-items': { label: en },
+      'criteria-sets': {
+        kind: 'project',
+        name: tr,
+        criteria: [{ id: 'a', label: en, maxScore: 100 }],
+      },
+      templates: { key: 'subjectGroup.midTerm', title: tr, text: en, decision: { tr: '', en: '' } },
+    };
+    const id = randomUUID();
+    for (const kind of CONTENT_KINDS) await admin.post(`/admin/${kind}`, { ...items[kind], id });
+
+    for (const language of ['tr', 'en']) {
+      const teacher = await server.teacher({ language });
+      const content = localize((await teacher.sync([])).buckets.content, language);
+      expect(CONTENT_KINDS.map((kind) => content[kind].at(-1))).toMatchObject([
+        { title: tr.tr },
+        { name: tr.tr, criteria: [{ label: en.en }] },
+        { label: en.en },
+        { title: tr.tr, text: en.en, decision: '' },
+      ]);
+    }
+    for (const kind of CONTENT_KINDS) await admin.delete(`/admin/${kind}/${id}`);
+  });
+
   test.each(CONTENT_KINDS)('a teacher gets 403 for changing shared %s', async (kind) => {
     const [admin, teacher] = [await server.admin(), await server.teacher()];
     const path = `/admin/${kind}`;
@@ -135,6 +168,8 @@ onBothServers('the calendar, duty lists and the checklist', (server) => {
   test.each([
     ['calendar', { title, kind: 'term', date: '2026-09-14', endDate: '2062-01-22' }, 'endDate'],
     ['calendar', { title, kind: 'term', date: '2026-02-30' }, 'date'],
+    ['inspection-items', { label: { tr: ' ', en: '' } }, 'label.tr'],
+    ['inspection-items', { label: { tr: '', en: 'x'.repeat(201) } }, 'label.en'],
     ['inspection-items', { label: title, targetScreen: 'nowhere' }, 'targetScreen'],
     ['calendar-years', { ...NEXT_YEAR, secondTermStart: '2028-01-10' }, 'secondTermStart'],
     ['calendar-years', { ...NEXT_YEAR, secondTermEnd: 'June' }, 'secondTermEnd'],

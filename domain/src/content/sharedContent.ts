@@ -5,7 +5,7 @@ import { inspectionItemSchema } from './inspectionItems';
 import { officialEntrySchema } from './officialCalendar';
 import { templateSchema } from './templates';
 
-/** What administrators keep in both languages and every phone holds, so that papers work offline. */
+/** What administrators keep, in one language or both, and every phone holds, so that papers work offline. */
 export const contentSchemas = {
   calendar: officialEntrySchema,
   'criteria-sets': defaultCriteriaSetSchema,

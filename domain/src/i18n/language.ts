@@ -18,13 +18,13 @@ export type Localized<T> = T extends Bilingual
 function pickLanguage(value: unknown, language: Language): unknown {
   if (Array.isArray(value)) return value.map((item) => pickLanguage(item, language));
   if (typeof value !== 'object' || value === null) return value;
-  if ('tr' in value && 'en' in value) return value[language] || value.tr;
+  if ('tr' in value && 'en' in value) return value[language] || value.tr || value.en;
   return Object.fromEntries(
     Object.entries(value).map(([key, item]) => [key, pickLanguage(item, language)]),
   );
 }
 
-/** Replaces every `{ tr, en }` inside a value by one text. Turkish stands in for a blank one. */
+/** Replaces every `{ tr, en }` inside a value by one text. The other language stands in for a blank one. */
 export function localize<T>(value: T, language: Language): Localized<T> {
   return pickLanguage(value, language) as Localized<T>;
 }

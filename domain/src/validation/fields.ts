@@ -19,7 +19,16 @@ export const nameField = (max: number) => lineField(max).min(1);
 export const proseField = (max: number) => z.string().overwrite(cleanText).trim().max(max);
 export const wholeField = (min: number, max: number) => z.number().int().min(min).max(max);
 
-export const bilingualField = (field: z.ZodString) => z.object({ tr: field, en: field });
+/** One language is enough. The other stays blank, so that it follows later edits of the first. */
+export function bilingualField(field: z.ZodString) {
+  const orBlank = z.string().overwrite(cleanText).trim().pipe(z.literal('').or(field));
+  return z
+    .object({ tr: orBlank, en: orBlank })
+    .refine(
+      ({ tr, en }) => tr || en || !field.minLength,
+      because(strings.phrase('oneLanguage'), 'tr'),
+    );
+}
 
 export const idField = z.guid().toLowerCase();
 export const emailField = z.string().trim().toLowerCase().max(254).check(z.email());

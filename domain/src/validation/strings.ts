@@ -3,6 +3,7 @@ import { defineStrings } from '../i18n/strings';
 export const validationStrings = defineStrings('validation', {
   en: {
     required: 'This is required.',
+    oneLanguage: 'Write this in at least one language.',
     invalid: 'This value is not valid.',
     number: 'Enter a number.',
     wholeNumber: 'Enter a whole number.',
@@ -29,6 +30,7 @@ export const validationStrings = defineStrings('validation', {
   },
   tr: {
     required: 'Bu alan gerekli.',
+    oneLanguage: 'En az bir dilde yazın.',
     invalid: 'Bu değer geçerli değil.',
     number: 'Bir sayı girin.',
     wholeNumber: 'Bir tam sayı girin.',

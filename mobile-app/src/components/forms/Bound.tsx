@@ -38,9 +38,14 @@ export function Bound<Input extends FieldValues, Output, Name extends FieldPath<
 export function BoundText<Input extends FieldValues, Output>({
   control,
   name,
+  rechecks,
   ...props
-}: Binding<Input, Output, FieldPath<Input>> & Omit<TextFieldProps, 'value' | 'onChange'>) {
-  const { field, fieldState } = useController({ control, name });
+}: Binding<Input, Output, FieldPath<Input>> &
+  Omit<TextFieldProps, 'value' | 'onChange'> & {
+    /** Another field whose error this one can mend. */
+    rechecks?: FieldPath<Input>;
+  }) {
+  const { field, fieldState } = useController({ control, name, rules: { deps: rechecks } });
   return (
     <TextField
       {...props}

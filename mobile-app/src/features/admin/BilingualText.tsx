@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@divit/domain/i18n/language';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { BoundText } from '../../components/forms/Bound';
 import { useStrings } from '../../lib/i18n/useStrings';
@@ -11,19 +10,24 @@ type Props<Input extends FieldValues, Output> = {
   lines?: number;
 };
 
-/** The two fields of a `{ tr, en }` value. */
+/** The two fields of a `{ tr, en }` value, either of which is enough. */
 export function BilingualText<Input extends FieldValues, Output>({
   name,
   label,
   ...field
 }: Props<Input, Output>) {
   const t = useStrings(adminStrings);
-  return LANGUAGES.map((language) => (
-    <BoundText
-      {...field}
-      key={language}
-      name={`${name}.${language}` as FieldPath<Input>}
-      label={t(language, { label })}
-    />
-  ));
+  const turkish = `${name}.tr` as FieldPath<Input>;
+  return (
+    <>
+      <BoundText {...field} name={turkish} label={t('tr', { label })} />
+      <BoundText
+        {...field}
+        name={`${name}.en` as FieldPath<Input>}
+        label={t('en', { label })}
+        placeholder={t('standIn')}
+        rechecks={turkish}
+      />
+    </>
+  );
 }

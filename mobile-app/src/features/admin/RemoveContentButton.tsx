@@ -1,5 +1,5 @@
 import type { ContentKind } from '@divit/domain/content/sharedContent';
-import type { Bilingual } from '@divit/domain/i18n/language';
+import { localize, type Bilingual } from '@divit/domain/i18n/language';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { commonStrings } from '../../lib/i18n/commonStrings';
@@ -14,7 +14,7 @@ export function RemoveContentButton({ kind, id, name, onRemoved }: Props) {
   const confirmRemoval = useConfirmRemoval();
   const { remove } = useContentAdmin(kind);
   const { run, busy } = useAction(async () => {
-    if (!(await confirmRemoval(name[language]))) return;
+    if (!(await confirmRemoval(localize(name, language)))) return;
     await remove(id);
     onRemoved();
   });

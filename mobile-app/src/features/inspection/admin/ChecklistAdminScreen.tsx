@@ -1,6 +1,7 @@
 import { inListOrder, itemsAfterMove, positionAfter } from '@divit/domain/content/inspectionItems';
 import type { ContentItem } from '@divit/domain/content/sharedContent';
 import { targetNames } from '@divit/domain/inspection/targets';
+import { localize } from '@divit/domain/i18n/language';
 import { useState } from 'react';
 import { Button, GlyphButton } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
@@ -39,7 +40,7 @@ export function ChecklistAdminScreen() {
   }
 
   function row(item: Item, at: number) {
-    const named = { item: item.label[language] };
+    const named = { item: localize(item.label, language) };
     const arrows = (
       <>
         <GlyphButton
