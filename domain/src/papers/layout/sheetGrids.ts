@@ -25,8 +25,8 @@ export const LIST_INDENT = 21;
 const PAGE_NUMBER_WIDTH = 30;
 const LARGE_SIZE = 14;
 const COVER_SIZE = 26;
-/** How many of the last rows go to a new page with the signatures. */
-const ROWS_WITH_SIGNATURES = 2;
+/** How many of the last rows go to a new page with the signatures: more than a total and a legend. */
+const ROWS_WITH_SIGNATURES = 3;
 
 export type ContentsLine = { entry: string; sheet: number; page: number };
 type Setting = { frame: PageFrame; scale: Scale; contents: readonly ContentsLine[] };
@@ -141,8 +141,9 @@ function signingGrids({ signatures }: Sheet, body: readonly Grid[], setting: Set
   const closing = body
     .flatMap(({ rows }) => rows.slice(-ROWS_WITH_SIGNATURES))
     .slice(-ROWS_WITH_SIGNATURES);
-  const short = closing.every(({ height }) => height < frame.innerHeight / 4);
-  for (const row of short ? closing : closing.slice(-1)) row.keepWithNext = true;
+  const lastTall = closing.map(({ height }) => height >= frame.innerHeight / 4).lastIndexOf(true);
+  for (const row of closing.slice(Math.min(lastTall + 1, closing.length - 1)))
+    row.keepWithNext = true;
 
   const caption = signatures.caption ? [signatures.caption] : [];
   return [

@@ -22,7 +22,8 @@ const COLUMNS_OF_AN_EMPTY_WEEK = 5;
 const HEADING_CHARACTERS = 240;
 // The names' width, against that of all the assignments.
 const NAME_SHARE = 0.4;
-const DENSE_FROM = 16;
+// With more, the titles' words would widen their columns until the names wrap.
+const MOST_UPRIGHT_HEADINGS = 6;
 
 const strings = defineStrings('checklistForm', {
   en: {
@@ -65,7 +66,11 @@ function gridBlocks(source: PaperSource, roster: Pupil[], slots: Slot[], blank: 
 
   const columns: PaperColumn[] = [
     ...rosterColumns(language, Math.max(1, slots.length * NAME_SHARE)),
-    ...headings.map(({ heading }) => ({ heading, align: 'center' as const })),
+    ...headings.map(({ heading }) => ({
+      heading,
+      align: 'center' as const,
+      rotated: slots.length > MOST_UPRIGHT_HEADINGS,
+    })),
     ...CHECKED_STATUSES.map((status) => ({
       heading: capitals(markName(status, language), language),
       width: 54,
@@ -90,7 +95,7 @@ function gridBlocks(source: PaperSource, roster: Pupil[], slots: Slot[], blank: 
   );
   const notes = [legend.join(' · '), ...headings.flatMap(({ note }) => note ?? [])];
   return [
-    { type: 'table', columns, rows: [...rows, totalRow], dense: roster.length >= DENSE_FROM },
+    { type: 'table', columns, rows: [...rows, totalRow] },
     { type: 'text', size: 'small', text: notes.join('\n') },
   ];
 }

@@ -9,6 +9,7 @@ import { countFrom } from '../../../lists';
 import { shuffleSeats } from '../../../seating/moves';
 import { roomOf } from '../../../seating/room';
 import { orderPaper } from '../../catalogue';
+import { layOutPaper } from '../../layout/layOutPaper';
 
 function classOf(names, titles = []) {
   const made = homeworkClass(names, titles);
@@ -67,6 +68,22 @@ describe('the homework checklist', () => {
     expect(names.map(timesIn(pages.map(({ text }) => text).join(' ')))).toEqual(names.map(() => 1));
     for (const { text } of pages) expect(text).toContain('ADI SOYADI Sayfa on iki');
   });
+
+  test.each([
+    [40, 10],
+    [48, 4],
+  ])(
+    'keeps full-size type for %i students and %i assignments, and students above the signature',
+    (size, count) => {
+      const titles = countFrom(1, count).map((n) => `Değerlendirme ${n}`);
+      const { pages } = layOutPaper(classOf(manyNames(size), titles).print('checklist')).sheets[0];
+      for (const page of pages) {
+        const name = page.find(({ kind }) => kind === 'table').rows[0].cells[2];
+        expect([name.lines.length, name.style.size]).toEqual([1, 9]);
+        expect(JSON.stringify(name.lines)).toContain('Kurgu');
+      }
+    },
+  );
 
   test('writes out all of 23 long titles', async () => {
     const titles = countFrom(101, 123).map((n) => `${n} ${'kesirlerle işlemler '.repeat(9)}son`);
