@@ -3,7 +3,7 @@ import { foldText } from '../text/text';
 import type { Course } from '../validation/fields';
 
 const USUAL_PASS_MARK = 50;
-const TURKISH_PASS_MARK = 70;
+export const TURKISH_PASS_MARK = 70;
 const TURKISH = /^(turkce|turkish)( dersi)?$/;
 
 const HIGH_SCHOOL_BANDS = [

@@ -1,4 +1,5 @@
 import type { ExamFindings, Success } from '../../../exams/analysis';
+import { TURKISH_PASS_MARK } from '../../../exams/gradeBands';
 import { bandName, examStrings, measuresFor, questionNames } from '../../../exams/wording';
 import type { Language } from '../../../i18n/language';
 import { showNumber, showPercent } from '../../../text/numbers';
@@ -34,9 +35,11 @@ export function summaryBlocks(findings: ExamFindings, language: Language): Block
     const bar = barOf(bandName(band, language), band.percent, language);
     return { ...bar, value: bar.value && `${band.count} (${bar.value})` };
   });
+  const reason = passMark === TURKISH_PASS_MARK ? ` ${t('turkishPassMark')}` : '';
   return [
     { type: 'heading', text: t('summary') },
     { type: 'facts', perRow: 2, facts },
+    { type: 'text', size: 'small', text: t('passRule', { passMark }) + reason },
     { type: 'heading', text: t('bands') },
     { type: 'bars', bars },
   ];

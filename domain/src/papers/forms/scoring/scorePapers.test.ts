@@ -221,6 +221,18 @@ describe('the exam analysis', () => {
       expect(text).toContain(wanted);
   });
 
+  test('says from which mark it counts a pass, and why that is 70 in Turkish', () => {
+    const turkish = assessedClass(NAMES, {
+      kind: 'exam',
+      criteria,
+      schoolClass: { subject: 'Türkçe' },
+    });
+    expect(textOf('examAnalysis', turkish)).toMatch(/70 ve üzeri puan alanların.*madde 21/);
+    expect(textOf('examAnalysis', work)).toContain(
+      '50 ve üzeri puan alanların oranıdır. Not Dağılımı',
+    );
+  });
+
   test('comes blank with its key and names, and no figure', () => {
     const text = textOf('examAnalysis', work, { edits, params: { blank: true } });
     expect(text).toContain('1 Oran kurar. 40 2 Açı ölçer. 60');

@@ -77,6 +77,9 @@ export const analysisPaperStrings = defineStrings('examAnalysisPaper', {
     highest: 'Highest',
     lowest: 'Lowest',
     passRate: 'Pass Rate ({{passMark}} and up)',
+    passRule: 'The pass rate is the share of sitters who scored {{passMark}} or more.',
+    turkishPassMark:
+      'This is the middle-school pass mark for Turkish (Pre-school and Primary Education Regulation, article 21).',
     classSize: 'Class Size',
     bands: 'Grade Distribution',
     key: 'QUESTIONS AND OUTCOMES',
@@ -106,6 +109,9 @@ export const analysisPaperStrings = defineStrings('examAnalysisPaper', {
     highest: 'En Yüksek',
     lowest: 'En Düşük',
     passRate: 'Başarı Oranı ({{passMark}} ve üzeri)',
+    passRule: 'Başarı oranı, sınava girenlerden {{passMark}} ve üzeri puan alanların oranıdır.',
+    turkishPassMark:
+      'Bu puan, ortaokulda Türkçe dersinin başarı sınırıdır (Okul Öncesi Eğitim ve İlköğretim Kurumları Yönetmeliği, madde 21).',
     classSize: 'Sınıf Mevcudu',
     bands: 'Not Dağılımı',
     key: 'SORULAR VE KAZANIMLAR',
