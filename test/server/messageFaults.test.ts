@@ -25,9 +25,9 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 /** The app's own session, socket and message queue, with one thread open. */
-async function chattingPhone(user, { id: conversationId }, { url } = server) {
+async function chattingPhone(user, { id: conversationId }, { url, connectMs } = server) {
   const phone = await headlessPhone({ url, clock: server.clock }, user.token);
-  phone.services.openSocket = socketIoOpener(url);
+  phone.services.openSocket = socketIoOpener(url, connectMs);
   let messaging, thread;
 
   async function restart() {
@@ -106,7 +106,10 @@ test('messages pass both ways on networks that refuse WebSockets, or swallow the
       conversation,
       await schoolNetwork((socket) => socket.end('HTTP/1.1 403 Forbidden\r\n\r\n')),
     ),
-    chattingPhone(bora, conversation, await schoolNetwork((socket) => socket.resume())),
+    chattingPhone(bora, conversation, {
+      ...(await schoolNetwork((socket) => socket.resume())),
+      connectMs: 400,
+    }),
   ]);
   await hers.write('Okuldan');
   await expect.poll(his.shown).toEqual(['Okuldan']);

@@ -5,13 +5,13 @@ const ACKNOWLEDGEMENT_MS = 10_000;
 const CONNECT_MS = 8000;
 const LONGEST_RECONNECT_MS = 5000;
 
-export function socketIoOpener(serverUrl: string): OpenSocket {
+export function socketIoOpener(serverUrl: string, connectMs = CONNECT_MS): OpenSocket {
   return ({ handshake, onUp, onDown }) => {
     const socket = io(serverUrl, {
       // Polling is for school networks that block WebSockets.
       transports: ['websocket', 'polling'],
       tryAllTransports: true,
-      timeout: CONNECT_MS,
+      timeout: connectMs,
       forceNew: true,
       reconnectionDelayMax: LONGEST_RECONNECT_MS,
       extraHeaders: { authorization: `Bearer ${handshake().token}` },
