@@ -141,9 +141,12 @@ export const forumRoutes: MemoryRoutes = {
 
 export function forgetMember(state: MemoryState, userId: string, eraseText: boolean): void {
   const community = communityOf(state);
-  for (const post of community.posts.filter(({ authorId }) => authorId === userId)) {
+  const hers = community.posts.filter(({ authorId }) => authorId === userId);
+  for (const post of hers) {
     Object.assign(post, { authorId: null }, eraseText && { title: '', body: '' });
   }
+  for (const id of new Set(hers.map((post) => post.topicId ?? post.id)))
+    announcePost(state, { id });
   for (const report of community.reports.filter(({ reporterId }) => reporterId === userId)) {
     Object.assign(report, { reporterId: null, reason: '' });
   }

@@ -93,7 +93,7 @@ onBothServers('The forum', (server) => {
     }
   });
 
-  test('a teacher with a topic open hears of each reply that is posted, edited, hidden or deleted', async () => {
+  test('a teacher with a topic open hears of each reply that is posted, edited, hidden, deleted or erased with an account', async () => {
     const [author, admin] = [await server.teacher(), await server.admin()];
     const { id: topicId } = await startTopic(author);
     const { socket, heard } = await listenAs(await server.teacher());
@@ -105,6 +105,11 @@ onBothServers('The forum', (server) => {
     await admin.put(`/admin/posts/${id}`, { hidden: true });
     await author.delete(`${replies}/${id}`);
     await expect.poll(() => heard('topic:changed')).toEqual(Array(4).fill({ topicId }));
+
+    await author.post(replies, { body: 'Usturlap' });
+    await author.delete('/me', { eraseForumText: true });
+    expect(await admin.get('/forum/topics?q=usturlap')).toEqual([]);
+    await expect.poll(() => heard('topic:changed')).toEqual(Array(6).fill({ topicId }));
   });
 
   test('only its author edits or deletes a post, and search follows the edit', async () => {

@@ -11,14 +11,14 @@ import { accountRoom } from '../realtime/rooms';
 import { accountByEmail, lockAccount } from './accounts.service';
 import { redeemCode } from './codes.service';
 import { erasureOf, noteErasure } from './erasures.service';
-import { announceDeparture, forgetMember } from './membership.service';
+import { announceDeparture, forgetMember, type Departure } from './membership.service';
 import { forgetRequests } from './requestUpkeep.service';
 
 /** What the log says of a deletion. The log outlives a restore, which brings the account back. */
 export const loggedDeletionSchema = deletionSchema.extend({ erasure: z.hash('sha256') });
 export type LoggedDeletion = z.output<typeof loggedDeletionSchema>;
 
-type Erased = DeletionChoice & { userId: string; partnerIds: string[] };
+type Erased = DeletionChoice & { userId: string; departure: Departure };
 
 async function erase(
   tx: Transaction,
@@ -26,21 +26,21 @@ async function erase(
   { eraseForumText }: DeletionChoice,
 ): Promise<Erased> {
   const { email } = await lockAccount(tx, userId);
-  const partnerIds = await forgetMember(tx, userId, { eraseText: eraseForumText });
+  const departure = await forgetMember(tx, userId, { eraseText: eraseForumText });
   await forgetRequests(tx, userId);
   await tx.delete(challenges).where(eq(challenges.email, email));
   await prepareForCascades(tx);
   // Her records and sessions go with this row, by their foreign keys.
   await tx.delete(users).where(eq(users.id, userId));
   await noteErasure(tx, erasureOf(userId));
-  return { userId, partnerIds, eraseForumText };
+  return { userId, departure, eraseForumText };
 }
 
-function makeKnown(backend: Backend, { userId, partnerIds, eraseForumText }: Erased): void {
+function makeKnown(backend: Backend, { userId, departure, eraseForumText }: Erased): void {
   const deletion: LoggedDeletion = { erasure: erasureOf(userId), eraseForumText };
   // Whatever LOG_LEVEL says, since a restore depends on this line.
   backend.log.child({}, { level: 'warn' }).warn(deletion, 'account deleted');
-  announceDeparture(backend, partnerIds);
+  announceDeparture(backend, departure);
   // A phone that is turned away asks why, hears that the account is gone, and wipes itself.
   backend.sockets.in(accountRoom(userId)).disconnectSockets(true);
 }

@@ -1,3 +1,4 @@
+import { distinct } from '@divit/domain/lists';
 import { MESSAGES_MISSED } from '@divit/domain/messages/message';
 import { and, arrayContains, eq, notExists, sql } from 'drizzle-orm';
 import type { Backend } from '../backend';
@@ -6,6 +7,7 @@ import { users } from '../db/schema/accounts';
 import { forumPosts, forumReports } from '../db/schema/forum';
 import { conversations, messages } from '../db/schema/messages';
 import { socketAttachments } from '../db/schema/sockets';
+import { announcePost } from '../realtime/forum.socket';
 import { accountRoom } from '../realtime/rooms';
 import { OLDEST_POSTS, STORED_POST } from './forum/postRows';
 import { asMessage } from './messages.service';
@@ -38,20 +40,21 @@ async function forgetMessages(tx: Transaction, userId: string): Promise<string[]
   return partners.flatMap(({ id }) => id ?? []);
 }
 
-/**
- * Run just before her row is deleted. Her posts stay as a former member's; no row holds a name.
- * Gives the ids of those she corresponded with, for `announceDeparture`.
- */
+/** Those she corresponded with, and the topics that she wrote in. */
+export type Departure = { partnerIds: string[]; topicIds: string[] };
+
+/** Run just before her row is deleted. Her posts stay as a former member's; no row holds a name. */
 export async function forgetMember(
   tx: Transaction,
   userId: string,
   { eraseText }: { eraseText: boolean },
-): Promise<string[]> {
+): Promise<Departure> {
   const partnerIds = await forgetMessages(tx, userId);
-  await tx
+  const posts = await tx
     .update(forumPosts)
     .set({ authorId: null, ...(eraseText && { title: '', body: '', words: null }) })
-    .where(eq(forumPosts.authorId, userId));
+    .where(eq(forumPosts.authorId, userId))
+    .returning({ id: forumPosts.id, topicId: forumPosts.topicId });
   // The bare report stays, so that a post which it helped to hide is still reviewed.
   await tx
     .update(forumReports)
@@ -61,12 +64,13 @@ export async function forgetMember(
     .update(users)
     .set({ blocked: sql`array_remove(${users.blocked}, ${userId})` })
     .where(arrayContains(users.blocked, [userId]));
-  return partnerIds;
+  return { partnerIds, topicIds: distinct(posts.map(({ id, topicId }) => topicId ?? id)) };
 }
 
-/** Has their phones drop her messages and count afresh. Call it after the commit. */
-export function announceDeparture({ sockets }: Backend, partnerIds: readonly string[]): void {
-  for (const id of partnerIds) sockets.to(accountRoom(id)).emit(MESSAGES_MISSED);
+/** Has other phones drop her messages, and her name from an open topic. Call it after the commit. */
+export function announceDeparture(backend: Backend, { partnerIds, topicIds }: Departure): void {
+  for (const id of partnerIds) backend.sockets.to(accountRoom(id)).emit(MESSAGES_MISSED);
+  for (const id of topicIds) announcePost(backend, { id });
 }
 
 /** All that she wrote for other teachers, for her export. What they wrote to her is theirs. */
