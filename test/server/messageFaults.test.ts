@@ -92,7 +92,12 @@ async function schoolNetwork(onUpgrade) {
       pipeline(answer, response.writeHead(answer.statusCode, answer.headers), () => undefined),
     );
     request.pipe(onward).on('error', () => response.destroy());
-  }).on('upgrade', (_, socket) => onUpgrade(socket.on('error', () => undefined)));
+  }).on('upgrade', ({ url }, socket) =>
+    onUpgrade(
+      socket.on('error', () => undefined),
+      url,
+    ),
+  );
   await once(http.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => http.close().closeAllConnections());
   return { url: `http://127.0.0.1:${http.address().port}` };
@@ -100,6 +105,12 @@ async function schoolNetwork(onUpgrade) {
 
 test('messages pass both ways on networks that refuse WebSockets, or swallow them', async () => {
   const { ayse, bora, conversation } = await pairOn(server);
+  let waits = 0;
+  function swallow(socket, url) {
+    // One that names a session is only an offer to upgrade, and holds nothing up.
+    if (!url.includes('sid=')) waits++;
+    socket.resume();
+  }
   const [hers, his] = await Promise.all([
     chattingPhone(
       ayse,
@@ -107,15 +118,22 @@ test('messages pass both ways on networks that refuse WebSockets, or swallow the
       await schoolNetwork((socket) => socket.end('HTTP/1.1 403 Forbidden\r\n\r\n')),
     ),
     chattingPhone(bora, conversation, {
-      ...(await schoolNetwork((socket) => socket.resume())),
+      ...(await schoolNetwork(swallow)),
       connectMs: 400,
     }),
   ]);
   await hers.write('Okuldan');
   await expect.poll(his.shown).toEqual(['Okuldan']);
+
+  // As after a restart, the server no longer knows his polling session.
+  waits = 0;
+  for (const { conn, handshake } of server.backend.sockets.of('/').sockets.values())
+    if (handshake.auth.token === bora.token)
+      Reflect.deleteProperty(server.backend.sockets.engine.clients, conn.id);
   await his.write('Geldi');
   await expect.poll(hers.shown).toEqual(['Okuldan', 'Geldi']);
   await expect.poll(() => [...hers.unsent(), ...his.unsent()]).toEqual([]);
+  expect(waits).toBe(0);
 });
 
 test('the server and her phone restart in mid-conversation, and each message appears once, in order', async () => {

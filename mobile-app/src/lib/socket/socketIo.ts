@@ -18,7 +18,10 @@ export function socketIoOpener(serverUrl: string, connectMs = CONNECT_MS): OpenS
       auth: (give) => give(handshake()),
     });
     // A network that swallows the attempt gives no error to move on from, only a timeout.
-    socket.io.on('error', () => socket.io.opts.transports?.reverse());
+    // Polling then stays first, since it upgrades by itself wherever it can.
+    socket.io.on('error', ({ message }) => {
+      if (message === 'timeout') socket.io.opts.transports = ['polling', 'websocket'];
+    });
     let retry: ReturnType<typeof setTimeout> | undefined;
 
     function noteDown() {
