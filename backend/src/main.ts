@@ -30,6 +30,6 @@ await runOrExplain(async () => {
     settings.PROCESS_ROLE !== 'worker' && file.run('warmUp', undefined),
   ]);
   log.info({ role: settings.PROCESS_ROLE, host: settings.HOST, port: server.port }, 'ready');
-  // PM2 waits for this before it stops the process that this one replaces.
+  // PM2 waits for this before it goes on to restart the next process.
   process.send?.('ready');
 });

@@ -59,8 +59,8 @@ async function openBackend({ settings, clock, log, launchWorker }: ServerParts):
       documents: openMailer(settings, DOCUMENT_MAIL_TIMEOUT_MS),
     },
     workers: {
-      paper: openTaskPool(launchWorker('paper'), WORKER_LIMITS.paper),
-      file: openTaskPool(launchWorker('file'), WORKER_LIMITS.file),
+      paper: openTaskPool(launchWorker('paper'), WORKER_LIMITS.paper, log),
+      file: openTaskPool(launchWorker('file'), WORKER_LIMITS.file, log),
     },
     sockets: new SocketServer({ serveClient: false }),
   };

@@ -1,5 +1,6 @@
 import { defineStrings } from '@divit/domain/i18n/strings';
 import { Refusal } from '@divit/domain/validation/refusal';
+import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import type { TaskCall, TaskResult, Tasks } from './serveTasks';
 import { takingTurns } from './turns';
@@ -33,6 +34,7 @@ function isOverLimit(error: unknown): boolean {
 export function openTaskPool<Offered extends Tasks>(
   launch: ReturnType<WorkerLaunch>,
   { threads, memoryMb, timeoutMs }: PoolLimits,
+  log: Logger,
 ): TaskPool<Offered> {
   const pool = new Piscina<TaskCall, TaskResult>({
     ...launch,
@@ -43,6 +45,8 @@ export function openTaskPool<Offered extends Tasks>(
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: memoryMb },
   });
+  // Unheard, a thread that fails between tasks would end the whole process.
+  pool.on('error', (error) => log.error({ error }, 'a worker thread failed'));
 
   // A task's time starts with its turn, or a small file would be blamed for the queue before it.
   const inTurn = takingTurns(threads);
