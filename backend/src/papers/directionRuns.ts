@@ -3,7 +3,7 @@ import bidiFactory from 'bidi-js';
 
 const bidi = bidiFactory();
 
-export type DirectionRun = {
+type DirectionRun = {
   text: string;
   rightToLeft: boolean;
   /** Sorts a line's runs as they stand on the page, from the left. */

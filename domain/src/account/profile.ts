@@ -14,7 +14,6 @@ export const profileFieldsSchema = z.object({
   language: languageSchema,
   acceptsMessages: z.boolean(),
 });
-export type ProfileFields = z.output<typeof profileFieldsSchema>;
 
 export const profilePatchSchema = profileFieldsSchema.partial();
 export type ProfilePatch = z.output<typeof profilePatchSchema>;

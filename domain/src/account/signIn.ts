@@ -52,7 +52,7 @@ export const accessRefusals = {
 export const addressSchema = z.object({ email: emailField });
 export const challengeSchema = z.object({ challengeId: idField });
 
-export const codeField = z
+const codeField = z
   .string()
   .max(40)
   .overwrite((code) => code.replace(/\s/g, ''))

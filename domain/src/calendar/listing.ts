@@ -18,7 +18,7 @@ export const listedEntrySchema = z.object({
   endDate: dayField.nullable(),
   halfDay: z.boolean(),
 });
-export type ListedEntry = z.output<typeof listedEntrySchema>;
+type ListedEntry = z.output<typeof listedEntrySchema>;
 
 /** The official entries together with one teacher's, as the API gives them. */
 export function calendarListing(

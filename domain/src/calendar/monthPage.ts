@@ -23,7 +23,7 @@ export const SIGN_ORDER: readonly EntryType[] = [
 export type PageDay = { day: Day; signs: EntryType[]; titles: string[] };
 /** Its days in another month are null. */
 export type PageWeek = { monday: Day; number: number | null; days: (PageDay | null)[] };
-export type MonthPage = { weeks: PageWeek[]; entries: ShownEntry[] };
+type MonthPage = { weeks: PageWeek[]; entries: ShownEntry[] };
 
 function pageDay(entries: readonly ShownEntry[], day: Day): PageDay {
   const shown = entries.filter((entry) => showsIn({ from: day, to: day }, entry));

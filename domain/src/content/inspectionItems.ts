@@ -3,7 +3,7 @@ import type { Localized } from '../i18n/language';
 import { INSPECTION_TARGETS } from '../inspection/targets';
 import { bilingualField, idField, nameField, wholeField } from '../validation/fields';
 
-export const LAST_ITEM_POSITION = 10_000;
+const LAST_ITEM_POSITION = 10_000;
 
 export const inspectionItemSchema = z.object({
   id: idField,

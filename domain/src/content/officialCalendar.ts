@@ -20,7 +20,7 @@ export const OFFICIAL_ENTRY_KINDS = [
 ] as const;
 
 /** A mistyped year would otherwise stretch a term, and every teacher's plan with it, over decades. */
-export const LONGEST_OFFICIAL_ENTRY = 366;
+const LONGEST_OFFICIAL_ENTRY = 366;
 
 const strings = defineStrings('officialCalendarRules', {
   en: { tooLong: 'An official entry lasts at most {{limit}} days.' },

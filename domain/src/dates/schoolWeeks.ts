@@ -46,7 +46,7 @@ export function termNumberOf(calendar: readonly OfficialEntry[], day: Day): 1 | 
 }
 
 /** The holidays that cover a day, half days included. */
-export function holidaysOn(calendar: readonly OfficialEntry[], day: Day): OfficialEntry[] {
+function holidaysOn(calendar: readonly OfficialEntry[], day: Day): OfficialEntry[] {
   return calendar.filter((entry) => entry.kind === 'holiday' && spanHolds(spanOfEntry(entry), day));
 }
 

@@ -11,7 +11,7 @@ type Week = Pick<DutyList, 'weekStart'>;
 
 /** `holiday` names what closes the school, and is empty on a day with duty. */
 export type DutyDay = { weekday: number; date: Day; holiday: string };
-export type DutyClash = { weekday: number; teacher: string; locations: string[] };
+type DutyClash = { weekday: number; teacher: string; locations: string[] };
 
 export const spanOfDutyWeek = ({ weekStart }: Week): DaySpan => ({
   from: weekStart,

@@ -1,7 +1,7 @@
 import { Refusal } from '../validation/refusal';
 import { forumRuleStrings as strings } from './strings';
 
-export const POSTS_PER_HOUR = 10;
+const POSTS_PER_HOUR = 10;
 const MINUTE_MS = 60_000;
 
 /** Posts made after this moment count against the allowance. */

@@ -13,7 +13,7 @@ export type ForumCategory = (typeof FORUM_CATEGORIES)[number];
 
 export const TITLE_LENGTH = { min: 5, max: 120 };
 export const POST_LENGTH = 5000;
-export const SEARCH_LENGTH = 200;
+const SEARCH_LENGTH = 200;
 
 const categoryField = z.enum(FORUM_CATEGORIES);
 

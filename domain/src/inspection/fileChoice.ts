@@ -9,7 +9,7 @@ import { idField, schoolYearField, type Course } from '../validation/fields';
 import { coursesOfYear } from './holdings';
 import { FILE_PARTS, type FilePart } from './targets';
 
-export const MOST_CLASSES_NAMED = 500;
+const MOST_CLASSES_NAMED = 500;
 
 export const USUAL_FILE_PARTS: FilePart[] = [
   'annualPlan',
@@ -34,7 +34,7 @@ export const fileChoiceSchema = z.object({
 });
 export type FileChoice = z.output<typeof fileChoiceSchema>;
 
-export type ClassChoice = Pick<FileChoice, 'academicYear' | 'classIds'>;
+type ClassChoice = Pick<FileChoice, 'academicYear' | 'classIds'>;
 export type FileScope = {
   year: SchoolYear;
   classes: SchoolClass[];

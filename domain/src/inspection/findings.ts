@@ -28,7 +28,7 @@ const NAMES_SPELLED_OUT = 6;
 /** One thing that Divit can tell of an item: what is there, or what is still lacking. */
 export type ItemFinding = { text: string; lacking: boolean };
 
-export type YearKnowledge = HeldSource &
+type YearKnowledge = HeldSource &
   FileScope & {
     /** These two come from the server. Nothing is said of them until they have been read once. */
     sendings?: readonly Sending[];

@@ -15,7 +15,7 @@ export type LibraryCategory = (typeof LIBRARY_CATEGORIES)[number];
 export const MEGABYTE = 1024 * 1024;
 export const MAX_LIBRARY_UPLOAD_BYTES = 10 * MEGABYTE;
 export const MAX_LIBRARY_FILES = 20_000;
-export const MAX_TAGS = 12;
+const MAX_TAGS = 12;
 export const MAX_TITLE_LENGTH = 150;
 
 const categoryField = z.enum(LIBRARY_CATEGORIES);

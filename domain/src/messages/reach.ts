@@ -4,7 +4,7 @@ import { defineStrings } from '../i18n/strings';
 import { distinct } from '../lists';
 import { Refusal } from '../validation/refusal';
 
-export const BLOCKED_LIMIT = 1000;
+const BLOCKED_LIMIT = 1000;
 /** Far above typing speed, since a phone sends all that it queued offline at once. */
 export const MESSAGES_PER_MINUTE = 200;
 

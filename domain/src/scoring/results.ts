@@ -19,7 +19,7 @@ const strings = defineStrings('scoreMarks', {
 export type PupilResult = { pupil: Pupil; score: Score | undefined; topic: string };
 
 /** The students whom an assessment covers, by school number. */
-export function assessedPupils(records: RecordReader, assessment: Assessment): Pupil[] {
+function assessedPupils(records: RecordReader, assessment: Assessment): Pupil[] {
   const roster = rosterOf(records, assessment.classId);
   if (!assessment.participants) return roster;
   const chosen = new Set(assessment.participants.map(({ studentId }) => studentId));
@@ -44,7 +44,7 @@ export function meanOf(values: readonly number[]): number | null {
   return values.length === 0 ? null : sumOf(values) / values.length;
 }
 
-export type ScoringProgress = { done: number; of: number; average: number | null };
+type ScoringProgress = { done: number; of: number; average: number | null };
 
 export function progressOf(results: readonly PupilResult[]): ScoringProgress {
   const totals = totalsOf(results);

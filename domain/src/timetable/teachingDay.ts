@@ -11,7 +11,7 @@ import { lessonsOfWeek } from './week';
 // Far enough to see across the mid-year holiday, and not across the summer.
 const DAYS_LOOKED_AHEAD = 21;
 
-export type Closure = 'weekend' | 'holiday';
+type Closure = 'weekend' | 'holiday';
 export type ClassVisit = { schoolClass: SchoolClass; periods: number[] };
 
 /** Why school is shut on a day, if it is. A holiday of her own, such as a snow day, counts too. */

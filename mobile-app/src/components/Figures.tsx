@@ -7,7 +7,7 @@ import { Glyph, type GlyphName } from './Glyph';
 import { Column, Row } from './Layout';
 import { Words, LARGEST_TEXT_SCALE } from './Words';
 
-export type Figure = { label: string; value: string | number; icon?: GlyphName };
+type Figure = { label: string; value: string | number; icon?: GlyphName };
 
 type Look = { onNavy?: boolean; slim?: boolean };
 

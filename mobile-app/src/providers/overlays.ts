@@ -5,7 +5,7 @@ import { problemOf } from '../lib/i18n/problemOf';
 import { Watched } from '../lib/sync/watched';
 import type { Tone } from '../theme/palette';
 
-export type Question = {
+type Question = {
   title: string;
   message: string;
   action: string;
@@ -39,7 +39,7 @@ export function createOverlays() {
   };
 }
 
-export type Overlays = ReturnType<typeof createOverlays>;
+type Overlays = ReturnType<typeof createOverlays>;
 export const OverlayContext = createContext<Overlays | null>(null);
 
 export function useOverlays(): Overlays {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PROBLEMS_LISTED = 100;
+const PROBLEMS_LISTED = 100;
 
 /** A file's problems as a screen shows them: the first ones, and how many there are in all. */
 export const problemListSchema = z.object({ problems: z.array(z.string()), problemCount: z.int() });

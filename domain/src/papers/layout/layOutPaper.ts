@@ -16,7 +16,7 @@ export type LaidSheet = Pick<Sheet, 'orientation' | 'contentsEntry'> & {
   pages: Grid[][];
 };
 
-export type LaidPaper<Drawn> = {
+type LaidPaper<Drawn> = {
   sheets: (Drawn & { firstPage: number })[];
   footerOf: (page: number) => string;
 };

@@ -68,7 +68,7 @@ const ownOutcomesFields = courseSchema.extend({
       because(strings.phrase('tooLong', { limit: OWN_OUTCOME_CHARACTERS })),
     ),
 });
-export type OwnOutcomes = z.output<typeof ownOutcomesFields>;
+type OwnOutcomes = z.output<typeof ownOutcomesFields>;
 
 /** Her outcomes have no ids, so each is known by all its fields, and a repeat by its turn too. */
 function named(outcomes: OutcomeFields[]) {

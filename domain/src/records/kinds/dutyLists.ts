@@ -6,8 +6,8 @@ import { validationStrings } from '../../validation/strings';
 import type { KindDefinition, Stamped } from '../definition';
 import { byItem } from '../merge';
 
-export const MOST_LOCATIONS = 100;
-export const MOST_DUTIES = 500;
+const MOST_LOCATIONS = 100;
+const MOST_DUTIES = 500;
 const MOST_ADMINISTRATOR_DUTIES = 25;
 /** A double-shift school keeps a list for each. */
 export const DUTY_SHIFTS = ['allDay', 'morning', 'afternoon'] as const;

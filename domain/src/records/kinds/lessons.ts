@@ -12,7 +12,7 @@ const lessonFields = z.object({
   period: wholeField(1, LAST_PERIOD),
   classId: idField,
 });
-export type Lesson = z.output<typeof lessonFields>;
+type Lesson = z.output<typeof lessonFields>;
 
 export const lessonKind: KindDefinition<typeof lessonFields, Lesson> = {
   fields: lessonFields,

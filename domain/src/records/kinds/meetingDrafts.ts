@@ -14,7 +14,7 @@ import {
 import type { KindDefinition } from '../definition';
 
 export const MAX_AGENDA_ITEMS = 40;
-export const MAX_ATTENDEES = 60;
+const MAX_ATTENDEES = 60;
 
 const strings = defineStrings('meetingDraftRules', {
   en: { time: 'Write the time like 14:30.', twice: 'An agenda item can be listed only once.' },

@@ -11,7 +11,7 @@ const participationFields = z.object({
   plus: wholeField(0, MOST_IN_A_DAY).default(0),
   minus: wholeField(0, MOST_IN_A_DAY).default(0),
 });
-export type Participation = z.output<typeof participationFields>;
+type Participation = z.output<typeof participationFields>;
 
 /** A plus given on each of two phones makes two. */
 const addChange = (seen: number, wanted: number, stored: number): number =>

@@ -2,7 +2,7 @@ import { distinct, groupInto } from '../../lists';
 import { shareOf } from './cellKinds';
 
 /** A whole number in a row. `place` counts cells from the name, and is negative before it. */
-export type PlacedNumber = { place: number; value: number };
+type PlacedNumber = { place: number; value: number };
 
 const HIGHEST_MARK = 100;
 

@@ -9,7 +9,7 @@ import { LARGEST_TEXT_SCALE } from '../Words';
 import { useInputStyles } from './Field';
 import { useFocusRing } from './useFocusRing';
 
-export const LONGEST_SEARCH = 100;
+const LONGEST_SEARCH = 100;
 
 type Props = {
   label: string;

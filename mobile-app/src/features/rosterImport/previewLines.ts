@@ -10,7 +10,7 @@ export type DetailLine =
   | { type: 'missing'; pupil: Pupil }
   | { type: 'student'; match: Match };
 
-export type PreviewLine = { key: string } & (DetailLine | { type: 'class'; placement: Placement });
+type PreviewLine = { key: string } & (DetailLine | { type: 'class'; placement: Placement });
 
 function detailsOf(
   { list, missing, matches }: Placement,

@@ -16,7 +16,7 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
 /** The server has lost records that this phone holds. Syncing waits until the teacher decides. */
-export type Setback = { answer: SyncAnswer; changes: Change[] };
+type Setback = { answer: SyncAnswer; changes: Change[] };
 
 /** Decides when to sync, and carries the outbox to the server one batch at a time. */
 export class Courier {

@@ -16,7 +16,7 @@ const POSTS_PER_TABLE = 7;
 const COLUMNS_IN_FULL_SIZE = 7;
 const ROW_HEIGHT_FOR_A_PEN = 22;
 
-export type DutyGrid = { lists: DutyList[]; days: DutyDay[]; blank: boolean; language: Language };
+type DutyGrid = { lists: DutyList[]; days: DutyDay[]; blank: boolean; language: Language };
 
 /** Null is the administrator's column. */
 function tableOf({ lists, days, blank, language }: DutyGrid, posts: (string | null)[]): TableBlock {
