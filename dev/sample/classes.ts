@@ -17,26 +17,31 @@ const PARENTS = [
   ['Serkan', 'Babası'],
 ] as const;
 
-export const sampleClasses: Sampler = ({ today, random, newId }) =>
-  CLASSES.flatMap(({ size, ...fields }, classIndex): Edit[] => {
-    const classId = newId();
-    const students = countFrom(1, size).map((seat): Edit => {
-      const fullName = random.fullName();
-      const number = 100 + seat * 28 + classIndex * 7 + random.between(0, 6);
-      const [parent, parentRelation] = random.pick(PARENTS);
-      const parentPhone = random.next() < 0.9 ? `0500000${String(number).padStart(4, '0')}` : '';
-      const parentName = fullName.replace(/^\S+/, parent);
-      return {
-        kind: 'students',
-        op: 'create',
-        data: { id: newId(), classId, number, fullName, parentName, parentRelation, parentPhone },
+const withStudents =
+  (classes: typeof CLASSES): Sampler =>
+  ({ today, random, newId }) =>
+    classes.flatMap(({ size, ...fields }, classIndex): Edit[] => {
+      const classId = newId();
+      const students = countFrom(1, size).map((seat): Edit => {
+        const fullName = random.fullName();
+        const number = 100 + seat * 28 + classIndex * 7 + random.between(0, 6);
+        const [parent, parentRelation] = random.pick(PARENTS);
+        const parentPhone = random.next() < 0.9 ? `0500000${String(number).padStart(4, '0')}` : '';
+        const parentName = fullName.replace(/^\S+/, parent);
+        return {
+          kind: 'students',
+          op: 'create',
+          data: { id: newId(), classId, number, fullName, parentName, parentRelation, parentPhone },
+        };
+      });
+      const data = {
+        ...fields,
+        id: classId,
+        subject: 'Matematik',
+        academicYear: schoolYearOf(today),
       };
+      return [{ kind: 'classes', op: 'create', data }, ...students];
     });
-    const data = {
-      ...fields,
-      id: classId,
-      subject: 'Matematik',
-      academicYear: schoolYearOf(today),
-    };
-    return [{ kind: 'classes', op: 'create', data }, ...students];
-  });
+
+export const sampleClasses = withStudents(CLASSES);
+export const sampleLeavers = withStudents([{ name: '8/B', grade: 8, size: 22 }]);

@@ -76,7 +76,7 @@ const ADVERT =
 
 const CHAT: Said[] = [
   ['colleague', 'Elif Hocam merhaba, ortak yazılının sorularını ne zaman hazırlayalım?'],
-  ['teacher', 'Merhaba Murat Hocam. Perşembe dördüncü saat boşum, size uyar mı?'],
+  ['teacher', 'Merhaba Murat Hocam. Perşembe üçüncü saat boşum, size uyar mı?'],
   ['colleague', 'Uyar. Konu soru dağılım tablosunu da ben getiririm.'],
 ];
 

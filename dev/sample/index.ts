@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { starterContent } from '@divit/backend/content/starterContent';
 import type { Profile } from '@divit/domain/account/profile';
 import type { Day } from '@divit/domain/dates/days';
+import { firstYearOf, schoolYearOf } from '@divit/domain/dates/schoolYear';
 import { localize } from '@divit/domain/i18n/language';
 import { applyEdit, type RecordEdit } from '@divit/domain/records/applyEdit';
 import { RecordSet } from '@divit/domain/records/recordSet';
 import type { Edit } from '@divit/domain/sync/protocol';
 import { httpTransport } from '@divit/mobile-app/src/lib/api/httpTransport';
 import { serverCalls } from '@divit/mobile-app/src/lib/api/serverCalls';
-import { sampleClasses } from './classes';
+import { sampleClasses, sampleLeavers } from './classes';
 import { sampleClassroom } from './classroom';
 import { addSampleCommunity } from './community';
 import { TEST_LOGINS } from './logins';
@@ -16,12 +17,14 @@ import { addSampleOutcomes } from './outcomes/index';
 import { addSampleRequests, sampleMinutes } from './paperwork';
 import { samplePupilRecords } from './pupils';
 import { seededRandom } from './random';
+import type { Sampler } from './sampler';
 import { sampleSchoolWeek } from './school';
-import { sampleScoring } from './scoring';
+import { sampleOwnCriteria, sampleScoring } from './scoring';
 
 const SAMPLERS = [
   sampleClasses,
   sampleClassroom,
+  sampleOwnCriteria,
   sampleScoring,
   samplePupilRecords,
   sampleSchoolWeek,
@@ -30,8 +33,7 @@ const SAMPLERS = [
 
 type TokenFor = (email: string, isAdmin: boolean) => Promise<string> | string;
 
-/** The sample teacher's records, as of a day. */
-export function sampleEdits(today: Day): Edit[] {
+function editsAsOf(today: Day, samplers: Sampler[], firstSeed: number): Edit[] {
   const records = new RecordSet();
   const context = {
     today,
@@ -39,11 +41,21 @@ export function sampleEdits(today: Day): Edit[] {
     content: localize(starterContent(), 'tr'),
     newId: randomUUID,
   };
-  return SAMPLERS.flatMap((sampler, seed) => {
-    const edits = sampler({ ...context, records, random: seededRandom(seed + 1) });
+  return samplers.flatMap((sampler, at) => {
+    const edits = sampler({ ...context, records, random: seededRandom(firstSeed + at) });
     for (const edit of edits) applyEdit(records, edit as RecordEdit, context);
     return edits;
   });
+}
+
+/** The sample teacher's records of this academic year, as of a day. */
+export const sampleEdits = (today: Day): Edit[] => editsAsOf(today, SAMPLERS, 1);
+
+/** The class that left last June, for the archive. */
+function archivedEdits(today: Day): Edit[] {
+  const lastJune = `${firstYearOf(schoolYearOf(today))}-06-12`;
+  const samplers = [sampleLeavers, sampleClassroom, sampleScoring, samplePupilRecords];
+  return editsAsOf(lastJune, samplers, SAMPLERS.length + 1);
 }
 
 /** Makes the test logins and their data, unless an earlier start has. */
@@ -75,7 +87,10 @@ export async function addSampleData(
     await addSampleCommunity(logins, serverUrl);
   }
   if (logins.teacher.isNew) {
-    const changes = sampleEdits(today).map((edit, seq) => ({ ...edit, seq }));
+    const changes = [...sampleEdits(today), ...archivedEdits(today)].map((edit, seq) => ({
+      ...edit,
+      seq,
+    }));
     while (changes.length > 0) {
       await logins.teacher.send('POST', '/sync', {
         launchId: randomUUID(),

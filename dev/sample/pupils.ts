@@ -1,7 +1,10 @@
-import { mondayOf, shiftDay } from '@divit/domain/dates/days';
+import { shiftDay } from '@divit/domain/dates/days';
+import { schoolDayFrom } from '@divit/domain/dates/schoolWeeks';
+import { distinct } from '@divit/domain/lists';
 import { rosterOf } from '@divit/domain/records/kinds/students';
 import type { Edit } from '@divit/domain/sync/protocol';
 import type { Sampler } from './sampler';
+import { schoolDayAgo } from './schoolDays';
 
 const MEASURED_DAYS_AGO = [105, 56, 7];
 
@@ -23,18 +26,19 @@ const INTERVIEWS = [
   },
 ] as const;
 
-export const samplePupilRecords: Sampler = ({ today, records, random, newId }) =>
-  records.all('classes').flatMap(({ id: classId, grade }) => {
+export const samplePupilRecords: Sampler = (context) => {
+  const { records, content, random, newId } = context;
+  const measuredOn = distinct(MEASURED_DAYS_AGO.map((days) => schoolDayAgo(context, days)));
+  return records.all('classes').flatMap(({ id: classId, grade }) => {
     const roster = rosterOf(records, classId);
     const measurements = roster.flatMap(({ id: studentId }) => {
       const [height, bmi] = [
         110 + grade * 6 + random.between(-8, 8),
         random.between(155, 215) / 10,
       ];
-      return MEASURED_DAYS_AGO.map((daysAgo, round): Edit => {
+      return measuredOn.map((date, round): Edit => {
         const heightCm = height + round;
         const weightKg = Math.round(2 * bmi * (heightCm / 100) ** 2 + random.between(0, 2)) / 2;
-        const date = mondayOf(shiftDay(today, -daysAgo));
         return {
           kind: 'measurements',
           op: 'create',
@@ -44,7 +48,7 @@ export const samplePupilRecords: Sampler = ({ today, records, random, newId }) =
     });
     const interviews = INTERVIEWS.map((interview, at): Edit => {
       const { id: studentId, parentName, parentRelation } = random.pick(roster);
-      const date = mondayOf(shiftDay(today, -14 - at * 21));
+      const date = schoolDayAgo(context, 16 + at * 20);
       const data = {
         ...interview,
         id: newId(),
@@ -52,9 +56,10 @@ export const samplePupilRecords: Sampler = ({ today, records, random, newId }) =
         parentName,
         parentRelation,
         date,
-        followUpDate: shiftDay(date, 28),
+        followUpDate: schoolDayFrom(content.calendar, shiftDay(date, 28)),
       };
       return { kind: 'interviews', op: 'create', data };
     });
     return [...measurements, ...interviews];
   });
+};

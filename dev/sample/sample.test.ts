@@ -1,3 +1,4 @@
+import { isSchoolDay } from '@divit/domain/dates/schoolWeeks';
 import { expect, test } from 'vitest';
 import { paperSource } from '../../test/support/paperSource';
 import { sampleEdits } from './index';
@@ -14,4 +15,16 @@ test.each([
   const { records } = paperSource({ edits: sampleEdits(today), today });
   const kinds = ['marks', 'scores', 'lessons', 'interviews', 'duty-lists', 'meeting-drafts'];
   expect(kinds.filter((kind) => records.count(kind) === 0)).toEqual([]);
+});
+
+test.each([
+  ['a Saturday', '2027-01-09'],
+  ['a day in summer', '2027-07-14'],
+])('on %s her class work is dated on days when school was open', (_, today) => {
+  const { records, content } = paperSource({ edits: sampleEdits(today), today });
+  const dates = ['assessments', 'participation', 'measurements', 'interviews'].flatMap((kind) =>
+    records.all(kind).map(({ date }) => date),
+  );
+  expect(dates.length).toBeGreaterThan(500);
+  expect(dates.filter((date) => !isSchoolDay(content.calendar, date))).toEqual([]);
 });

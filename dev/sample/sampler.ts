@@ -6,14 +6,17 @@ import type { ServerCalls } from '@divit/mobile-app/src/lib/api/serverCalls';
 import type { TEST_LOGINS } from './logins';
 import type { Random } from './random';
 
-/** Gives some of the sample teacher's records. `records` holds what earlier samplers gave. */
-export type Sampler = (context: {
+export type SampleContext = {
   today: Day;
+  /** What earlier samplers gave. */
   records: RecordReader;
   content: SharedContent;
   random: Random;
   newId: () => string;
-}) => Edit[];
+};
+
+/** Gives some of the sample teacher's records. */
+export type Sampler = (context: SampleContext) => Edit[];
 
 export type SampleLogins = Record<
   keyof typeof TEST_LOGINS,

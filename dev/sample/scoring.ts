@@ -1,5 +1,4 @@
 import { starterId } from '@divit/backend/content/starters';
-import { shiftDay } from '@divit/domain/dates/days';
 import { termHalves, termNumberOf } from '@divit/domain/dates/schoolWeeks';
 import { schoolYearOf } from '@divit/domain/dates/schoolYear';
 import type { AssessmentKind, ScoredCriterion } from '@divit/domain/records/kinds/assessments';
@@ -7,6 +6,7 @@ import { rosterOf } from '@divit/domain/records/kinds/students';
 import { officialName } from '@divit/domain/scoring/naming';
 import type { Edit } from '@divit/domain/sync/protocol';
 import type { Sampler } from './sampler';
+import { schoolDayAgo } from './schoolDays';
 
 const PROBLEM_SOLVING = [
   { id: 'understand', label: 'Problemi anlama', maxScore: 20 },
@@ -47,13 +47,17 @@ type Work = {
   scored?: number;
 };
 
-export const sampleScoring: Sampler = ({ today, records, content, random, newId }) => {
-  const ownSet = {
-    id: newId(),
-    kind: 'performance' as const,
-    name: 'Problem çözme',
-    criteria: PROBLEM_SOLVING,
-  };
+export const sampleOwnCriteria: Sampler = ({ newId }) => [
+  {
+    kind: 'criteria-sets',
+    op: 'create',
+    data: { id: newId(), kind: 'performance', name: 'Problem çözme', criteria: PROBLEM_SOLVING },
+  },
+];
+
+export const sampleScoring: Sampler = (context) => {
+  const { today, records, content, random, newId } = context;
+  const [ownSet] = records.all('criteria-sets');
   const defaultSet = (key: string) =>
     content['criteria-sets'].find(({ id }) => id === starterId('criteria-sets', key));
   const term = termHalves(content.calendar, schoolYearOf(today))[
@@ -75,8 +79,7 @@ export const sampleScoring: Sampler = ({ today, records, content, random, newId 
   function editsOf({ className, kind, daysAgo, set, title, topics, scored }: Work): Edit[] {
     const classId = records.all('classes').find(({ name }) => name === className)?.id;
     if (!classId || !set) return [];
-    const earlier = shiftDay(today, -daysAgo);
-    const planned = { id: newId(), classId, kind, date: earlier < term.from ? term.from : earlier };
+    const planned = { id: newId(), classId, kind, date: schoolDayAgo(context, daysAgo, term.from) };
     const roster = rosterOf(records, classId);
     const pupils = topics ? roster.filter((_, at) => at % 5 === 1).slice(0, topics.length) : roster;
 
@@ -123,6 +126,8 @@ export const sampleScoring: Sampler = ({ today, records, content, random, newId 
     },
     { className: '6/A', kind: 'performance', daysAgo: 28, set: defaultSet('classwork') },
     { className: '6/C', kind: 'performance', daysAgo: 14, set: ownSet, scored: 18 },
+    { className: '7/B', kind: 'exam', daysAgo: 21, set: { id: null, criteria: EXAM_KEY } },
+    { className: '8/B', kind: 'performance', daysAgo: 14, set: defaultSet('classwork') },
   ];
-  return [{ kind: 'criteria-sets', op: 'create', data: ownSet }, ...works.flatMap(editsOf)];
+  return works.flatMap(editsOf);
 };
