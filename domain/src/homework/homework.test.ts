@@ -73,7 +73,7 @@ test('a new assignment comes last, also after an earlier one is deleted', () => 
 });
 
 test('every week counts in exactly one term, even one that starts in August', () => {
-  const { records, content, apply, classId, studentIds } = week();
+  const { records, content, apply, classId } = week();
   for (const weekStart of ['2025-08-25', '2026-01-26', '2026-02-02'])
     apply(create('homework-items', { classId, weekStart, title: 'Tekrar' }));
   const counted = (term) =>
