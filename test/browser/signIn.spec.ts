@@ -72,8 +72,10 @@ test('a session that the server has ended returns to Sign-in', async ({ open, se
   const teacher = await server.teacher();
   const phone = await open(teacher);
   await expect(phone.byRole('tab', 'Classes')).toBeVisible();
+  // Closed first, or a call still under way could hear it before the restart does.
+  await phone.page.goto('about:blank');
   await server.query('delete from sessions where user_id = $1', [teacher.id]);
-  await phone.page.reload();
+  await phone.page.goto('/');
   await expect(phone.text('Your session has ended. Sign in again.')).toBeVisible();
 });
 
