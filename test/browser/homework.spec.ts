@@ -24,6 +24,8 @@ async function expectTotals(device, totals) {
 
 /** Scrolls the rows until one that was not drawn yet is. */
 async function scrollDownTo({ page }, target) {
+  // Past it and back to the top would bring the week's bar out between two taps.
+  if ((await target.count()) === 1) return;
   await page.mouse.move(60, 420);
   await expect
     .poll(() => page.mouse.wheel(0, 250).then(() => target.count()), { intervals: [100] })
